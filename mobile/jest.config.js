@@ -1,0 +1,52 @@
+const UNTRANSPILED_PACKAGE_PREFIXES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@shopify/flash-list',
+  'cheap-ruler',
+];
+
+const transformIgnorePatterns = [
+  `/node_modules/(?!(${UNTRANSPILED_PACKAGE_PREFIXES.join('|')}))`,
+  '/node_modules/react-native-reanimated/plugin/',
+  '/node_modules/@react-native/babel-preset/',
+];
+
+const nodeProject = {
+  testEnvironment: 'node',
+  transformIgnorePatterns,
+  // Global lookups are slow in Jest's sandbox, and the engine calls Math on every sample.
+  sandboxInjectedGlobals: ['Math'],
+};
+
+/** @type {import('jest').Config} */
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'logic',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/geodata/'],
+    },
+    {
+      ...nodeProject,
+      displayName: 'geodata',
+      testMatch: ['<rootDir>/test/geodata/**/*.test.ts'],
+    },
+    {
+      displayName: 'screens',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/**/*.test.tsx'],
+      testEnvironment: '<rootDir>/test/jest/environment.js',
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/jest/setup.js'],
+      transformIgnorePatterns,
+    },
+  ],
+};
