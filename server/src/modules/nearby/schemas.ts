@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+const nearbyLandmarkSchema = z
+  .object({
+    id: z.string(),
+    title: z.string(),
+    fact: z.string().meta({ description: 'One complete, speakable sentence.' }),
+    lat: z.number(),
+    lon: z.number(),
+    distanceM: z.number().meta({ description: 'Straight-line distance from the query point.' }),
+    isNotable: z.boolean().meta({ description: 'False for private houses and minor buildings.' }),
+  })
+  .meta({ id: 'NearbyLandmark' });
+
+const nearbyNeighborhoodSchema = z
+  .object({
+    id: z.string(),
+    title: z.string(),
+    lat: z.number(),
+    lon: z.number(),
+    isCurrent: z.boolean().meta({
+      description: 'True for at most one item: the one that contains the query point.',
+    }),
+    boundary: z.array(z.array(z.object({ lat: z.number(), lon: z.number() }))).meta({
+      description: 'Closed rings under the even-odd rule. Empty for a town, which is one point.',
+    }),
+  })
+  .meta({ id: 'NearbyNeighborhood' });
+
+export const nearbySchema = z
+  .object({
+    radiusM: z.number().meta({ description: 'The radius that was searched.' }),
+    landmarks: z.array(nearbyLandmarkSchema).meta({ description: 'Highest rank first.' }),
+    neighborhoods: z
+      .array(nearbyNeighborhoodSchema)
+      .meta({ description: 'The current one first, then by distance.' }),
+  })
+  .meta({ id: 'Nearby' });
+
+export type NearbyLandmark = z.infer<typeof nearbyLandmarkSchema>;
+export type NearbyNeighborhood = z.infer<typeof nearbyNeighborhoodSchema>;
+export type Nearby = z.infer<typeof nearbySchema>;
