@@ -1,0 +1,71 @@
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { getErrorCode } from './errors.js';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** The pool or an open transaction. */
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // Without both listeners a database restart is an uncaught exception: the pool listens only to
+  // idle clients, and re-emits their errors.
+  pool.on('connect', (client) => {
+    client.on('error', (error) => logger.warn({ err: error }, 'Database connection lost'));
+  });
+  pool.on('error', () => logger.debug('Idle database connection removed from the pool'));
+  return pool;
+}
+
+export function createDatabase(client: pg.Pool | pg.Client): Database {
+  return drizzle({ client, casing: 'snake_case' });
+}
+
+async function connectClient(databaseUrl: string): Promise<pg.Client> {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  try {
+    await client.connect();
+    return client;
+  } catch (error) {
+    const reason = (error instanceof Error && error.message) || getErrorCode(error);
+    throw new Error(
+      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${reason}); ` +
+        'start it, or set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/DATABASE',
+      { cause: error },
+    );
+  }
+}
+
+/** Runs `task` on a connection of its own, outside the pool. */
+export async function withClient<Result>(
+  databaseUrl: string,
+  task: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
+  const client = await connectClient(databaseUrl);
+  try {
+    return await task(client);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Runs `task` in one process at a time. The lock ends with the connection. */
+export function withAdvisoryLock<Result>(
+  databaseUrl: string,
+  lockName: string,
+  task: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
+  return withClient(databaseUrl, async (client) => {
+    await client.query('select pg_advisory_lock(hashtextextended($1, 0))', [lockName]);
+    return task(client);
+  });
+}

@@ -1,0 +1,40 @@
+import type { Logger } from 'pino';
+import type { RunRow } from './db/schema/runs.js';
+
+interface EventPayloads {
+  /** `previousState` is null for a run's first upload. */
+  runStateChanged: { run: RunRow; previousState: RunRow['state'] | null };
+  runDeleted: { run: RunRow };
+  accountUpdated: { userId: string };
+  accountDeleted: { userId: string };
+}
+
+type EventName = keyof EventPayloads;
+type Listener<Name extends EventName> = (payload: EventPayloads[Name]) => unknown;
+
+/** In-process notifications between modules, emitted after the change is committed. */
+export class EventBus {
+  private readonly listeners: { [Name in EventName]: Listener<Name>[] } = {
+    runStateChanged: [],
+    runDeleted: [],
+    accountUpdated: [],
+    accountDeleted: [],
+  };
+
+  constructor(private readonly logger: Logger) {}
+
+  on<Name extends EventName>(name: Name, listener: Listener<Name>): void {
+    this.listeners[name].push(listener);
+  }
+
+  /** Waits for every listener. A failure is only logged, because the change already stands. */
+  async emit<Name extends EventName>(name: Name, payload: EventPayloads[Name]): Promise<void> {
+    for (const listener of this.listeners[name]) {
+      try {
+        await listener(payload);
+      } catch (error) {
+        this.logger.error({ err: error, eventName: name }, 'Event listener failed');
+      }
+    }
+  }
+}

@@ -1,0 +1,25 @@
+import { unzipSync, type UnzipFileInfo } from 'fflate';
+import { MAX_ROUTE_FILE_BYTES, RouteFileError } from '../route-file-error.js';
+
+/** Excludes dotfiles, which macOS adds to an archive beside each real file. */
+const ROUTE_FILE_NAME = /(^|\/)[^./][^/]*\.(kml|gpx|tcx|fit|geojson)$/i;
+
+/** Returns the route files in a KMZ or ZIP archive. Sizes are checked before inflating. */
+export function extractRouteFiles(bytes: Uint8Array): Uint8Array[] {
+  let expandedBytes = 0;
+  const filter = (file: UnzipFileInfo): boolean => {
+    expandedBytes += file.originalSize;
+    if (expandedBytes > MAX_ROUTE_FILE_BYTES) {
+      throw new RouteFileError('This archive expands past 25 MB, the limit for a route file.');
+    }
+    return ROUTE_FILE_NAME.test(file.name);
+  };
+  try {
+    return Object.values(unzipSync(bytes, { filter }));
+  } catch (error) {
+    if (error instanceof RouteFileError) throw error;
+    throw new RouteFileError('This archive is truncated or damaged. Download it again.', {
+      cause: error,
+    });
+  }
+}

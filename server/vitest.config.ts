@@ -1,0 +1,20 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: ['test/**/*.test.ts'],
+          exclude: ['test/geodata/**', 'test/redis/**'],
+        },
+      },
+      { extends: true, test: { name: 'geodata', include: ['test/geodata/**/*.test.ts'] } },
+      { extends: true, test: { name: 'redis', include: ['test/redis/**/*.test.ts'] } },
+    ],
+  },
+});
