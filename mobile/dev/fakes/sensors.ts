@@ -1,0 +1,55 @@
+import type { LocationSample } from '../../engine/tracking';
+import type { HeartRateReading, HeartRateSource } from '../../platform/heartRate';
+import type { LocationListener, LocationPermission, LocationSource } from '../../platform/location';
+import type { FakeDevice } from './device';
+
+const PROMPTABLE_PERMISSIONS: LocationPermission[] = ['undetermined', 'foreground'];
+
+export interface FakeLocationSource extends LocationSource {
+  /** Delivers one batch while updates are started, and waits as the background task would. */
+  emitSamples(samples: LocationSample[]): Promise<void>;
+}
+
+export function createFakeLocationSource(device: FakeDevice): FakeLocationSource {
+  let listener: LocationListener | null = null;
+  return {
+    getPermission: async () => device.getState().locationPermission,
+    async requestPermission() {
+      if (PROMPTABLE_PERMISSIONS.includes(device.getState().locationPermission)) {
+        device.setState({ locationPermission: 'always' });
+      }
+      return device.getState().locationPermission;
+    },
+    startUpdates: async () => device.setState({ isTrackingLocation: true }),
+    stopUpdates: async () => device.setState({ isTrackingLocation: false }),
+    setListener(newListener) {
+      listener = newListener;
+    },
+    async emitSamples(samples) {
+      if (device.getState().isTrackingLocation) await listener?.(samples);
+    },
+  };
+}
+
+export interface FakeHeartRateSource extends HeartRateSource {
+  /** Writes to the health store, as a watch does. */
+  addReadings(readings: HeartRateReading[]): void;
+}
+
+export function createFakeHeartRateSource(device: FakeDevice): FakeHeartRateSource {
+  const storedReadings: HeartRateReading[] = [];
+  return {
+    getPermission: async () => device.getState().heartRatePermission,
+    async requestPermission() {
+      if (device.getState().heartRatePermission === 'undetermined') {
+        device.setState({ heartRatePermission: 'granted' });
+      }
+      return device.getState().heartRatePermission;
+    },
+    getReadings: async (fromMs, toMs) =>
+      storedReadings.filter(({ timestampMs }) => timestampMs >= fromMs && timestampMs <= toMs),
+    addReadings(readings) {
+      storedReadings.push(...readings);
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import type { PermissionStatus } from './common';
+
+export interface HeartRateReading {
+  timestampMs: number;
+  heartRateBpm: number;
+}
+
+/** `unavailable` means that the device has no health store. */
+export type HeartRatePermission = PermissionStatus | 'unavailable';
+
+export interface HeartRateSource {
+  getPermission(): Promise<HeartRatePermission>;
+  requestPermission(): Promise<HeartRatePermission>;
+  /** Readings that the watch has delivered so far, oldest first. Requires permission `granted`. */
+  getReadings(fromMs: number, toMs: number): Promise<HeartRateReading[]>;
+}

@@ -1,0 +1,34 @@
+import type { PermissionStatus } from './common';
+
+export interface Voice {
+  /** The coach's voice choice, which the adapter maps to an installed voice. */
+  voiceId: string;
+  rate: number;
+  pitch: number;
+}
+
+export interface SpeechSynthesizer {
+  /** Resolves when the utterance ends or is stopped. It may never settle, so callers set a deadline. */
+  speakText(text: string, voice: Voice): Promise<void>;
+  stopSpeaking(): Promise<void>;
+}
+
+/** Whether speech can be recognized on the device. Network recognition is never used. */
+export type RecognitionSupport = 'supported' | 'model_missing' | 'unsupported';
+
+export interface SpeechRecognizer {
+  getMicrophonePermission(): Promise<PermissionStatus>;
+  requestMicrophonePermission(): Promise<PermissionStatus>;
+  getSupport(): Promise<RecognitionSupport>;
+  /** May resolve before the download completes; check `getSupport` again. */
+  downloadModel(): Promise<void>;
+  /**
+   * Records until `stopRecognition` or until the recognizer ends by itself. Resolves with the
+   * transcript (empty if nothing was heard) after the playback audio category is restored.
+   */
+  recognizeSpeech(): Promise<string>;
+  /** Ends the recording and lets the recognizer deliver its final transcript. */
+  stopRecognition(): void;
+  /** Ends the recording and discards its transcript. */
+  abortRecognition(): void;
+}
