@@ -1,0 +1,106 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { Course, LatLon } from '../../api/types.gen';
+import { useServices } from '../../hooks/useServices';
+import type { MapPadding, MapViewProps } from '../../platform/map';
+import { colors, spacing } from '../../theme';
+import { StatusPill } from '../ui';
+import { createUniformPadding } from './projection';
+import {
+  buildAidMarkers,
+  buildCourseLines,
+  buildEndpointMarkers,
+  buildRouteLine,
+  toMapMarker,
+  type CourseMarker,
+} from './scene';
+import { SvgMap } from './SvgMap';
+
+const DEFAULT_PADDING = createUniformPadding(spacing.xxl);
+const OUTLINE_LABEL_CLEARANCE = 24;
+
+interface CourseMapProps {
+  course?: Course | null;
+  /** A recorded track; drawn when there is no `course`. */
+  route?: LatLon[];
+  /** Dims the course beyond this distance. */
+  coveredDistanceM?: number;
+  hasAidMarkers?: boolean;
+  /** Where labels would overlap, earlier markers keep theirs. */
+  markers?: CourseMarker[];
+  /** Space to leave free for controls that lie on the map. */
+  padding?: Partial<MapPadding>;
+  /** Allows panning and zooming on a tiled map. */
+  isInteractive?: boolean;
+  onPressCoordinate?: (coordinate: LatLon) => void;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Draws on the platform's tiled map, or as plain SVG when there is none or it fails to load. */
+export function CourseMap({
+  course,
+  route,
+  coveredDistanceM,
+  hasAidMarkers = false,
+  markers = [],
+  padding,
+  isInteractive = false,
+  onPressCoordinate,
+  accessibilityLabel = 'Course map',
+  style,
+}: CourseMapProps): ReactElement {
+  const { MapView } = useServices().platform.map;
+  const [hasLoadError, setHasLoadError] = useState(false);
+  const isOutline = course?.geometry === 'outline';
+
+  const lines = useMemo(() => {
+    if (course) return buildCourseLines(course, coveredDistanceM);
+    return route && route.length > 1 ? [buildRouteLine(route)] : [];
+  }, [course, route, coveredDistanceM]);
+
+  const { bottom, ...otherPadding } = { ...DEFAULT_PADDING, ...padding };
+  const viewProps: MapViewProps = {
+    lines,
+    markers: [
+      ...(course && hasAidMarkers ? buildAidMarkers(course) : []),
+      ...buildEndpointMarkers(course?.points ?? route ?? []),
+      ...markers,
+    ].map(toMapMarker),
+    padding: { ...otherPadding, bottom: bottom + (isOutline ? OUTLINE_LABEL_CLEARANCE : 0) },
+    isInteractive,
+    onPressCoordinate,
+  };
+
+  return (
+    <View style={[styles.map, style]}>
+      <View accessible role="img" aria-label={accessibilityLabel} style={StyleSheet.absoluteFill}>
+        {MapView && !hasLoadError ? (
+          <MapView {...viewProps} onLoadError={() => setHasLoadError(true)} />
+        ) : (
+          <SvgMap {...viewProps} />
+        )}
+      </View>
+      {isOutline && (
+        <StatusPill
+          label="Outline, not the exact route"
+          icon="analytics-outline"
+          style={[
+            styles.outlineLabel,
+            { bottom: Math.max(spacing.xs, bottom - OUTLINE_LABEL_CLEARANCE) },
+          ]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { overflow: 'hidden', backgroundColor: colors.mapGround },
+  outlineLabel: {
+    position: 'absolute',
+    alignSelf: 'center',
+    backgroundColor: colors.overlay,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,125 @@
+import { useId, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Svg, { Circle, Defs, Pattern, Rect } from 'react-native-svg';
+import { useLayoutSize } from '../../hooks/useLayout';
+import type { MapMarker, MapViewProps } from '../../platform/map';
+import { colors, radii, spacing } from '../../theme';
+import { Text } from '../ui';
+import { LABEL_HEIGHT, LABEL_OFFSET, MAX_LABEL_WIDTH, positionLabels } from './labelLayout';
+import { LineShape, MarkerShape } from './MapShapes';
+import { fitProjection, type MapProjection } from './projection';
+
+const DOT_SPACING = 20;
+const STROKE_WIDTH = 3.5;
+
+/** A map that needs no tiles: lines and markers on a dotted ground. */
+export function SvgMap({ lines, markers, padding, onPressCoordinate }: MapViewProps): ReactElement {
+  const [size, handleLayout] = useLayoutSize();
+  const { top, right, bottom, left } = padding;
+  // Markers move every second, so they decide the view only on a map without lines.
+  const fittedMarkers = lines.length === 0 ? markers : null;
+
+  const projection = useMemo(() => {
+    const coordinates =
+      fittedMarkers?.map((marker) => marker.coordinate) ??
+      lines.flatMap((line) => line.coordinates);
+    return size && fitProjection(coordinates, { ...size, padding: { top, right, bottom, left } });
+  }, [lines, fittedMarkers, size, top, right, bottom, left]);
+
+  const tap = Gesture.Tap()
+    .withTestId('map-tap')
+    .enabled(onPressCoordinate !== undefined)
+    .runOnJS(true)
+    .onStart((event) => {
+      if (projection) onPressCoordinate?.(projection.toCoordinate(event));
+    });
+
+  return (
+    <GestureDetector gesture={tap} touchAction="pan-y">
+      <View
+        testID="svg-map"
+        collapsable={false}
+        onLayout={handleLayout}
+        style={StyleSheet.absoluteFill}
+      >
+        {size && (
+          <Svg width={size.width} height={size.height}>
+            <DottedGround />
+            {projection &&
+              lines.map((line) => (
+                <LineShape
+                  key={line.id}
+                  line={line}
+                  projection={projection}
+                  strokeWidth={STROKE_WIDTH}
+                />
+              ))}
+            {projection &&
+              markers.map((marker) => (
+                <MarkerShape key={marker.id} marker={marker} projection={projection} />
+              ))}
+          </Svg>
+        )}
+        {size && projection && (
+          <MarkerLabels markers={markers} projection={projection} mapWidth={size.width} />
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+function DottedGround(): ReactElement {
+  const patternId = useId();
+  return (
+    <>
+      <Defs>
+        <Pattern
+          id={patternId}
+          width={DOT_SPACING}
+          height={DOT_SPACING}
+          patternUnits="userSpaceOnUse"
+        >
+          <Circle cx={DOT_SPACING / 2} cy={DOT_SPACING / 2} r={1} fill={colors.border} />
+        </Pattern>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
+    </>
+  );
+}
+
+interface MarkerLabelsProps {
+  markers: MapMarker[];
+  projection: MapProjection;
+  mapWidth: number;
+}
+
+function MarkerLabels({ markers, projection, mapWidth }: MarkerLabelsProps): ReactElement[] {
+  const anchors = markers.flatMap(({ id, label, coordinate }) =>
+    label ? [{ id, text: label, ...projection.toPixel(coordinate) }] : [],
+  );
+  return positionLabels(anchors, mapWidth).map(({ id, text, x, y, side }) => {
+    const edge =
+      side === 'right' ? { left: x + LABEL_OFFSET } : { right: mapWidth - x + LABEL_OFFSET };
+    return (
+      <View key={id} style={[styles.label, edge, { top: y - LABEL_HEIGHT / 2 }]}>
+        <Text variant="micro" color={colors.text} numberOfLines={1}>
+          {text}
+        </Text>
+      </View>
+    );
+  });
+}
+
+const styles = StyleSheet.create({
+  label: {
+    position: 'absolute',
+    justifyContent: 'center',
+    height: LABEL_HEIGHT,
+    maxWidth: MAX_LABEL_WIDTH,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.overlay,
+    pointerEvents: 'none',
+  },
+});

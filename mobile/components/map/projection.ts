@@ -1,0 +1,72 @@
+import simplify from 'simplify-js';
+import type { LatLon } from '../../api/types.gen';
+import { createLocalProjection, offsetPosition, type Vector } from '../../lib/geo';
+import type { MapPadding } from '../../platform/map';
+
+/** A lone marker or a few steps of a route are not magnified beyond this extent. */
+const MIN_EXTENT_M = 200;
+const SIMPLIFY_TOLERANCE_PX = 0.6;
+
+interface Viewport {
+  width: number;
+  height: number;
+  padding: MapPadding;
+}
+
+export interface MapProjection {
+  toPixel(coordinate: LatLon): Vector;
+  toCoordinate(pixel: Vector): LatLon;
+}
+
+function getExtent(values: number[]): { center: number; length: number } {
+  const min = values.reduce((a, b) => Math.min(a, b));
+  const max = values.reduce((a, b) => Math.max(a, b));
+  return { center: (min + max) / 2, length: Math.max(max - min, MIN_EXTENT_M) };
+}
+
+/** Centers `coordinates` within the viewport's padding, north up. Null without coordinates. */
+export function fitProjection(
+  coordinates: readonly LatLon[],
+  { width, height, padding }: Viewport,
+): MapProjection | null {
+  const [origin] = coordinates;
+  if (!origin) return null;
+
+  const toMeters = createLocalProjection(origin);
+  const positions = coordinates.map(toMeters);
+  const east = getExtent(positions.map(({ x }) => x));
+  const north = getExtent(positions.map(({ y }) => y));
+
+  const innerWidth = Math.max(1, width - padding.left - padding.right);
+  const innerHeight = Math.max(1, height - padding.top - padding.bottom);
+  const pixelsPerM = Math.min(innerWidth / east.length, innerHeight / north.length);
+  const centerX = padding.left + innerWidth / 2;
+  const centerY = padding.top + innerHeight / 2;
+
+  return {
+    toPixel(coordinate) {
+      const { x, y } = toMeters(coordinate);
+      return {
+        x: centerX + (x - east.center) * pixelsPerM,
+        y: centerY - (y - north.center) * pixelsPerM,
+      };
+    },
+    toCoordinate({ x, y }) {
+      return offsetPosition(origin, {
+        x: east.center + (x - centerX) / pixelsPerM,
+        y: north.center - (y - centerY) / pixelsPerM,
+      });
+    },
+  };
+}
+
+export function createUniformPadding(padding: number): MapPadding {
+  return { top: padding, right: padding, bottom: padding, left: padding };
+}
+
+/** SVG path data for a line, without the vertices that make no visible difference. */
+export function buildLinePath(coordinates: readonly LatLon[], projection: MapProjection): string {
+  return simplify(coordinates.map(projection.toPixel), SIMPLIFY_TOLERANCE_PX)
+    .map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`)
+    .join('');
+}

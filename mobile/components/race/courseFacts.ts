@@ -1,0 +1,10 @@
+import type { Course, Hill, Poi } from '../../api/types.gen';
+
+export function getHardestHill(course: Course): Hill | undefined {
+  return course.hills.find((hill) => hill.isHardest);
+}
+
+/** Every station that has water: water stops and full aid stations. */
+export function getWaterStations(course: Course): Poi[] {
+  return course.pois.filter(({ kind }) => kind === 'water' || kind === 'aid');
+}

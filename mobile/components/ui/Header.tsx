@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes, spacing } from '../../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface HeaderProps {
+  title?: string;
+  trailing?: ReactNode;
+  /** Gives the back button an opaque ground, for a header that lies on a map. */
+  isOverlay?: boolean;
+}
+
+/** The bar of a pushed screen: a back button, a centered title and an optional control. */
+export function Header({ title, trailing, isOverlay = false }: HeaderProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.bar}>
+      <IconButton
+        icon="chevron-back"
+        label="Back"
+        variant={isOverlay ? 'overlay' : 'neutral'}
+        onPress={() => navigation.goBack()}
+      />
+      {title ? (
+        <Text
+          variant="headline"
+          role="heading"
+          align="center"
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+      ) : null}
+      <View style={styles.trailing}>{trailing}</View>
+    </View>
+  );
+}
+
+interface ScreenTitleProps {
+  title: string;
+  subtitle?: string;
+  trailing?: ReactNode;
+}
+
+export function ScreenTitle({ title, subtitle, trailing }: ScreenTitleProps): ReactElement {
+  return (
+    <View style={styles.screenTitle}>
+      <View style={styles.bar}>
+        <Text variant="title" role="heading" style={styles.title}>
+          {title}
+        </Text>
+        {trailing}
+      </View>
+      {subtitle ? <Text color={colors.textSecondary}>{subtitle}</Text> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    pointerEvents: 'box-none',
+  },
+  title: { flex: 1 },
+  trailing: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    minWidth: sizes.touchTarget,
+  },
+  screenTitle: { marginBottom: spacing.lg },
+});

@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes, spacing } from '../../theme';
+import { Icon, IconDisc, type IconName } from './Icon';
+import { SpringPressable } from './SpringPressable';
+import { Text } from './Text';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  titleColor?: string;
+  icon?: IconName;
+  iconColor?: string;
+  /** Shown in place of the icon disc, such as a route thumbnail. */
+  leading?: ReactNode;
+  /** Defaults to a chevron when the row can be pressed; null hides it. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  hasDivider?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  titleColor,
+  icon,
+  iconColor,
+  leading = icon && <IconDisc name={icon} color={iconColor} />,
+  onPress,
+  trailing = onPress && <Icon name="chevron-forward" color={colors.textSecondary} />,
+  hasDivider = true,
+  accessibilityLabel,
+}: ListRowProps): ReactElement {
+  const rowStyle = [styles.row, hasDivider && styles.divider];
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <Text variant="headline" color={titleColor} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </View>
+      {trailing}
+    </>
+  );
+
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
+  return (
+    <SpringPressable aria-label={accessibilityLabel} onPress={() => onPress()} style={rowStyle}>
+      {content}
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.button,
+    paddingVertical: 10,
+  },
+  divider: { borderBottomWidth: 1, borderBottomColor: colors.divider },
+  text: { flex: 1, gap: 1 },
+});

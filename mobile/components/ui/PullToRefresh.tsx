@@ -1,0 +1,31 @@
+import { useState, type ReactElement } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
+import { useIsOnline } from '../../hooks/data/useSyncStatus';
+import { colors } from '../../theme';
+
+interface PullToRefreshProps extends Omit<RefreshControlProps, 'refreshing' | 'onRefresh'> {
+  onRefresh: () => Promise<unknown>;
+}
+
+/** A `refreshControl` that spins until the promise of `onRefresh` settles. */
+export function PullToRefresh({ onRefresh, ...controlProps }: PullToRefreshProps): ReactElement {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const isOnline = useIsOnline();
+
+  function handleRefresh(): void {
+    setIsRefreshing(true);
+    void onRefresh().finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <RefreshControl
+      // An offline refetch is paused until the connection returns, which may take hours.
+      refreshing={isRefreshing && isOnline}
+      onRefresh={handleRefresh}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.overlay}
+      {...controlProps}
+    />
+  );
+}

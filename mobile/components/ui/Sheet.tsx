@@ -1,0 +1,126 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useScreenInsets } from '../../hooks/useLayout';
+import { colors, motion, opacities, radii, spacing } from '../../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+const ANIMATION_CONFIG = { duration: motion.normalMs };
+
+interface SheetProps {
+  isOpen: boolean;
+  /** Called for a swipe down, a backdrop tap, the close button and Android's back button. */
+  onClose: () => void;
+  title: string;
+  children: ReactNode;
+}
+
+/** A modal bottom sheet as tall as its content. The content is mounted only while it shows. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const { isOpen } = props;
+  const [isMounted, setIsMounted] = useState(isOpen);
+  if (isOpen && !isMounted) setIsMounted(true);
+
+  useEffect(() => {
+    if (isOpen || !isMounted) return;
+    const timer = setTimeout(() => setIsMounted(false), ANIMATION_CONFIG.duration);
+    return () => clearTimeout(timer);
+  }, [isOpen, isMounted]);
+
+  if (!isMounted) return null;
+  return (
+    <Portal>
+      <SheetPanel {...props} />
+    </Portal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={opacities.backdrop}
+    />
+  );
+}
+
+function SheetPanel({ isOpen, onClose, title, children }: SheetProps): ReactElement {
+  const sheetRef = useRef<BottomSheet>(null);
+  const insets = useScreenInsets();
+
+  useEffect(() => {
+    if (isOpen) sheetRef.current?.expand();
+    else sheetRef.current?.close();
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (!isOpen) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen, onClose]);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      aria-hidden={!isOpen}
+      style={[styles.fill, !isOpen && styles.closing]}
+    >
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={styles.fill}
+      >
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          enablePanDownToClose
+          topInset={insets.top}
+          animationConfigs={ANIMATION_CONFIG}
+          backdropComponent={Backdrop}
+          backgroundStyle={styles.background}
+          handleIndicatorStyle={styles.handle}
+          onClose={isOpen ? onClose : undefined}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom: insets.bottom + spacing.sm }]}>
+              <View style={styles.header}>
+                <Text variant="subheading" role="heading" style={styles.fill}>
+                  {title}
+                </Text>
+                <IconButton icon="close" label="Close" onPress={onClose} />
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  closing: { pointerEvents: 'none' },
+  background: {
+    backgroundColor: colors.sheet,
+    borderRadius: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  handle: { width: 36, backgroundColor: colors.inactive },
+  content: { gap: spacing.md, paddingHorizontal: spacing.screen },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});

@@ -1,0 +1,69 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'style' | 'ref'> {
+  label: string;
+  errorMessage?: string;
+  hint?: string;
+  ref?: Ref<NativeTextInput>;
+}
+
+export function TextField({
+  label,
+  errorMessage,
+  hint,
+  secureTextEntry,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const [isRevealed, setIsRevealed] = useState(false);
+  return (
+    <View style={styles.field}>
+      <Text variant="label" aria-hidden>
+        {label}
+      </Text>
+      <View style={styles.inputRow}>
+        <TextInput
+          mode="outlined"
+          aria-label={label}
+          error={Boolean(errorMessage)}
+          keyboardAppearance="dark"
+          secureTextEntry={secureTextEntry && !isRevealed}
+          style={styles.input}
+          contentStyle={secureTextEntry && styles.secureContent}
+          outlineStyle={styles.outline}
+          {...inputProps}
+        />
+        {secureTextEntry && (
+          <View style={styles.revealButton}>
+            <IconButton
+              variant="plain"
+              icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+              label={isRevealed ? 'Hide characters' : 'Show characters'}
+              color={colors.textSecondary}
+              onPress={() => setIsRevealed(!isRevealed)}
+            />
+          </View>
+        )}
+      </View>
+      {errorMessage ? (
+        <Text variant="caption" role="alert" aria-live="polite" color={colors.error}>
+          {errorMessage}
+        </Text>
+      ) : null}
+      {hint && !errorMessage ? <Text variant="caption">{hint}</Text> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  inputRow: { justifyContent: 'center' },
+  input: { backgroundColor: colors.surface, height: 52 },
+  secureContent: { paddingRight: sizes.button },
+  outline: { borderRadius: radii.md },
+  revealButton: { position: 'absolute', right: spacing.xs },
+});
