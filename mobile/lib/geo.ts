@@ -1,7 +1,7 @@
 import CheapRuler from 'cheap-ruler';
 
 import type { LatLon } from '../api/types.gen';
-import { interpolate } from './math';
+import { clamp, interpolate } from './math';
 
 /** Meters east (`x`) and north (`y`) in a local plane. */
 export interface Vector {
@@ -66,8 +66,7 @@ export function projectOntoSegment(
   const pointY = point.y - start.y;
   const squaredLength = segmentX * segmentX + segmentY * segmentY;
   const dotProduct = pointX * segmentX + pointY * segmentY;
-  const fraction =
-    dotProduct <= 0 ? 0 : dotProduct >= squaredLength ? 1 : dotProduct / squaredLength;
+  const fraction = squaredLength === 0 ? 0 : clamp(dotProduct / squaredLength, 0, 1);
   const x = pointX - segmentX * fraction;
   const y = pointY - segmentY * fraction;
   return { fraction, offsetM: Math.sqrt(x * x + y * y) };

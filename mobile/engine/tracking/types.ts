@@ -1,11 +1,14 @@
-import type { Hill, LatLon, Poi, Split } from '../../api/types.gen';
+import type { Hill, LatLon, Poi } from '../../api/types.gen';
 import type { Units } from '../../lib/units';
 import type { FinishProjection } from '../pacing/projection';
+import type { CompletedSplit } from '../pacing/splits';
+import type { RunContext } from './context';
+import type { Motion } from './gait';
+import type { RunSample } from './samples';
 import type { TrackingState } from './state';
 
 export type RunStatus = TrackingState['status'];
 export type PauseCause = 'auto' | 'manual';
-export type Motion = 'stopped' | 'walking' | 'running';
 export type SignalQuality = 'searching' | 'good' | 'weak' | 'lost';
 
 /** One GPS fix. A null or absent value is unknown. */
@@ -14,14 +17,6 @@ export interface LocationSample extends LatLon {
   accuracyM: number | null;
   speedMps?: number | null;
   altitudeM?: number | null;
-}
-
-/** An accepted fix with the run's totals at that time. The phone stores these. */
-export interface RunSample extends Required<LocationSample> {
-  hr: number | null;
-  moving: boolean;
-  distanceM: number;
-  timerSec: number;
 }
 
 export type TrackingEvent =
@@ -34,11 +29,6 @@ export type TrackingEvent =
   | { type: 'goalChange'; timestampMs: number; goalTimeSec: number | null }
   | { type: 'markerCorrection'; timestampMs: number; units: Units }
   | { type: 'heartRate'; timestampMs: number; heartRateBpm: number };
-
-export interface CompletedSplit extends Split {
-  /** The run's timer at the end of the split. */
-  timerSec: number;
-}
 
 export type TrackingTransition =
   | { type: 'started'; cause: 'manual' | 'startLine' }
@@ -59,13 +49,19 @@ export type TrackingTransition =
   | { type: 'finished'; cause: 'manual' | 'finishLine'; isComplete: boolean }
   | { type: 'abandoned' };
 
-export interface TrackingUpdate {
+export interface TrackingResult {
   state: TrackingState;
   transitions: TrackingTransition[];
+  /** The sample to store, if the event was an accepted fix of a started run. */
+  sample: RunSample | null;
 }
 
-export interface TrackingResult extends TrackingUpdate {
-  sample: RunSample | null;
+/**
+ * The result under construction. `state` is a shallow copy: the reducer's steps assign its fields
+ * and never modify the objects that those fields hold.
+ */
+export interface TrackingDraft extends TrackingResult {
+  context: RunContext;
 }
 
 export interface UpcomingPoi {

@@ -1,0 +1,87 @@
+import { z } from 'zod';
+
+import { clamp } from '../../lib/math';
+import { getPaceSecPerKm } from '../../lib/units';
+import { getClimbTotals, type GradeSegment } from '../course/grades';
+
+/** 10 s/km for each 1% of grade: 1% over 1 km is 10 m of gain. */
+const CLIMB_SEC_PER_GAIN_M = 1;
+/** On a course that is nearly all climb, the rest cannot recover the whole allowance. */
+const MAX_RECOVERY_FRACTION = 0.2;
+/** A negative split starts this much slower than target pace and ends this much faster. */
+const NEGATIVE_SPLIT_FRACTION = 0.015;
+const PACE_INTERVAL_M = 1;
+
+export const pacingStrategySchema = z.enum(['even', 'negative']);
+export type PacingStrategy = z.infer<typeof pacingStrategySchema>;
+
+/** A finish time, with the point of the race at which it was set. */
+export const goalSchema = z.object({
+  timeSec: z.number(),
+  startDistM: z.number(),
+  startElapsedSec: z.number(),
+});
+export type Goal = z.infer<typeof goalSchema>;
+
+export interface PacePlan {
+  goal: Goal;
+  strategy: PacingStrategy;
+  distanceM: number;
+  grades: readonly GradeSegment[];
+}
+
+export function createStartGoal(timeSec: number): Goal {
+  return { timeSec, startDistM: 0, startElapsedSec: 0 };
+}
+
+export function getTargetPaceSecPerKm({ goal, distanceM }: PacePlan): number {
+  return getPaceSecPerKm(distanceM - goal.startDistM, goal.timeSec - goal.startElapsedSec);
+}
+
+/** The planned elapsed time at `distM`. At the finish it equals the goal. */
+export function getPlannedTimeSec(plan: PacePlan, distM: number): number {
+  const { goal, distanceM } = plan;
+  const fraction =
+    getUnscaledDurationSec(plan, clamp(distM, goal.startDistM, distanceM)) /
+    getUnscaledDurationSec(plan, distanceM);
+  return goal.startElapsedSec + fraction * (goal.timeSec - goal.startElapsedSec);
+}
+
+/** Whole seconds, rounded so that consecutive durations sum to the goal. */
+export function getPlannedDurationSec(
+  plan: PacePlan,
+  startDistM: number,
+  endDistM: number,
+): number {
+  return (
+    Math.round(getPlannedTimeSec(plan, endDistM)) - Math.round(getPlannedTimeSec(plan, startDistM))
+  );
+}
+
+export function getPlannedPaceSecPerKm(plan: PacePlan, distM: number): number {
+  const startDistM = clamp(distM, plan.goal.startDistM, plan.distanceM - PACE_INTERVAL_M);
+  const durationSec =
+    getPlannedTimeSec(plan, startDistM + PACE_INTERVAL_M) - getPlannedTimeSec(plan, startDistM);
+  return getPaceSecPerKm(PACE_INTERVAL_M, durationSec);
+}
+
+/** The time from the goal's start to `distM`. It needs scaling only if recovery is at its limit. */
+function getUnscaledDurationSec(plan: PacePlan, distM: number): number {
+  const { goal, grades } = plan;
+  const totalM = plan.distanceM - goal.startDistM;
+  const coveredM = distM - goal.startDistM;
+  const targetSecPerM = (goal.timeSec - goal.startElapsedSec) / totalM;
+
+  const allClimbs = getClimbTotals(grades, goal.startDistM, plan.distanceM);
+  const recoverySecPerM = Math.min(
+    (allClimbs.gainM * CLIMB_SEC_PER_GAIN_M) / Math.max(totalM - allClimbs.lengthM, 1),
+    targetSecPerM * MAX_RECOVERY_FRACTION,
+  );
+  const climbs = getClimbTotals(grades, goal.startDistM, distM);
+  const allowanceSec = climbs.gainM * CLIMB_SEC_PER_GAIN_M;
+  const recoverySec = (coveredM - climbs.lengthM) * recoverySecPerM;
+
+  const splitFraction = plan.strategy === 'negative' ? NEGATIVE_SPLIT_FRACTION : 0;
+  const baseSec = targetSecPerM * coveredM * (1 + splitFraction * (1 - coveredM / totalM));
+  return baseSec + allowanceSec - recoverySec;
+}

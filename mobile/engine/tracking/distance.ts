@@ -1,0 +1,96 @@
+import { clamp } from '../../lib/math';
+import { METERS_PER_UNIT, type Units } from '../../lib/units';
+import type { RoutePoint } from '../course/lookup';
+import { matchCoursePosition, widenMatchWindow } from '../course/matching';
+import type { RunContext } from './context';
+import type { Fix } from './sampleFilter';
+import { isActive, type TrackingState } from './state';
+import { getHeading } from './track';
+import type { TrackingDraft } from './types';
+
+/** While it converges to the course position, the distance advances at these multiples of GPS. */
+const MIN_CONVERGENCE_RATE = 0.5;
+const MAX_CONVERGENCE_RATE = 2;
+/** A runner who tapped Start this far behind the line is not yet off course. */
+const MAX_START_APPROACH_M = 1000;
+
+export interface Step {
+  fix: Fix;
+  /** The odometer's change; negative when a stop removes drift. */
+  distanceM: number;
+  /** The duration of the signal gap that this fix ends, or 0. */
+  gapSec: number;
+}
+
+export function advanceDistance(draft: TrackingDraft, step: Step): void {
+  const { state } = draft;
+  const { route } = draft.context;
+  if (state.setup.mode === 'quick' && state.pause?.cause === 'manual') return;
+
+  if (route && step.gapSec > 0) state.match = widenMatchWindow(state.match, step.gapSec);
+  if (route && !state.movement.stopCenter) {
+    advanceOnRoute(state, step, route);
+    updateOffCourse(draft);
+  } else {
+    shiftDistance(state, step.distanceM);
+  }
+}
+
+export function canCorrectDistance(state: TrackingState, { course, route }: RunContext): boolean {
+  return course !== null && route === null && isActive(state);
+}
+
+/** The kilometer or mile marker nearest to `distanceM`; null where that is the start. */
+export function getNearestMarkerDistM(distanceM: number, units: Units): number | null {
+  const markerIndex = Math.round(distanceM / METERS_PER_UNIT[units]);
+  return markerIndex > 0 ? markerIndex * METERS_PER_UNIT[units] : null;
+}
+
+export function correctDistance(draft: TrackingDraft, units: Units): void {
+  const { state, context } = draft;
+  if (!context.course || !canCorrectDistance(state, context)) return;
+  const distanceM = getNearestMarkerDistM(state.match.distM, units);
+  if (distanceM === null || distanceM > context.course.distanceM) return;
+  state.distanceM = distanceM;
+  state.match = { ...state.match, distM: distanceM };
+  draft.transitions.push({ type: 'distanceCorrected', distanceM });
+}
+
+function shiftDistance(state: TrackingState, changeM: number): void {
+  state.match = { ...state.match, distM: Math.max(state.match.distM + changeM, 0) };
+  if (state.pause?.cause !== 'manual') state.distanceM = Math.max(state.distanceM + changeM, 0);
+}
+
+function advanceOnRoute(state: TrackingState, step: Step, route: readonly RoutePoint[]): void {
+  const { match: previous, lastTotals } = state;
+  const { track } = state.movement;
+  const averageSpeedMps = lastTotals.distanceM / Math.max(lastTotals.timerSec, 1);
+  const input = {
+    position: step.fix,
+    heading: getHeading(track),
+    noiseM: track.noiseM,
+    stepM: step.distanceM,
+    expectedStepM: Math.max(step.distanceM, averageSpeedMps * step.gapSec),
+  };
+  state.match = matchCoursePosition(previous, input, route);
+  if (state.pause?.cause === 'manual') return;
+
+  const { distM } = state.match;
+  if (previous.status === 'reacquiring') {
+    state.distanceM = distM;
+    return;
+  }
+  const minStepM = clamp(distM - previous.distM, 0, step.distanceM) * MIN_CONVERGENCE_RATE;
+  const maxStepM = step.distanceM * MAX_CONVERGENCE_RATE;
+  state.distanceM += clamp(distM - state.distanceM, minStepM, maxStepM);
+}
+
+function updateOffCourse({ state, transitions }: TrackingDraft): void {
+  state.hasMatchedRoute ||= state.match.status === 'onRoute';
+  const isOffCourse =
+    state.match.status === 'offCourse' &&
+    (state.hasMatchedRoute || state.distanceM > MAX_START_APPROACH_M);
+  if (isOffCourse === state.isOffCourse) return;
+  state.isOffCourse = isOffCourse;
+  transitions.push({ type: isOffCourse ? 'offCourse' : 'backOnCourse' });
+}

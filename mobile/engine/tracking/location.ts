@@ -1,0 +1,63 @@
+import { createLocalProjection, type Vector } from '../../lib/geo';
+import { MS_PER_SEC } from '../../lib/units';
+import { getLastSignalMs } from './clock';
+import { advanceDistance } from './distance';
+import { pauseRun, resumeRun } from './lifecycle';
+import { updateMovement } from './movement';
+import { applyFinishLine, applyStartLine } from './raceLines';
+import { recordSample } from './recording';
+import { filterSample, type Fix } from './sampleFilter';
+import { SIGNAL_TIMEOUT_MS } from './track';
+import type { LocationSample, TrackingDraft } from './types';
+
+const PAUSE_REMINDER_DISTANCE_M = 50;
+
+/** Takes one location sample through the filter, the odometer, the course and the splits. */
+export function applyLocation(draft: TrackingDraft, sample: LocationSample): void {
+  const { state } = draft;
+  if (state.startedAtMs !== null && sample.timestampMs < state.startedAtMs) return;
+
+  const previousFix = state.filter.lastFix;
+  const intervalMs = sample.timestampMs - getLastSignalMs(state);
+  const { filter, fix, isReanchored } = filterSample(state.filter, sample);
+  state.filter = filter;
+  if (!fix) return;
+
+  if (state.isSignalLost) {
+    state.isSignalLost = false;
+    draft.transitions.push({ type: 'signalRestored' });
+  }
+  // A position error that jumps across the start line is not a crossing.
+  if (isReanchored) state.startApproach = null;
+  if (applyStartLine(draft, fix)) return recordSample(draft, fix);
+  if (state.status === 'corral') return;
+
+  const step = previousFix && !isReanchored ? createLocalProjection(previousFix)(fix) : null;
+  applyStep(draft, fix, step, intervalMs > SIGNAL_TIMEOUT_MS ? intervalMs / MS_PER_SEC : 0);
+  applyFinishLine(draft, fix);
+  recordSample(draft, fix);
+}
+
+function applyStep(draft: TrackingDraft, fix: Fix, step: Vector | null, gapSec: number): void {
+  const { state } = draft;
+  const previous = state.movement;
+  state.movement = updateMovement(previous, fix, step);
+  const distanceM = state.movement.odometer.distanceM - previous.odometer.distanceM;
+  updatePause(draft, distanceM);
+  advanceDistance(draft, { fix, distanceM, gapSec });
+}
+
+function updatePause(draft: TrackingDraft, stepM: number): void {
+  const { state } = draft;
+  const { pause, movement } = state;
+  if (!pause) {
+    if (movement.stopCenter) pauseRun(draft, 'auto', movement.changedAtMs);
+  } else if (pause.cause === 'auto') {
+    if (!movement.stopCenter) resumeRun(draft, 'auto', movement.changedAtMs);
+  } else if (!pause.hasReminded) {
+    const movedM = pause.movedM + stepM;
+    const hasReminded = movedM >= PAUSE_REMINDER_DISTANCE_M;
+    state.pause = { ...pause, movedM, hasReminded };
+    if (hasReminded) draft.transitions.push({ type: 'movingWhilePaused' });
+  }
+}

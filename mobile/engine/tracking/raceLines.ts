@@ -1,0 +1,76 @@
+import { getDistanceM } from '../../lib/geo';
+import { MS_PER_SEC } from '../../lib/units';
+import { detectStartCrossing, type StartCrossing, type StartLine } from '../course/startLine';
+import { MAX_WALKING_SPEED_MPS } from './gait';
+import { beginRun, finishRun, isRunComplete } from './lifecycle';
+import { getCurrentSpeedMps } from './movement';
+import type { Fix } from './sampleFilter';
+import type { TrackingState } from './state';
+import type { TrackingDraft } from './types';
+
+const MAX_RESTART_PROGRESS_M = 1000;
+/** Ends restarts on a changed course that never matches and stays near the start. */
+const MAX_WARM_UP_DISTANCE_M = 3000;
+/** A crossing this soon after Start was tapped is the same start. */
+const MIN_RESTART_INTERVAL_MS = 5000;
+/** A runner matched beyond this at the start line is on a route that passes it again. */
+const MAX_RESTART_DIST_M = 200;
+/** The run finishes this close to the line, in case the last fix falls just short of it. */
+const FINISH_TOLERANCE_M = 10;
+const FINISH_RADIUS_M = 25;
+
+/** Starts or restarts the run at a forward crossing, and returns whether it did. */
+export function applyStartLine(draft: TrackingDraft, fix: Fix): boolean {
+  const { state } = draft;
+  const { startLine } = draft.context;
+  if (!startLine || state.hasLeftStart) return false;
+
+  const { approach, crossing } = detectStartCrossing(state.startApproach, fix, startLine);
+  state.startApproach = approach;
+  if (state.status === 'corral') {
+    if (!crossing) return false;
+    draft.transitions.push({ type: 'started', cause: 'startLine' });
+  } else {
+    state.hasLeftStart = hasLeftStart(state, fix, startLine);
+    if (state.hasLeftStart || !crossing || !isRestart(state, crossing)) return false;
+    draft.transitions.push({ type: 'restarted' });
+  }
+  beginRun(draft, crossing);
+  return true;
+}
+
+export function applyFinishLine(draft: TrackingDraft, fix: Fix): void {
+  const { state, context } = draft;
+  const { course } = context;
+  if (!course || state.status !== 'running' || !isRunComplete(state, context)) return;
+
+  const finish = course.points[course.points.length - 1];
+  if (!finish || state.match.status === 'reacquiring') return;
+  const isOnRoute = state.match.status === 'onRoute';
+  const remainingM = isOnRoute ? course.distanceM - state.match.distM : getDistanceM(fix, finish);
+  if (remainingM > (isOnRoute ? FINISH_TOLERANCE_M : FINISH_RADIUS_M)) return;
+
+  const speedMps = Math.max(getCurrentSpeedMps(state.movement) ?? 0, MAX_WALKING_SPEED_MPS);
+  state.distanceM = course.distanceM;
+  state.match = { ...state.match, distM: course.distanceM };
+  finishRun(
+    draft,
+    'finishLine',
+    fix.timestampMs + Math.round((remainingM / speedMps) * MS_PER_SEC),
+  );
+}
+
+function hasLeftStart(state: TrackingState, fix: Fix, startLine: StartLine): boolean {
+  const { distanceM, match } = state;
+  if (distanceM < MAX_RESTART_PROGRESS_M) return false;
+  return (
+    (match.status === 'onRoute' && match.distM >= MAX_RESTART_PROGRESS_M) ||
+    getDistanceM(fix, startLine.position) >= MAX_RESTART_PROGRESS_M ||
+    distanceM >= MAX_WARM_UP_DISTANCE_M
+  );
+}
+
+function isRestart({ match, startedAtMs }: TrackingState, crossing: StartCrossing): boolean {
+  const isPassingAgain = match.status === 'onRoute' && match.distM > MAX_RESTART_DIST_M;
+  return !isPassingAgain && crossing.timestampMs - (startedAtMs ?? 0) >= MIN_RESTART_INTERVAL_MS;
+}

@@ -1,0 +1,57 @@
+import { roundTo } from '../../lib/math';
+import type { Units } from '../../lib/units';
+import { recordPercentTimes } from '../pacing/percentTimes';
+import { findCompletedSplits, type TimedDistance } from '../pacing/splits';
+import { getTimerSec } from './clock';
+import { getSplitRules } from './goals';
+import { getHeartRateBpm } from './heartRate';
+import type { Fix } from './sampleFilter';
+import type { TrackingDraft } from './types';
+
+const STALE_SPLIT_AGE_SEC = 30;
+
+/**
+ * Emits the sample to store. Splits come from the same rounded totals that the sample carries,
+ * so the summary finds exactly the splits that were spoken.
+ */
+export function recordSample(draft: TrackingDraft, fix: Fix): void {
+  const { state } = draft;
+  const { course } = draft.context;
+  const totals = {
+    distanceM: roundTo(state.distanceM, 2),
+    timerSec: roundTo(getTimerSec(state, fix.timestampMs), 3),
+  };
+  recordSplits(draft, totals, 'km');
+  recordSplits(draft, totals, 'mi');
+  if (course) {
+    const { percentTimesSec, lastTotals } = state;
+    state.percentTimesSec = recordPercentTimes(
+      percentTimesSec,
+      lastTotals,
+      totals,
+      course.distanceM,
+    );
+  }
+  state.lastTotals = totals;
+  draft.sample = {
+    ...fix,
+    ...totals,
+    hr: getHeartRateBpm(state, fix.timestampMs),
+    moving: state.status !== 'paused',
+  };
+}
+
+function recordSplits(draft: TrackingDraft, totals: TimedDistance, units: Units): void {
+  const { state, context } = draft;
+  const rules = getSplitRules(state, context, units);
+  for (const split of findCompletedSplits(
+    state.lastSplit[units],
+    state.lastTotals,
+    totals,
+    rules,
+  )) {
+    state.lastSplit = { ...state.lastSplit, [units]: split };
+    const isStale = totals.timerSec - split.timerSec > STALE_SPLIT_AGE_SEC;
+    draft.transitions.push({ type: 'split', units, split, isStale });
+  }
+}

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import type { TrackSample } from '../../api/types.gen';
+
+/** An accepted fix with the run's totals at that time. The phone stores these. */
+export const runSampleSchema = z.object({
+  timestampMs: z.number(),
+  lat: z.number(),
+  lon: z.number(),
+  accuracyM: z.number().nullable(),
+  speedMps: z.number().nullable(),
+  altitudeM: z.number().nullable(),
+  hr: z.number().nullable(),
+  moving: z.boolean(),
+  distanceM: z.number(),
+  timerSec: z.number(),
+});
+export type RunSample = z.infer<typeof runSampleSchema>;
+
+/** Orders a batch by time. The sample filter then discards the duplicates. */
+export function sortSamples<Sample extends { timestampMs: number }>(
+  samples: readonly Sample[],
+): Sample[] {
+  return samples
+    .filter(({ timestampMs }) => Number.isFinite(timestampMs))
+    .sort((a, b) => a.timestampMs - b.timestampMs);
+}
+
+export function toTrackSample(sample: RunSample): TrackSample {
+  return {
+    t: new Date(sample.timestampMs).toISOString(),
+    lat: sample.lat,
+    lon: sample.lon,
+    accuracyM: sample.accuracyM,
+    speedMps: sample.speedMps ?? undefined,
+    altitudeM: sample.altitudeM ?? undefined,
+    hr: sample.hr ?? undefined,
+    moving: sample.moving,
+    distanceM: sample.distanceM,
+  };
+}

@@ -1,0 +1,59 @@
+import { getPlanarDistanceM, type Vector } from '../../lib/geo';
+import { interpolate } from '../../lib/math';
+import { getDurationSec } from '../../lib/units';
+import { getSpeedMps, GRACE_PERIOD_MS, type Track, type TrackPoint } from './track';
+
+export const STOP_SPEED_MPS = 0.5;
+/** Above `STOP_SPEED_MPS`, so that a speed near that limit does not toggle the pause. */
+const DEPARTURE_SPEED_MPS = 0.7;
+const DEPARTURE_RADIUS_M = 10;
+const DEPARTURE_RADIUS_PER_NOISE_M = 10;
+/** The displacement that noise alone can add to a few seconds of track. */
+const DRIFT_PER_NOISE_M = 2;
+const CENTER_SMOOTHING = 0.05;
+const MAX_STATIONARY_GAP_M = 30;
+
+/** Whether the speed stayed below the stop speed for longer than the grace period. */
+export function isStationary({ points, noiseM }: Track): boolean {
+  const oldest = points[0]!;
+  const newest = points[points.length - 1]!;
+  if (newest.timestampMs - oldest.timestampMs <= GRACE_PERIOD_MS) return false;
+
+  const isWithinReach = (point: TrackPoint, untilMs: number): boolean =>
+    getPlanarDistanceM(oldest, point) <
+    STOP_SPEED_MPS * getDurationSec(oldest.timestampMs, untilMs) + DRIFT_PER_NOISE_M * noiseM;
+  // Checking the first step alone keeps the last strides out of the grace period.
+  const second = points[1]!;
+  return (
+    isWithinReach(second, second.timestampMs) &&
+    points.every((point) => isWithinReach(point, newest.timestampMs))
+  );
+}
+
+/** Whether a signal gap ended where it began. */
+export function isStationaryGap(before: TrackPoint, after: TrackPoint): boolean {
+  return (
+    getPlanarDistanceM(before, after) < MAX_STATIONARY_GAP_M &&
+    getSpeedMps(before, after) < STOP_SPEED_MPS
+  );
+}
+
+/** The time at which the runner left the stop at `center`, or null if they are still there. */
+export function findDepartureMs({ points, noiseM }: Track, center: Vector): number | null {
+  const newest = points[points.length - 1]!;
+  const radiusM = DEPARTURE_RADIUS_M + DEPARTURE_RADIUS_PER_NOISE_M * noiseM;
+  if (getPlanarDistanceM(center, newest) < radiusM) return null;
+  if (getSpeedMps(points[0]!, newest) < DEPARTURE_SPEED_MPS) return null;
+
+  let index = points.length - 1;
+  while (index > 0 && getSpeedMps(points[index - 1]!, points[index]!) >= STOP_SPEED_MPS) index--;
+  return points[index]!.timestampMs;
+}
+
+/** Lets the center of a stop follow slow GPS drift. */
+export function updateStopCenter(center: Vector, point: Vector): Vector {
+  return {
+    x: interpolate(center.x, point.x, CENTER_SMOOTHING),
+    y: interpolate(center.y, point.y, CENTER_SMOOTHING),
+  };
+}
