@@ -1,4 +1,18 @@
+import { accountModule } from './account/index.js';
+import { authModule } from './auth/index.js';
+import { badgesModule } from './badges/index.js';
 import { healthModule } from './health/index.js';
+import { memoryModule } from './memory/index.js';
 import type { ServerModule } from './module.js';
+import { racesModule } from './races/index.js';
+import { runsModule } from './runs/index.js';
 
-export const modules: ServerModule[] = [healthModule];
+export const modules: ServerModule[] = [
+  healthModule,
+  racesModule,
+  authModule,
+  accountModule,
+  runsModule,
+  badgesModule,
+  memoryModule,
+];

@@ -1,6 +1,6 @@
 import CheapRuler from 'cheap-ruler';
 import simplify from 'simplify-js';
-import type { LatLon } from '../../http/schemas.js';
+import type { LatLon } from '../../http/fields.js';
 import type { RoutePoint } from './route.js';
 import { getClamped, interpolateAt, roundTo } from './series.js';
 
@@ -33,7 +33,8 @@ export function addDistances<Position extends LatLon>(
 
 export function measureLengthM(positions: readonly LatLon[]): number {
   return positions.reduce(
-    (lengthM, position, index) => lengthM + getDistanceM(getClamped(positions, index - 1), position),
+    (lengthM, position, index) =>
+      lengthM + getDistanceM(getClamped(positions, index - 1), position),
     0,
   );
 }

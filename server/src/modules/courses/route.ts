@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { coursePointSchema, courseSchema, hillSchema, poiSchema } from './schemas.js';
+import {
+  coursePointSchema,
+  courseSchema,
+  courseSourceSchema,
+  hillSchema,
+  poiSchema,
+} from './schemas.js';
 
 /** What a route file says about a course. This is the stored format of an imported route. */
 export const routeSchema = z.object({
@@ -9,6 +15,7 @@ export const routeSchema = z.object({
   elevation: courseSchema.shape.elevation,
   hills: z.array(hillSchema.omit({ raceId: true })),
   pois: z.array(poiSchema.omit({ id: true, raceId: true })),
+  origin: courseSourceSchema.omit({ layer: true }).optional(),
 });
 
 export type Route = z.infer<typeof routeSchema>;

@@ -1,5 +1,5 @@
 import FitParser, { type ParsedFit } from 'fit-file-parser';
-import type { LatLon } from '../../../http/schemas.js';
+import type { LatLon } from '../../../http/fields.js';
 import { RouteFileError } from '../route-file-error.js';
 import type { RouteFileContent } from './types.js';
 

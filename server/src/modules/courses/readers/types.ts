@@ -1,4 +1,4 @@
-import type { LatLon } from '../../../http/schemas.js';
+import type { LatLon } from '../../../http/fields.js';
 
 export interface LinePosition extends LatLon {
   /** In the file's unit, which may be feet. */

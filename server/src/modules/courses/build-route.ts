@@ -1,0 +1,75 @@
+import { buildElevationProfile } from './elevation.js';
+import { findHills } from './hills.js';
+import { addDistances, getDistanceM, getPositionAt, simplifyLine } from './polyline.js';
+import type { LinePosition, Waypoint } from './readers/types.js';
+import type { Route, RoutePoint } from './route.js';
+import type { ElevationSample } from './schemas.js';
+import { getClamped, interpolateAt, listDistances, sortByDistance } from './series.js';
+import { findTurns, nameTurns } from './turns.js';
+import { findStations, findTurnCues } from './waypoints.js';
+
+const POINT_SPACING_M = 25;
+/** Removes a watch's jitter, which would add length wherever the runner slowed or stood. */
+const JITTER_TOLERANCE_M = 3;
+const CUE_TOLERANCE_M = 50;
+const MIN_ELEVATION_COVERAGE = 0.8;
+/** A reading of exactly 0 is a missing value when every other reading is above this height. */
+const SEA_LEVEL_BAND_M = 20;
+
+export interface ScaledLine {
+  distanceM: number;
+  points: RoutePoint[];
+  /** Empty when the file has no usable elevation. */
+  rawElevation: ElevationSample[];
+}
+
+function filterUsableElevation(samples: ElevationSample[], distanceM: number): ElevationSample[] {
+  const nonZeroSamples = samples.filter(({ eleM }) => eleM !== 0);
+  const reachesSeaLevel = nonZeroSamples.some(({ eleM }) => eleM < SEA_LEVEL_BAND_M);
+  const known = reachesSeaLevel ? samples : nonZeroSamples;
+  const [first] = known;
+  const last = known.at(-1);
+  if (!first || !last || known.every(({ eleM }) => eleM === first.eleM)) return [];
+  if (last.distM - first.distM < distanceM * MIN_ELEVATION_COVERAGE) return [];
+  return [...known, { distM: distanceM, eleM: last.eleM }];
+}
+
+/** Assigns each position its distance along the course, so that the line ends at distanceM. */
+export function scaleLine(positions: LinePosition[], distanceM: number): ScaledLine {
+  const rawPoints = addDistances(positions);
+  const keptPoints = simplifyLine(rawPoints, JITTER_TOLERANCE_M);
+  const unscaledPoints = addDistances(keptPoints.map(({ lat, lon }) => ({ lat, lon })));
+  const lengthM = getClamped(unscaledPoints, Infinity).distM;
+  const points = unscaledPoints.map((point) => ({
+    ...point,
+    distM: (point.distM / lengthM) * distanceM,
+  }));
+  const distanceMap = keptPoints.map(({ distM }, index) => ({
+    distM,
+    scaledDistM: getClamped(points, index).distM,
+  }));
+  const samples = rawPoints.flatMap(({ distM, elevation }) =>
+    elevation === null
+      ? []
+      : { distM: interpolateAt(distanceMap, distM, (entry) => entry.scaledDistM), eleM: elevation },
+  );
+  return { distanceM, points, rawElevation: filterUsableElevation(samples, distanceM) };
+}
+
+export function buildRoute(line: ScaledLine, waypoints: Waypoint[]): Route {
+  const { distanceM, points } = line;
+  const startToFinishM = getDistanceM(getClamped(points, 0), getClamped(points, Infinity));
+  const elevation = buildElevationProfile(line.rawElevation, startToFinishM);
+  const turns = nameTurns(findTurns(points), findTurnCues(points, waypoints), CUE_TOLERANCE_M);
+  return {
+    formatVersion: 1,
+    distanceM,
+    points: listDistances(distanceM, POINT_SPACING_M).map((distM) => ({
+      distM,
+      ...getPositionAt(points, distM),
+    })),
+    elevation,
+    hills: findHills(elevation),
+    pois: sortByDistance([...turns, ...findStations(points, waypoints)]),
+  };
+}

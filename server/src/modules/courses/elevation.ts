@@ -1,0 +1,150 @@
+import type { ElevationSample } from './schemas.js';
+import {
+  applyMeanFilter,
+  applyMedianFilter,
+  getClamped,
+  interpolateAt,
+  listDistances,
+  roundTo,
+  sumValues,
+} from './series.js';
+
+const FILTER_STEP_M = 25;
+const PROFILE_STEP_M = 50;
+const FILTER_RADIUS_M = 50;
+const NOISY_FILTER_RADIUS_M = 250;
+/** Gain that only the wide filter removes. Rolling roads stay below this; GPS altitude does not. */
+const NOISY_EXCESS_GAIN_M_PER_KM = 9;
+const GAIN_HYSTERESIS_M = 1;
+
+/** No road race climbs or drops more steeply than this for a tenth of its length. */
+const MAX_SUSTAINED_ROAD_GRADE = 0.12;
+const MAX_STEEP_FRACTION = 0.1;
+const SUSTAINED_GRADE_LENGTH_M = 200;
+
+const BANK_STEP_M = 0.15 * FILTER_STEP_M;
+const MAX_RAVINE_SPAN_M = 500;
+const MAX_WATER_SPAN_M = 3000;
+const WATER_LEVEL_TOLERANCE_M = 3;
+
+const MAX_LOOP_GAP_M = 500;
+const MAX_LOOP_GAP_GRADE = 0.02;
+const ALTIMETER_CALIBRATION_M = 500;
+
+export function getElevationAt(samples: readonly ElevationSample[], distM: number): number {
+  return interpolateAt(samples, distM, ({ eleM }) => eleM);
+}
+
+function resample(samples: readonly ElevationSample[], stepM: number): ElevationSample[] {
+  return listDistances(getClamped(samples, Infinity).distM, stepM).map((distM) => ({
+    distM,
+    eleM: getElevationAt(samples, distM),
+  }));
+}
+
+function listRises(elevations: readonly number[]): number[] {
+  return elevations.slice(1).map((eleM, index) => eleM - getClamped(elevations, index));
+}
+
+function sumGain(elevations: readonly number[]): number {
+  let referenceM = elevations[0] ?? 0;
+  let gainM = 0;
+  for (const eleM of elevations) {
+    if (Math.abs(eleM - referenceM) < GAIN_HYSTERESIS_M) continue;
+    gainM += Math.max(0, eleM - referenceM);
+    referenceM = eleM;
+  }
+  return gainM;
+}
+
+export function sumElevationGain(samples: readonly ElevationSample[]): number {
+  return Math.round(sumGain(samples.map((sample) => sample.eleM)));
+}
+
+export function isSteeperThanRoad(samples: readonly ElevationSample[]): boolean {
+  const rises = listRises(resample(samples, SUSTAINED_GRADE_LENGTH_M).map(({ eleM }) => eleM));
+  const maxRiseM = MAX_SUSTAINED_ROAD_GRADE * SUSTAINED_GRADE_LENGTH_M;
+  const steepCount = rises.filter((riseM) => Math.abs(riseM) > maxRiseM).length;
+  return steepCount > rises.length * MAX_STEEP_FRACTION;
+}
+
+function drawDeck(span: readonly number[]): number[] {
+  const riseM = sumValues(listRises(span)) / (span.length - 1);
+  return span.map((_, index) => getClamped(span, 0) + riseM * index);
+}
+
+function isBridgeSpan(span: readonly number[]): boolean {
+  const deck = drawDeck(span);
+  if (span.some((eleM, index) => eleM > getClamped(deck, index) + GAIN_HYSTERESIS_M)) return false;
+  if (span.length * FILTER_STEP_M <= MAX_RAVINE_SPAN_M) return true;
+  const middleHalf = span.slice(Math.floor(span.length / 4), -Math.floor(span.length / 4));
+  return Math.max(...middleHalf) - Math.min(...middleHalf) <= WATER_LEVEL_TOLERANCE_M;
+}
+
+/** Terrain data follows the ground under a bridge: down one steep bank and up the other. */
+function levelBridges(elevations: readonly number[]): number[] {
+  const levelled = [...elevations];
+  const rises = listRises(elevations);
+  const farBankIndexes = rises.flatMap((riseM, index) => (riseM >= BANK_STEP_M ? index + 1 : []));
+  rises.forEach((riseM, start) => {
+    if (riseM > -BANK_STEP_M || levelled[start] !== elevations[start]) return;
+    const span = farBankIndexes
+      .filter((end) => end > start && (end - start) * FILTER_STEP_M <= MAX_WATER_SPAN_M)
+      .map((end) => elevations.slice(start, end + 1))
+      .findLast(isBridgeSpan);
+    if (span) levelled.splice(start, span.length, ...drawDeck(span));
+  });
+  return levelled;
+}
+
+/** A watch can start with a stale altitude and jump to the true one once it has a good fix. */
+function removeCalibrationJump(elevations: readonly number[]): number[] {
+  const earlyRises = listRises(elevations.slice(0, ALTIMETER_CALIBRATION_M / FILTER_STEP_M));
+  const firstValidIndex = earlyRises.findLastIndex((riseM) => Math.abs(riseM) > BANK_STEP_M) + 1;
+  return elevations.map((_, index) => getClamped(elevations, Math.max(index, firstValidIndex)));
+}
+
+/** A loop ends at about the height where it starts; any excess is barometer drift. */
+function removeDrift(elevations: number[], startToFinishM: number): number[] {
+  if (startToFinishM > MAX_LOOP_GAP_M) return elevations;
+  const netRiseM = sumValues(listRises(elevations));
+  const excessM = Math.max(0, Math.abs(netRiseM) - startToFinishM * MAX_LOOP_GAP_GRADE);
+  const driftPerStepM = (Math.sign(netRiseM) * excessM) / (elevations.length - 1);
+  return elevations.map((eleM, index) => eleM - driftPerStepM * index);
+}
+
+function smooth(elevations: readonly number[], radiusM: number): number[] {
+  const radius = radiusM / FILTER_STEP_M;
+  return applyMeanFilter(applyMedianFilter(elevations, radius), radius);
+}
+
+function removeNoise(elevations: readonly number[]): number[] {
+  const narrow = smooth(elevations, FILTER_RADIUS_M);
+  const wide = smooth(elevations, NOISY_FILTER_RADIUS_M);
+  const distanceKm = (elevations.length * FILTER_STEP_M) / 1000;
+  const excessGainMPerKm = (sumGain(narrow) - sumGain(wide)) / distanceKm;
+  return excessGainMPerKm > NOISY_EXCESS_GAIN_M_PER_KM ? wide : narrow;
+}
+
+/** Turns a file's raw samples, which span the whole course, into an evenly spaced profile. */
+export function buildElevationProfile(
+  rawSamples: readonly ElevationSample[],
+  startToFinishM: number,
+): ElevationSample[] {
+  if (rawSamples.length === 0) return [];
+  const samples = resample(rawSamples, FILTER_STEP_M);
+  const raw = samples.map((sample) => sample.eleM);
+  // On a mountain trail, steep banks and short sharp climbs are the course itself.
+  const cleaned = isSteeperThanRoad(samples)
+    ? smooth(raw, FILTER_RADIUS_M)
+    : removeNoise(removeCalibrationJump(levelBridges(applyMedianFilter(raw, 1))));
+  const elevations = removeDrift(cleaned, startToFinishM);
+  const profile = samples.map(({ distM }, index) => ({
+    distM,
+    eleM: getClamped(elevations, index),
+  }));
+  return resample(profile, PROFILE_STEP_M).map(({ distM, eleM }) => ({
+    distM,
+    eleM: roundTo(eleM, 1),
+  }));
+}

@@ -1,0 +1,86 @@
+import { existsSync } from 'node:fs';
+import { readdir, readFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
+import { basename, join, parse } from 'node:path';
+import { decode } from 'whatwg-encoding';
+import { z } from 'zod';
+import { unwrapQueryError } from '../../db/errors.js';
+import { createImportPool } from './import-pool.js';
+import type { RouteImporter } from './import-route.js';
+import { importOptionsSchema, type ImportOptions } from './import-schemas.js';
+import type { Route } from './route.js';
+
+const MANIFEST_FILE_NAME = 'manifest.json';
+const ROUTE_FILE_NAME = /^[^.].*\.(gpx|kml|kmz|geojson|tcx|fit)$/i;
+const MAX_THREAD_COUNT = 4;
+
+const manifestEntrySchema = importOptionsSchema.extend({
+  file: z.string(),
+  raceSlug: z.string().optional(),
+  source: z.string().optional(),
+  courseYear: z.int().nullish(),
+});
+
+type ManifestEntry = z.infer<typeof manifestEntrySchema>;
+
+export interface RouteEntry {
+  path: string;
+  raceId: string;
+  options: ImportOptions;
+  origin: Route['origin'];
+}
+
+export function getRaceIdFromPath(path: string): string {
+  return parse(path).name.toLowerCase();
+}
+
+function describeError(error: unknown): string {
+  if (error instanceof z.ZodError) return z.prettifyError(error);
+  const cause = unwrapQueryError(error);
+  return cause instanceof Error ? cause.message : String(cause);
+}
+
+async function readManifest(directory: string): Promise<ManifestEntry[]> {
+  const path = join(directory, MANIFEST_FILE_NAME);
+  if (!existsSync(path)) return [];
+  try {
+    return z.array(manifestEntrySchema).parse(JSON.parse(decode(await readFile(path), 'UTF-8')));
+  } catch (error) {
+    throw new Error(`${path}: ${describeError(error)}`, { cause: error });
+  }
+}
+
+/** Lists the manifest's files, then the other route files, whose name is their race id. */
+export async function listRouteEntries(directory: string): Promise<RouteEntry[]> {
+  const manifest = await readManifest(directory);
+  const unlisted = (await readdir(directory))
+    .filter((file) => ROUTE_FILE_NAME.test(file) && !manifest.some((entry) => entry.file === file))
+    .map((file): ManifestEntry => ({ file }));
+  return [...manifest, ...unlisted].map(({ file, raceSlug, source, courseYear, ...options }) => ({
+    path: join(directory, file),
+    raceId: raceSlug ?? getRaceIdFromPath(file),
+    options,
+    origin: source === undefined ? undefined : { source, year: courseYear ?? null },
+  }));
+}
+
+/** Calls processEntry for each route file, several at a time. Returns one line per failure. */
+export async function processRouteDirectory(
+  directory: string,
+  processEntry: (entry: RouteEntry, importRoute: RouteImporter) => Promise<void>,
+): Promise<string[]> {
+  const pendingEntries = (await listRouteEntries(directory)).values();
+  const threadCount = Math.min(availableParallelism(), MAX_THREAD_COUNT);
+  const pool = createImportPool(threadCount);
+  const failures: string[] = [];
+  const consumeEntries = async (): Promise<void> => {
+    for (const entry of pendingEntries) {
+      await processEntry(entry, pool.importRoute).catch((error: unknown) => {
+        failures.push(`${basename(entry.path)}: ${describeError(error)}`);
+      });
+    }
+  };
+  await Promise.all(Array.from({ length: threadCount }, consumeEntries));
+  await pool.close();
+  return failures.sort();
+}

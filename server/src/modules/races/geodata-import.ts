@@ -1,0 +1,84 @@
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { and, eq, isNull } from 'drizzle-orm';
+import type { Database } from '../../db/client.js';
+import { raceRoutes, races } from '../../db/schema/races.js';
+import type { RouteImporter } from '../courses/import-route.js';
+import { processRouteDirectory, type RouteEntry } from '../courses/route-directory.js';
+import { readRouteBytes, requireRoute } from '../courses/route-file.js';
+import { upsertRoute } from './rows.js';
+
+/** Increase this when the importer's output changes, so that unchanged files are imported again. */
+const IMPORTER_REVISION = 1;
+const PROGRESS_INTERVAL = 25;
+
+type Outcome = 'imported' | 'unchanged' | 'unlisted';
+
+interface StoredRace {
+  id: string;
+  distanceM: number;
+  sourceHash: string | null;
+}
+
+async function listPublicRaces(db: Database): Promise<Map<string, StoredRace>> {
+  const rows = await db
+    .select({ id: races.id, distanceM: races.distanceM, sourceHash: raceRoutes.sourceHash })
+    .from(races)
+    .leftJoin(raceRoutes, and(eq(raceRoutes.raceId, races.id), isNull(raceRoutes.ownerId)))
+    .where(isNull(races.ownerId));
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+async function importEntry(
+  db: Database,
+  race: StoredRace,
+  entry: RouteEntry,
+  importRoute: RouteImporter,
+): Promise<Outcome> {
+  const options = { ...entry.options, distanceM: race.distanceM };
+  const bytes = await readRouteBytes(entry.path);
+  const settings = JSON.stringify([IMPORTER_REVISION, options, entry.origin]);
+  const sourceHash = createHash('sha256').update(settings).update(bytes).digest('hex');
+  if (sourceHash === race.sourceHash) return 'unchanged';
+  const route = { ...requireRoute(await importRoute(bytes, options)), origin: entry.origin };
+  await upsertRoute(db, { raceId: race.id, ownerId: null, route, sourceHash });
+  return 'imported';
+}
+
+async function importRoutes(
+  db: Database,
+  directory: string,
+  onProgress: (line: string) => void,
+): Promise<string[]> {
+  const publicRaces = await listPublicRaces(db);
+  const counts: Record<Outcome, number> = { imported: 0, unchanged: 0, unlisted: 0 };
+  const failures = await processRouteDirectory(directory, async (entry, importRoute) => {
+    const race = publicRaces.get(entry.raceId);
+    const outcome = race ? await importEntry(db, race, entry, importRoute) : 'unlisted';
+    counts[outcome] += 1;
+    if (outcome === 'imported' && counts.imported % PROGRESS_INTERVAL === 0) {
+      onProgress(`Routes: ${counts.imported} imported so far`);
+    }
+  });
+  onProgress(
+    `Routes: ${counts.imported} imported, ${counts.unchanged} unchanged, ` +
+      `${counts.unlisted} without a catalog race, ${failures.length} failed`,
+  );
+  return failures;
+}
+
+/** Loads `routes/` and `poi/`. A bad file becomes a line in `failures`; the rest still load. */
+export async function importGeodata(
+  db: Database,
+  directory: string,
+  onProgress: (line: string) => void,
+): Promise<{ failures: string[] }> {
+  const routeDirectory = join(directory, 'routes');
+  const hasRoutes = existsSync(routeDirectory);
+  if (!hasRoutes && !existsSync(join(directory, 'poi'))) {
+    throw new Error(`${directory} has neither a routes/ nor a poi/ directory`);
+  }
+  const routeFailures = hasRoutes ? await importRoutes(db, routeDirectory, onProgress) : [];
+  return { failures: routeFailures };
+}
