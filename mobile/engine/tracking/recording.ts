@@ -32,6 +32,7 @@ export function recordSample(draft: TrackingDraft, fix: Fix): void {
       course.distanceM,
     );
   }
+  state.firstSampleMs ??= fix.timestampMs;
   state.lastTotals = totals;
   draft.sample = {
     ...fix,

@@ -48,6 +48,8 @@ export const trackingStateSchema = z.object({
   hasLeftStart: z.boolean(),
 
   goal: goalSchema.nullable(),
+  /** Stored samples before this time belong to a warm-up. */
+  firstSampleMs: z.number().nullable(),
   /** The totals of the latest stored sample. */
   lastTotals: timedDistanceSchema,
   lastSplit: z.object({ km: completedSplitSchema.nullable(), mi: completedSplitSchema.nullable() }),
@@ -76,6 +78,7 @@ export function createTrackingState(setup: RunSetup): TrackingState {
     startApproach: null,
     hasLeftStart: false,
     goal: goalTimeSec ? createStartGoal(goalTimeSec) : null,
+    firstSampleMs: null,
     lastTotals: { distanceM: 0, timerSec: 0 },
     lastSplit: { km: null, mi: null },
     percentTimesSec: [0],
