@@ -6,6 +6,10 @@ import { createDatabase, createPool, type Database } from './db/client.js';
 import { EventBus } from './events.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer, type Mailer } from './mailer.js';
+import {
+  createPlatformProviders,
+  type PlatformProviders,
+} from './modules/auth/platform/providers.js';
 import { RateLimiter } from './rate-limiter.js';
 
 export interface Clock {
@@ -17,6 +21,7 @@ export interface Adapters {
   clock: Clock;
   logger: Logger;
   mailer: Mailer | null;
+  platformProviders: PlatformProviders;
 }
 
 export interface Dependencies extends Adapters {
@@ -48,6 +53,7 @@ export function createDependencies(config: Config, adapters: Partial<Adapters> =
     rateLimiter: new RateLimiter(redis),
     clock: { now: () => new Date() },
     mailer: config.smtp ? createSmtpMailer(config.smtp) : null,
+    platformProviders: createPlatformProviders(config),
     ...adapters,
   };
 }

@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { MessageRow } from './db/schema/live.js';
 import type { RunRow } from './db/schema/runs.js';
 
 interface EventPayloads {
@@ -7,6 +8,10 @@ interface EventPayloads {
   runDeleted: { run: RunRow };
   accountUpdated: { userId: string };
   accountDeleted: { userId: string };
+  /** Every phone of the user was signed out, as after a password reset. */
+  sessionsRevoked: { userId: string };
+  shareChanged: { shareId: string };
+  messageStatusChanged: { messages: MessageRow[] };
 }
 
 type EventName = keyof EventPayloads;
@@ -19,6 +24,9 @@ export class EventBus {
     runDeleted: [],
     accountUpdated: [],
     accountDeleted: [],
+    sessionsRevoked: [],
+    shareChanged: [],
+    messageStatusChanged: [],
   };
 
   constructor(private readonly logger: Logger) {}

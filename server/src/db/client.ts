@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
@@ -68,4 +69,9 @@ export function withAdvisoryLock<Result>(
     await client.query('select pg_advisory_lock(hashtextextended($1, 0))', [lockName]);
     return task(client);
   });
+}
+
+/** Serializes transactions on a row that may not exist yet. */
+export async function lockUntilCommit(transaction: Database, lockName: string): Promise<void> {
+  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`);
 }

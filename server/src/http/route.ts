@@ -5,7 +5,7 @@ import type { RateLimit } from '../rate-limiter.js';
 /**
  * - `public`: needs no token.
  * - `user`: any signed-in user; the handler reads shared data or the caller's own.
- * - `owner`: the path names one user's resource; the handler answers 404 to everyone else.
+ * - `owner`: the request names one user's resource; the handler answers 404 to everyone else.
  */
 export type AccessPolicy = 'public' | 'user' | 'owner';
 

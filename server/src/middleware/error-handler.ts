@@ -11,7 +11,7 @@ const parserErrorSchema = z.object({
   limit: z.number().optional(),
 });
 
-function toHttpError(error: unknown): HttpError {
+export function toHttpError(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
 
   const { data: parserError } = parserErrorSchema.safeParse(error);
