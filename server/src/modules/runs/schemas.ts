@@ -12,7 +12,7 @@ import { coachIdSchema } from '../account/schemas.js';
 import { badgeCodeSchema } from '../badges/schemas.js';
 
 const MAX_DISTANCE_M = 1_000_000;
-const MAX_DURATION_SEC = 365 * 24 * 3600;
+export const MAX_DURATION_SEC = 365 * 24 * 3600;
 const MAX_HEART_RATE_BPM = 300;
 // Wide enough for any sensor glitch, because one refused sample would cost its whole batch.
 const MAX_SENSOR_VALUE = 10_000_000;
@@ -81,7 +81,7 @@ const calloutSchema = z
   })
   .meta({ id: 'Callout' });
 
-const uploadedFieldsSchema = z.object({
+export const uploadedFieldsSchema = z.object({
   id: uuidSchema,
   raceId: raceIdSchema.nullable(),
   mode: z.enum(['race', 'quick']).meta({ id: 'RunMode' }),
