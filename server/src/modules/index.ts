@@ -4,12 +4,14 @@ import { badgesModule } from './badges/index.js';
 import { healthModule } from './health/index.js';
 import { memoryModule } from './memory/index.js';
 import type { ServerModule } from './module.js';
+import { nearbyModule } from './nearby/index.js';
 import { racesModule } from './races/index.js';
 import { runsModule } from './runs/index.js';
 
 export const modules: ServerModule[] = [
   healthModule,
   racesModule,
+  nearbyModule,
   authModule,
   accountModule,
   runsModule,

@@ -1,23 +1,29 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import {
-  boolean,
   doublePrecision,
   index,
   integer,
-  jsonb,
+  json,
   pgTable,
   smallint,
   text,
 } from 'drizzle-orm/pg-core';
+import type { LatLon } from '../../http/fields.js';
+
+type BoxEdges = Record<'west' | 'south' | 'east' | 'north', SQLWrapper | number>;
+
+/** PostgreSQL's built-in box type has a GiST index without any extension. */
+export function createBox({ west, south, east, north }: BoxEdges): SQL {
+  return sql`box(point(${west}, ${south}), point(${east}, ${north}))`;
+}
 
 export const landmarks = pgTable(
   'landmarks',
   {
     id: text().primaryKey(),
     title: text().notNull(),
+    fact: text().notNull(),
     notability: smallint().notNull(),
-    listedYear: smallint(),
-    isNationalLandmark: boolean().notNull(),
     lat: doublePrecision().notNull(),
     lon: doublePrecision().notNull(),
   },
@@ -33,15 +39,9 @@ export const neighborhoods = pgTable(
     south: doublePrecision().notNull(),
     east: doublePrecision().notNull(),
     north: doublePrecision().notNull(),
-    /** Closed rings of [lon, lat] positions. */
-    rings: jsonb().$type<[number, number][][]>().notNull(),
+    boundary: json().$type<LatLon[][]>().notNull(),
   },
-  (table) => [
-    index('neighborhoods_bounds_index').using(
-      'gist',
-      sql`box(point(${table.west}, ${table.south}), point(${table.east}, ${table.north}))`,
-    ),
-  ],
+  (table) => [index('neighborhoods_bounds_index').using('gist', createBox(table))],
 );
 
 /** The content hash of each imported file, so that an unchanged file is not parsed again. */

@@ -1,4 +1,13 @@
 import { z } from 'zod';
+import { latLonSchema, latSchema, lonSchema } from '../../http/fields.js';
+
+/** Unlike z.coerce, this does not read blank text as zero, which is a valid coordinate. */
+function parseNumberText(value: unknown): unknown {
+  return typeof value === 'string' && value.trim() !== '' ? Number(value) : value;
+}
+
+export const latTextSchema = z.preprocess(parseNumberText, latSchema);
+export const lonTextSchema = z.preprocess(parseNumberText, lonSchema);
 
 const nearbyLandmarkSchema = z
   .object({
@@ -21,7 +30,7 @@ const nearbyNeighborhoodSchema = z
     isCurrent: z.boolean().meta({
       description: 'True for at most one item: the one that contains the query point.',
     }),
-    boundary: z.array(z.array(z.object({ lat: z.number(), lon: z.number() }))).meta({
+    boundary: z.array(z.array(latLonSchema)).meta({
       description: 'Closed rings under the even-odd rule. Empty for a town, which is one point.',
     }),
   })
