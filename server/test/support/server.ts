@@ -71,6 +71,7 @@ export async function createTestServer({ environment, adapters }: TestServerOpti
     dependencies,
     db,
     clock,
+    mailer,
     sentMails,
     createClient,
     signUp,
