@@ -1,11 +1,15 @@
 import { networkInterfaces } from 'node:os';
+import { resolveArgumentPath } from '../src/cli/resolve-path.js';
 import { runCommand } from '../src/cli/run-command.js';
 import { loadConfig } from '../src/config.js';
 import { createDependencies, type Dependencies } from '../src/dependencies.js';
 import { serveUntilSignal } from '../src/lifecycle.js';
+import { importGeodata } from '../src/modules/races/geodata-import.js';
 import { prepareDatabase } from '../src/server.js';
 import { consoleMailer } from './console-mailer.js';
+import { createConsoleNotifier } from './console-notifier.js';
 import { devDatabaseUrl, ensureDevDatabase } from './database.js';
+import { seedDemoRaces } from './demo-races/index.js';
 import { seedTestLogins, TEST_LOGINS, TEST_PASSWORD } from './test-logins.js';
 
 const DEV_ENVIRONMENT = {
@@ -15,8 +19,11 @@ const DEV_ENVIRONMENT = {
   CORS_ORIGIN: '*',
 };
 
-async function seedDatabase({ db }: Dependencies): Promise<void> {
+async function seedDatabase({ db, clock }: Dependencies): Promise<void> {
   await seedTestLogins(db);
+  await seedDemoRaces(db, clock.now());
+  const geodataDirectory = process.env.GEODATA_DIRECTORY;
+  if (geodataDirectory) await importGeodata(db, resolveArgumentPath(geodataDirectory), console.log);
 }
 
 function listLanAddresses(): string[] {
@@ -38,7 +45,10 @@ function printStartupMessage(port: number): void {
 await runCommand(async () => {
   const config = loadConfig({ ...DEV_ENVIRONMENT, ...process.env, DATABASE_URL: devDatabaseUrl });
   await ensureDevDatabase();
-  const dependencies = createDependencies(config, { mailer: consoleMailer });
+  const dependencies = createDependencies(config, {
+    mailer: consoleMailer,
+    notifier: createConsoleNotifier(),
+  });
   await prepareDatabase(dependencies);
   await seedDatabase(dependencies);
   await serveUntilSignal(dependencies, printStartupMessage);

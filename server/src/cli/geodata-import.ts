@@ -13,6 +13,5 @@ await runCommand(async () => {
   const { failures } = await withDatabase(async (db) => {
     return importGeodata(db, resolveArgumentPath(directory), console.log);
   });
-  failures.forEach((failure) => console.error(failure));
   if (failures.length > 0) process.exitCode = 1;
 });

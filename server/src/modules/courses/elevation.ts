@@ -12,9 +12,9 @@ import {
 const FILTER_STEP_M = 25;
 const PROFILE_STEP_M = 50;
 const FILTER_RADIUS_M = 50;
-const NOISY_FILTER_RADIUS_M = 250;
-/** Gain that only the wide filter removes. Rolling roads stay below this; GPS altitude does not. */
-const NOISY_EXCESS_GAIN_M_PER_KM = 9;
+const MAX_FILTER_RADIUS_M = 300;
+/** Terrain data has about this much noise; GPS altitude has four times as much. */
+const CLEAN_NOISE_M_PER_KM = 2;
 const GAIN_HYSTERESIS_M = 1;
 
 /** No road race climbs or drops more steeply than this for a tenth of its length. */
@@ -29,7 +29,7 @@ const WATER_LEVEL_TOLERANCE_M = 3;
 
 const MAX_LOOP_GAP_M = 500;
 const MAX_LOOP_GAP_GRADE = 0.02;
-const ALTIMETER_CALIBRATION_M = 500;
+const END_ZONE_M = 500;
 
 export function getElevationAt(samples: readonly ElevationSample[], distM: number): number {
   return interpolateAt(samples, distM, ({ eleM }) => eleM);
@@ -97,11 +97,17 @@ function levelBridges(elevations: readonly number[]): number[] {
   return levelled;
 }
 
-/** A watch can start with a stale altitude and jump to the true one once it has a good fix. */
-function removeCalibrationJump(elevations: readonly number[]): number[] {
-  const earlyRises = listRises(elevations.slice(0, ALTIMETER_CALIBRATION_M / FILTER_STEP_M));
-  const firstValidIndex = earlyRises.findLastIndex((riseM) => Math.abs(riseM) > BANK_STEP_M) + 1;
-  return elevations.map((_, index) => getClamped(elevations, Math.max(index, firstValidIndex)));
+/**
+ * A watch can start on a stale altitude, or finish among tall buildings. The filters cannot move
+ * the end values, so everything beyond a jump near either end is flattened.
+ */
+function removeEndJumps(elevations: readonly number[]): number[] {
+  const isJump = listRises(elevations).map((riseM) => Math.abs(riseM) > BANK_STEP_M);
+  const zoneSize = END_ZONE_M / FILTER_STEP_M;
+  const firstIndex = isJump.lastIndexOf(true, zoneSize - 1) + 1;
+  const lastIndex = [...isJump, true].indexOf(true, -zoneSize);
+  const trusted = elevations.slice(firstIndex, lastIndex + 1);
+  return elevations.map((_, index) => getClamped(trusted, index - firstIndex));
 }
 
 /** A loop ends at about the height where it starts; any excess is barometer drift. */
@@ -114,16 +120,16 @@ function removeDrift(elevations: number[], startToFinishM: number): number[] {
 }
 
 function smooth(elevations: readonly number[], radiusM: number): number[] {
-  const radius = radiusM / FILTER_STEP_M;
+  const radius = Math.round(radiusM / FILTER_STEP_M);
   return applyMeanFilter(applyMedianFilter(elevations, radius), radius);
 }
 
+/** Noise is the gain that the narrowest filter removes. The filter widens in proportion to it. */
 function removeNoise(elevations: readonly number[]): number[] {
-  const narrow = smooth(elevations, FILTER_RADIUS_M);
-  const wide = smooth(elevations, NOISY_FILTER_RADIUS_M);
+  const noiseM = sumGain(elevations) - sumGain(smooth(elevations, FILTER_RADIUS_M));
   const distanceKm = (elevations.length * FILTER_STEP_M) / 1000;
-  const excessGainMPerKm = (sumGain(narrow) - sumGain(wide)) / distanceKm;
-  return excessGainMPerKm > NOISY_EXCESS_GAIN_M_PER_KM ? wide : narrow;
+  const radiusM = (noiseM / distanceKm - CLEAN_NOISE_M_PER_KM) * FILTER_RADIUS_M;
+  return smooth(elevations, Math.min(MAX_FILTER_RADIUS_M, Math.max(FILTER_RADIUS_M, radiusM)));
 }
 
 /** Turns a file's raw samples, which span the whole course, into an evenly spaced profile. */
@@ -137,7 +143,7 @@ export function buildElevationProfile(
   // On a mountain trail, steep banks and short sharp climbs are the course itself.
   const cleaned = isSteeperThanRoad(samples)
     ? smooth(raw, FILTER_RADIUS_M)
-    : removeNoise(removeCalibrationJump(levelBridges(applyMedianFilter(raw, 1))));
+    : removeNoise(removeEndJumps(levelBridges(raw)));
   const elevations = removeDrift(cleaned, startToFinishM);
   const profile = samples.map(({ distM }, index) => ({
     distM,

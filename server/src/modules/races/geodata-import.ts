@@ -7,6 +7,7 @@ import { raceRoutes, races } from '../../db/schema/races.js';
 import type { RouteImporter } from '../courses/import-route.js';
 import { processRouteDirectory, type RouteEntry } from '../courses/route-directory.js';
 import { readRouteBytes, requireRoute } from '../courses/route-file.js';
+import { importNearbyPlaces } from '../nearby/import.js';
 import { upsertRoute } from './rows.js';
 
 /** Increase this when the importer's output changes, so that unchanged files are imported again. */
@@ -80,5 +81,8 @@ export async function importGeodata(
     throw new Error(`${directory} has neither a routes/ nor a poi/ directory`);
   }
   const routeFailures = hasRoutes ? await importRoutes(db, routeDirectory, onProgress) : [];
-  return { failures: routeFailures };
+  const nearby = await importNearbyPlaces(db, directory, onProgress);
+  const failures = [...routeFailures, ...nearby.failures];
+  failures.forEach((failure) => onProgress(`Failed: ${failure}`));
+  return { failures };
 }
