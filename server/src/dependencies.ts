@@ -10,6 +10,7 @@ import {
   createPlatformProviders,
   type PlatformProviders,
 } from './modules/auth/platform/providers.js';
+import { createSocketNotifier, type Notifier } from './modules/live/notifier.js';
 import { RateLimiter } from './rate-limiter.js';
 
 export interface Clock {
@@ -21,6 +22,7 @@ export interface Adapters {
   clock: Clock;
   logger: Logger;
   mailer: Mailer | null;
+  notifier: Notifier;
   platformProviders: PlatformProviders;
 }
 
@@ -54,6 +56,7 @@ export function createDependencies(config: Config, adapters: Partial<Adapters> =
     clock: { now: () => new Date() },
     mailer: config.smtp ? createSmtpMailer(config.smtp) : null,
     platformProviders: createPlatformProviders(config),
+    notifier: createSocketNotifier(),
     ...adapters,
   };
 }

@@ -2,6 +2,7 @@ import { accountModule } from './account/index.js';
 import { authModule } from './auth/index.js';
 import { badgesModule } from './badges/index.js';
 import { healthModule } from './health/index.js';
+import { liveModule } from './live/index.js';
 import { memoryModule } from './memory/index.js';
 import type { ServerModule } from './module.js';
 import { nearbyModule } from './nearby/index.js';
@@ -17,4 +18,5 @@ export const modules: ServerModule[] = [
   runsModule,
   badgesModule,
   memoryModule,
+  liveModule,
 ];

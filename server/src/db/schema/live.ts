@@ -70,6 +70,8 @@ export const follows = pgTable(
   ],
 );
 
+export type FollowRow = typeof follows.$inferSelect;
+
 export const blocks = pgTable(
   'blocks',
   {

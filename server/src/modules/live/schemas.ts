@@ -10,11 +10,11 @@ import {
 
 const MAX_TYPED_CODE_LENGTH = 64;
 const MAX_DISTANCE_M = 1_000_000;
-const MAX_DURATION_SEC = 10_000_000;
-const MAX_SPLIT_COUNT = 500;
+
+const MAX_SPLIT_COUNT = 1000;
 
 export const distanceSchema = z.number().min(0).max(MAX_DISTANCE_M);
-const durationSchema = z.number().min(0).max(MAX_DURATION_SEC);
+const durationSchema = z.number().min(0);
 const splitDurationsSchema = z.array(durationSchema).max(MAX_SPLIT_COUNT);
 
 export const typedCodeSchema = z
@@ -59,9 +59,9 @@ export const shareRevocationSchema = z
 const liveStatsSchema = z
   .object({
     goalTimeSec: durationSchema.nullable(),
-    secondsAhead: z.number().min(-MAX_DURATION_SEC).max(MAX_DURATION_SEC).nullable(),
+    secondsAhead: z.number().nullable(),
     projection: z
-      .object({ finishSec: durationSchema, earliestSec: durationSchema, latestSec: durationSchema })
+      .object({ likelySec: durationSchema, lowSec: durationSchema, highSec: durationSchema })
       .nullable(),
     splitsSec: z.object({ km: splitDurationsSchema, mi: splitDurationsSchema }),
   })

@@ -82,7 +82,7 @@ const squadMemberSchema = z
     distanceM: z.number(),
     gapM: z.number().meta({ description: 'Positive when the member is ahead' }),
     location: latLonSchema.nullable().meta({ description: 'Null while off the course' }),
-    receivedAtMs: z.number(),
+    receivedAtMs: z.number().nullable().meta({ description: 'Null before the first sample' }),
     isPinned: z.boolean(),
   })
   .meta({ id: 'SquadMember' });
