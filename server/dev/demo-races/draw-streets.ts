@@ -33,7 +33,7 @@ function projectGridPoint([east, north]: GridPoint, blockM: number, bearingDeg: 
 export function drawStreets({ legs, distanceM, gridBearingDeg }: DemoRace): StreetPoint[] {
   const origin: GridPoint = [0, 0];
   const drawAtScale = (blockM: number): Omit<StreetPoint, 'distM'>[] => [
-    { street: '', ...projectGridPoint(origin, blockM) },
+    { street: '', ...projectGridPoint(origin, blockM, gridBearingDeg) },
     ...legs.flatMap((leg, index) =>
       drawLeg(legs[index - 1]?.to ?? origin, leg).map((point) => ({
         street: leg.street,
