@@ -1,9 +1,5 @@
+import type { HeartRateReading } from '../engine/tracking';
 import type { PermissionStatus } from './common';
-
-export interface HeartRateReading {
-  timestampMs: number;
-  heartRateBpm: number;
-}
 
 /** `unavailable` means that the device has no health store. */
 export type HeartRatePermission = PermissionStatus | 'unavailable';

@@ -38,6 +38,7 @@ export interface MapViewProps {
 export interface MapRenderer {
   /** Null without a map token. */
   MapView: ComponentType<MapViewProps & { onLoadError: () => void }> | null;
+  /** The names of the packs that are completely downloaded. */
   listTilePacks(): Promise<string[]>;
   /** Downloads the tiles around `coordinates`, resuming an incomplete pack of the same `name`. */
   downloadTilePack(name: string, coordinates: LatLon[]): Promise<void>;

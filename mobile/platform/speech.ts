@@ -1,11 +1,5 @@
+import type { Voice } from '../engine/coach/roster';
 import type { PermissionStatus } from './common';
-
-export interface Voice {
-  /** The coach's voice choice, which the adapter maps to an installed voice. */
-  voiceId: string;
-  rate: number;
-  pitch: number;
-}
 
 export interface SpeechSynthesizer {
   /** Resolves when the utterance ends or is stopped. It may never settle, so callers set a deadline. */
@@ -26,7 +20,7 @@ export interface SpeechRecognizer {
    * Records until `stopRecognition` or until the recognizer ends by itself. Resolves with the
    * transcript (empty if nothing was heard) after the playback audio category is restored.
    */
-  recognizeSpeech(): Promise<string>;
+  recognizeSpeech(contextualStrings: readonly string[]): Promise<string>;
   /** Ends the recording and lets the recognizer deliver its final transcript. */
   stopRecognition(): void;
   /** Ends the recording and discards its transcript. */

@@ -1,12 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Voice } from '../../engine/coach/roster';
 import type { Units } from '../../lib/units';
 import type { PermissionStatus } from '../../platform/common';
 import type { SettingsPage } from '../../platform/device';
 import type { PickedFile, SharedFile } from '../../platform/files';
 import type { HeartRatePermission } from '../../platform/heartRate';
 import type { LocationPermission } from '../../platform/location';
-import type { RecognitionSupport, Voice } from '../../platform/speech';
+import type { RecognitionSupport } from '../../platform/speech';
 
 /** The conditions that a test or the simulator puts the phone in. */
 export interface DeviceConditions {

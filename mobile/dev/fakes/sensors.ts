@@ -1,5 +1,5 @@
-import type { LocationSample } from '../../engine/tracking';
-import type { HeartRateReading, HeartRateSource } from '../../platform/heartRate';
+import type { HeartRateReading, LocationSample } from '../../engine/tracking';
+import type { HeartRateSource } from '../../platform/heartRate';
 import type { LocationListener, LocationPermission, LocationSource } from '../../platform/location';
 import type { FakeDevice } from './device';
 

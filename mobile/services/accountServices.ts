@@ -1,0 +1,82 @@
+import type { Unsubscribe } from '../platform/common';
+import { createRunStore, type RunStore } from '../stores/runStore';
+import { authorizeApiClient, type ApiClient } from './api/apiClient';
+import { createTokenManager, type TokenManager } from './auth/tokenManager';
+import type { CoreServices } from './coreServices';
+import { userResource } from './resources/user';
+import { createRunController, type RunController } from './run/runController';
+import { createTalkBack, type TalkBack } from './speech/talkBack';
+import { createDocumentStore, type DocumentStore } from './storage/documentStore';
+import { createAccountData, type AccountData } from './sync/accountData';
+
+/** The services of one signed-in account. Each sign-in creates a new set, so nothing carries over. */
+export interface AccountServices extends AccountData {
+  userId: string;
+  api: ApiClient;
+  documents: DocumentStore;
+  runController: RunController;
+  runStore: RunStore;
+  talkBack: TalkBack;
+  tokens: TokenManager;
+  /** Restores the queue and the active run from storage, then syncs in the background. */
+  openAccount(): Promise<void>;
+  closeAccount(): Promise<void>;
+  deleteLocalData(): Promise<void>;
+}
+
+export function createAccountServices(
+  core: CoreServices,
+  userId: string,
+  onSessionExpired: () => void,
+): AccountServices {
+  const { networkStore, platform, publicApi } = core;
+  const { appState, recognizer, storage, tokenStorage } = platform;
+  const documents = createDocumentStore(storage, `accounts/${userId}/`);
+  const tokens = createTokenManager({ userId, publicApi, tokenStorage, onSessionExpired });
+  const api = authorizeApiClient(publicApi, tokens);
+  const runStore = createRunStore();
+  const data = createAccountData(core, { api, documents, runStore, userId });
+  const runController = createRunController({ ...core, ...data, api, runStore });
+  let subscriptions: Unsubscribe[] = [];
+
+  async function openAccount(): Promise<void> {
+    await Promise.all([
+      data.syncQueue.openQueue(),
+      data.courseCache.openCache(),
+      data.resourceCache.restoreData(userResource),
+    ]);
+    await runController.restoreRun();
+    subscriptions = [
+      appState.subscribe((isForeground) => isForeground && void data.syncAccount()),
+      networkStore.subscribe(({ isOnline }) => isOnline && void data.syncAccount()),
+    ];
+    void data.syncAccount();
+  }
+
+  async function closeAccount(): Promise<void> {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    data.syncQueue.closeQueue();
+    await runController.stopRun();
+    documents.closeStore();
+  }
+
+  async function deleteLocalData(): Promise<void> {
+    await tokens.revokeTokens();
+    await documents.removeDocuments(await documents.listKeys(''));
+    await data.courseCache.deleteTilePacks();
+  }
+
+  return {
+    ...data,
+    userId,
+    api,
+    documents,
+    runController,
+    runStore,
+    talkBack: createTalkBack({ ...core, recognizer, runController }),
+    tokens,
+    openAccount,
+    closeAccount,
+    deleteLocalData,
+  };
+}

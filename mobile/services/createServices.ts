@@ -1,0 +1,46 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+
+import type { Platform } from '../platform';
+import { createAuthService, type AuthService } from './auth/authService';
+import { createSessionManager, type SessionManager } from './auth/sessionManager';
+import { createCoreServices, type AppConfig, type CoreServices } from './coreServices';
+
+export interface Services
+  extends CoreServices, Pick<SessionManager, 'accountStore' | 'sessionStore'> {
+  auth: AuthService;
+  /** Resolves once the stored session and its active run are restored. */
+  restored: Promise<void>;
+}
+
+/** Starts the app's services. They need no React tree, so a background launch resumes a run. */
+export function createServices(platform: Platform, config: AppConfig): Services {
+  const core = createCoreServices(platform, config);
+  const sessions = createSessionManager(core);
+  const { accountStore, sessionStore } = sessions;
+
+  platform.connectivity.subscribe((isOnline) => {
+    core.networkStore.setState({ isOnline });
+    onlineManager.setOnline(isOnline);
+  });
+
+  // Restoring is repeated on these events because storage may have been unreadable at launch.
+  platform.appState.subscribe((isForeground) => {
+    focusManager.setFocused(isForeground);
+    core.scheduler.checkDeadlines();
+    if (isForeground) void sessions.restoreSession();
+  });
+
+  platform.location.setListener(async (samples) => {
+    await sessions.restoreSession();
+    await accountStore.getState().runController.handleSamples(samples);
+    core.scheduler.checkDeadlines();
+  });
+
+  return {
+    ...core,
+    accountStore,
+    sessionStore,
+    auth: createAuthService(core, sessions),
+    restored: sessions.restoreSession(),
+  };
+}

@@ -1,0 +1,3 @@
+export function toIsoString(timestampMs: number): string {
+  return new Date(timestampMs).toISOString();
+}

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { getRace, listRaces } from '../../api/sdk.gen';
+import type { Race, RaceDetail } from '../../api/types.gen';
+import { zRace, zRaceDetail } from '../../api/zod.gen';
+import { packCourse, packedCourseSchema } from '../storage/packedCourse';
+import type { Resource } from './resourceCache';
+
+export const RACE_DETAIL_QUERY_NAME = 'raceDetail';
+
+export const raceCatalogResource: Resource<Race[]> = {
+  queryKey: ['races'],
+  schema: z.array(zRace),
+  fetchData: (api) => api.sendRequest(listRaces<true>),
+};
+
+const storedRaceDetailSchema = zRaceDetail.extend({ course: packedCourseSchema });
+
+export function getRaceDetailResource(raceId: string): Resource<RaceDetail> {
+  return {
+    queryKey: [RACE_DETAIL_QUERY_NAME, raceId],
+    schema: storedRaceDetailSchema,
+    fetchData: (api) => api.sendRequest((options) => getRace({ ...options, path: { raceId } })),
+    toStored: (detail) =>
+      detail.isPreview ? null : { ...detail, course: packCourse(detail.course) },
+  };
+}

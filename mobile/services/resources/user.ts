@@ -1,0 +1,12 @@
+import { getAccount } from '../../api/sdk.gen';
+import type { User } from '../../api/types.gen';
+import { zUser } from '../../api/zod.gen';
+import type { Resource } from './resourceCache';
+
+export const userResource: Resource<User> = {
+  queryKey: ['user'],
+  schema: zUser,
+  fetchData: (api) => api.sendRequest(getAccount<true>),
+  applyWrite: (user, write) =>
+    user && write.kind === 'updateAccount' ? { ...user, ...write.update } : user,
+};

@@ -1,0 +1,129 @@
+import { reduceRun, type Callout, type RunEvent } from '../../engine';
+import { getRunProgress } from '../../engine/tracking';
+import { logFailure } from '../logFailure';
+import type { Scheduler } from '../scheduler';
+import type { SpeechQueue } from '../speech/speechQueue';
+import { finalizeRun, type FinalizeDependencies } from './finalizeRun';
+import type { LoadedRun } from './loadRun';
+import { createRunRecorder } from './runRecorder';
+import { hasEnded } from './runState';
+import { toApiCallout } from './runUpload';
+import type { RunListener, RunOutput } from './types';
+
+/** Just under Android's batch interval, so that every background batch is saved. */
+const SAVE_INTERVAL_MS = 2500;
+const SAVE_TIMEOUT_MS = 2000;
+/** These events recur, so one that is lost in a kill needs no checkpoint of its own. */
+const PERIODIC_EVENT_TYPES: RunEvent['type'][] = [
+  'location',
+  'tick',
+  'heartRate',
+  'nearby',
+  'speechEnded',
+  'headphonesMissing',
+];
+
+export interface ActiveRun {
+  /** Applies `events` synchronously, and resolves once their effects are in storage. */
+  applyEvents(events: RunEvent[]): Promise<void>;
+  /** Ignores later events, and resolves once no write is in progress. */
+  stopRun(): Promise<void>;
+}
+
+export interface ActiveRunDependencies extends FinalizeDependencies {
+  scheduler: Scheduler;
+  speechQueue: SpeechQueue;
+}
+
+function reduceEvents(run: LoadedRun, events: RunEvent[]): RunOutput {
+  const output: RunOutput = { callouts: [], samples: [], transitions: [] };
+  for (const event of events) {
+    try {
+      const { state, callouts, sample, transitions } = reduceRun(run.state, event, run.context);
+      run.state = state;
+      output.callouts.push(...callouts);
+      output.transitions.push(...transitions);
+      if (sample) output.samples.push(sample);
+    } catch (error) {
+      // An uncaught error would crash the app in mid-race.
+      logFailure(`Applying the ${event.type} event`)(error);
+    }
+  }
+  return output;
+}
+
+export function createActiveRun(
+  run: LoadedRun,
+  listener: Required<RunListener>,
+  dependencies: ActiveRunDependencies,
+): ActiveRun {
+  const { platform, scheduler, speechQueue, syncQueue } = dependencies;
+  const { header, record, context } = run;
+  const recorder = createRunRecorder(run, syncQueue, platform.clock);
+  let lastSave = { timestampMs: 0, done: Promise.resolve() };
+  let queuedCalloutCount = 0;
+  let isStopped = false;
+
+  const hasRunEnded = (): boolean => hasEnded(run.state.tracking.status);
+
+  function publishUpdate(output: RunOutput): void {
+    if (isStopped) return;
+    const { id, title, race } = header;
+    const { tracking, coach } = run.state;
+    const progress = getRunProgress(tracking, context, platform.clock.getTimeMs());
+    const snapshot = { id, title, raceId: race?.id ?? null, course: context.course };
+    listener.onUpdate({ ...output, run: { ...snapshot, progress, coach } });
+  }
+
+  function isSaveDue(events: RunEvent[], { callouts, transitions }: RunOutput): boolean {
+    const unsavedMs = Math.abs(platform.clock.getTimeMs() - lastSave.timestampMs);
+    return (
+      callouts.length + transitions.length > 0 ||
+      events.some(({ type }) => !PERIODIC_EVENT_TYPES.includes(type)) ||
+      (unsavedMs >= SAVE_INTERVAL_MS && events.some(({ type }) => type === 'location'))
+    );
+  }
+
+  async function saveRun(): Promise<void> {
+    lastSave = { timestampMs: platform.clock.getTimeMs(), done: recorder.saveRun() };
+    await scheduler
+      .applyTimeout(lastSave.done, SAVE_TIMEOUT_MS)
+      .catch(logFailure('Saving the run'));
+  }
+
+  async function speakCallout(callout: Callout): Promise<void> {
+    if (isStopped) return;
+    queuedCalloutCount += 1;
+    const isComplete = await speechQueue.speakUtterance(callout);
+    queuedCalloutCount -= 1;
+    if (isComplete) listener.onCalloutSpoken(callout);
+    if (queuedCalloutCount > 0) return;
+    await applyEvents([{ type: 'speechEnded', timestampMs: platform.clock.getTimeMs() }]);
+  }
+
+  async function applyEvents(events: RunEvent[]): Promise<void> {
+    if (isStopped || hasRunEnded()) return;
+    const output = reduceEvents(run, events);
+    output.samples.forEach(record.samples.appendItem);
+    output.callouts.map(toApiCallout).forEach(record.callouts.appendItem);
+    const isLastUpdate = hasRunEnded();
+    if (!isLastUpdate) publishUpdate(output);
+
+    // Saving before speaking ensures that no callout is repeated after a kill.
+    if (isSaveDue(events, output)) await saveRun();
+    output.callouts.forEach((callout) => void speakCallout(callout));
+    if (!isLastUpdate) return;
+
+    // The end is published last, so that the summary exists when a screen asks for it.
+    await finalizeRun(run, dependencies);
+    publishUpdate(output);
+  }
+
+  return {
+    applyEvents,
+    stopRun() {
+      isStopped = true;
+      return lastSave.done;
+    },
+  };
+}

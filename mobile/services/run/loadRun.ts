@@ -1,0 +1,71 @@
+import type { CoachMemory, Course } from '../../api/types.gen';
+import {
+  createEngineContext,
+  createRun,
+  reduceRun,
+  type EngineContext,
+  type RunState,
+} from '../../engine';
+import type { RunSample } from '../../engine/tracking';
+import { MS_PER_SEC } from '../../lib/units';
+import type { RunHeader, RunRecord } from './runStorage';
+
+/** A run in memory, with its storage. */
+export interface LoadedRun {
+  readonly header: RunHeader;
+  readonly record: RunRecord;
+  readonly context: EngineContext;
+  state: RunState;
+  queuedSampleCount: number;
+  reportKey: string | null;
+}
+
+export function createInitialState(header: RunHeader, memory: CoachMemory[]): RunState {
+  const { setup, settings, race, createdAtMs } = header;
+  return createRun({ ...setup, settings, race, memory, seed: createdAtMs });
+}
+
+/** The callouts of a replay are stale, so they are discarded. */
+function replaySamples(state: RunState, samples: RunSample[], context: EngineContext): RunState {
+  let replayedState = state;
+  for (const { timestampMs, lat, lon, accuracyM, altitudeM, speedMps, timerSec } of samples) {
+    if (replayedState.tracking.status === 'corral') {
+      const start = { type: 'start', timestampMs: timestampMs - timerSec * MS_PER_SEC } as const;
+      replayedState = reduceRun(replayedState, start, context).state;
+    }
+    const location = { timestampMs, lat, lon, accuracyM, altitudeM, speedMps };
+    replayedState = reduceRun(replayedState, { type: 'location', ...location }, context).state;
+  }
+  return replayedState;
+}
+
+/**
+ * Loads the newest valid checkpoint and replays the samples that were stored after it. Without a
+ * valid checkpoint, the whole run is rebuilt from its header and samples.
+ */
+export async function loadRun(
+  record: RunRecord,
+  readCachedCourse: (raceId: string) => Promise<Course | null>,
+): Promise<LoadedRun | null> {
+  const [checkpoint, storedCourse] = await Promise.all([
+    record.readCheckpoint(),
+    record.readCourse(),
+    record.samples.restoreTail(),
+    record.callouts.restoreTail(),
+  ]);
+  const header = checkpoint?.header ?? (await record.readHeader());
+  if (!header) return null;
+
+  const course = storedCourse ?? (header.race && (await readCachedCourse(header.race.id)));
+  const context = createEngineContext(course);
+  const newerSamples = await record.samples.readRange(checkpoint?.sampleCount ?? 0);
+  const checkpointState = checkpoint?.state ?? createInitialState(header, []);
+  return {
+    header,
+    record,
+    context,
+    state: replaySamples(checkpointState, newerSamples, context),
+    queuedSampleCount: Math.min(checkpoint?.queuedSampleCount ?? 0, record.samples.getLength()),
+    reportKey: checkpoint?.reportKey ?? null,
+  };
+}

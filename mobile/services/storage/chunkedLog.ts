@@ -1,0 +1,77 @@
+import { z } from 'zod';
+
+import type { DocumentStore } from './documentStore';
+
+/** An append-only list that is stored in chunks, so the cost of a write is bounded. */
+export interface ChunkedLog<Item> {
+  getLength(): number;
+  /** Finds the end of the stored log. Required before appending to an existing log. */
+  restoreTail(): Promise<void>;
+  appendItem(item: Item): void;
+  /** A chunk that cannot be written stays readable in memory and is written by a later flush. */
+  flushChunks(): Promise<void>;
+  /** The items from `fromIndex` up to but excluding `toIndex`, less those of corrupt chunks. */
+  readRange(fromIndex: number, toIndex?: number): Promise<Item[]>;
+}
+
+interface ChunkedLogOptions<Item> {
+  documents: DocumentStore;
+  keyPrefix: string;
+  chunkSize: number;
+  encodeItem(item: Item): unknown;
+  /** Validates and decodes the output of `encodeItem`. */
+  itemSchema: z.ZodType<Item>;
+}
+
+export function createChunkedLog<Item>(options: ChunkedLogOptions<Item>): ChunkedLog<Item> {
+  const { documents, keyPrefix, chunkSize, encodeItem, itemSchema } = options;
+  const chunkSchema = z.array(itemSchema);
+  const unsavedChunks = new Map<number, Item[]>();
+  let tailIndex = 0;
+  let tailItems: Item[] = [];
+
+  const getLength = (): number => tailIndex * chunkSize + tailItems.length;
+
+  async function readChunk(chunkIndex: number): Promise<Item[]> {
+    const unsavedItems = unsavedChunks.get(chunkIndex);
+    return (
+      unsavedItems ?? (await documents.readDocument(keyPrefix + chunkIndex, chunkSchema)) ?? []
+    );
+  }
+
+  return {
+    getLength,
+
+    async restoreTail() {
+      const keys = await documents.listKeys(keyPrefix);
+      tailIndex = Math.max(0, ...keys.map((key) => Number(key.slice(keyPrefix.length))));
+      tailItems = await readChunk(tailIndex);
+    },
+
+    appendItem(item) {
+      if (tailItems.length >= chunkSize) {
+        tailIndex += 1;
+        tailItems = [];
+      }
+      tailItems = [...tailItems, item];
+      unsavedChunks.set(tailIndex, tailItems);
+    },
+
+    async flushChunks() {
+      for (const [chunkIndex, items] of [...unsavedChunks]) {
+        if (!(await documents.writeDocument(keyPrefix + chunkIndex, items.map(encodeItem)))) return;
+        if (unsavedChunks.get(chunkIndex) === items) unsavedChunks.delete(chunkIndex);
+      }
+    },
+
+    async readRange(fromIndex, toIndex = getLength()) {
+      const items: Item[] = [];
+      for (let index = Math.floor(fromIndex / chunkSize); index * chunkSize < toIndex; index++) {
+        const offset = index * chunkSize;
+        const chunk = await readChunk(index);
+        items.push(...chunk.slice(Math.max(0, fromIndex - offset), toIndex - offset));
+      }
+      return items;
+    },
+  };
+}

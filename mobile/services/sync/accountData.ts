@@ -1,0 +1,97 @@
+import type { RunStore } from '../../stores/runStore';
+import type { ApiClient } from '../api/apiClient';
+import type { CoreServices } from '../coreServices';
+import { getAffectedQueries } from '../resources/affectedQueries';
+import { badgesResource } from '../resources/badges';
+import { createCourseCache, type CourseCache } from '../resources/courseCache';
+import { memoryResource } from '../resources/memory';
+import { profileRacesResource } from '../resources/profileRaces';
+import { createResourceCache, type Resource, type ResourceCache } from '../resources/resourceCache';
+import { flattenRunPages, RUN_DETAIL_QUERY_NAME, runListQuery } from '../resources/runs';
+import { userResource } from '../resources/user';
+import { createHeartRateService, type HeartRateService } from '../run/heartRateService';
+import { hasEnded } from '../run/runState';
+import { createRunStorage, type RunStorage } from '../run/runStorage';
+import type { DocumentStore } from '../storage/documentStore';
+import { sendWrite } from './sendWrite';
+import { createSyncQueue, type SyncQueue } from './syncQueue';
+import type { Write } from './writes';
+
+const STORED_RUN_DETAIL_COUNT = 10;
+
+/** Everything that starting and finishing a run reads, so that both work offline. */
+const PREFETCHED_RESOURCES: Resource<unknown>[] = [
+  userResource,
+  profileRacesResource,
+  memoryResource,
+  badgesResource,
+];
+
+/** One account's data on the phone, and its exchange with the server. */
+export interface AccountData {
+  courseCache: CourseCache;
+  heartRateService: HeartRateService;
+  resourceCache: ResourceCache;
+  runStorage: RunStorage;
+  syncQueue: SyncQueue;
+  /** Sends the pending writes and, unless a run is active, refreshes the offline data. */
+  syncAccount(): Promise<void>;
+}
+
+interface Dependencies {
+  api: ApiClient;
+  documents: DocumentStore;
+  runStore: RunStore;
+  userId: string;
+}
+
+export function createAccountData(
+  { platform, scheduler }: CoreServices,
+  { api, documents, runStore, userId }: Dependencies,
+): AccountData {
+  const resourceCache = createResourceCache({ api, documents, userId });
+  const runStorage = createRunStorage(documents);
+  const syncQueue = createSyncQueue({
+    documents,
+    scheduler,
+    sendWrite: (write) => sendWrite(api, runStorage, write),
+    onAcknowledged: commitWrite,
+  });
+  const heartRateService = createHeartRateService({ documents, platform, scheduler, syncQueue });
+  const courseCache = createCourseCache({
+    documents,
+    map: platform.map,
+    resourceCache,
+    isRunActive,
+  });
+
+  function isRunActive(): boolean {
+    const { run } = runStore.getState();
+    return run !== null && !hasEnded(run.progress.state);
+  }
+
+  async function commitWrite(write: Write): Promise<void> {
+    for (const query of getAffectedQueries(write)) await resourceCache.commitWrite(query, write);
+    if (write.kind === 'deleteRun') await heartRateService.cancelBackfill(write.runId);
+  }
+
+  async function evictOldRunDetails(): Promise<void> {
+    const runPages = await resourceCache.readData(runListQuery);
+    const newestRuns = runPages ? flattenRunPages(runPages).slice(0, STORED_RUN_DETAIL_COUNT) : [];
+    await resourceCache.evictStoredData(
+      RUN_DETAIL_QUERY_NAME,
+      newestRuns.map(({ id }) => id),
+    );
+  }
+
+  async function syncAccount(): Promise<void> {
+    await syncQueue.flushQueue();
+    if (isRunActive()) return;
+    await heartRateService.uploadLateReadings();
+    await Promise.allSettled(PREFETCHED_RESOURCES.map((each) => resourceCache.fetchData(each)));
+    await courseCache.syncCourses();
+    await evictOldRunDetails();
+  }
+
+  return { courseCache, heartRateService, resourceCache, runStorage, syncQueue, syncAccount };
+}

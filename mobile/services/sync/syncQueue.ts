@@ -1,0 +1,121 @@
+import { z } from 'zod';
+import type { StoreApi } from 'zustand/vanilla';
+
+import { createSyncStore, type SyncState } from '../../stores/syncStore';
+import { hasStatus, isRejection } from '../api/errors';
+import type { Scheduler } from '../scheduler';
+import type { DocumentStore } from '../storage/documentStore';
+import { createBackoff } from './backoff';
+import { describeRejection } from './notices';
+import { createOutbox, type OutboxEntry } from './outbox';
+import { getOrderingKey, type Write } from './writes';
+
+const NOTICES_KEY = 'syncNotices';
+const RUN_DELETED_STATUS = 410;
+const REJECTED_RUN_RETRY_DELAY_MS = 3_600_000;
+
+export interface SyncQueue {
+  store: StoreApi<SyncState<Write>>;
+  /** Resolves with whether `write` is in storage. It is sent either way. */
+  enqueueWrite(write: Write): Promise<boolean>;
+  /** Attempts the pending writes now, ignoring their backoff. Never rejects. */
+  flushQueue(): Promise<void>;
+  dismissNotice(notice: string): Promise<void>;
+  openQueue(): Promise<void>;
+  closeQueue(): void;
+}
+
+interface Dependencies {
+  documents: DocumentStore;
+  scheduler: Scheduler;
+  sendWrite(write: Write): Promise<void>;
+  /** Awaited while `write` is still pending, so it runs again if the app is killed meanwhile. */
+  onAcknowledged(write: Write): Promise<void>;
+}
+
+export function createSyncQueue(dependencies: Dependencies): SyncQueue {
+  const { documents, scheduler, sendWrite, onAcknowledged } = dependencies;
+  const store = createSyncStore<Write>();
+  const outbox = createOutbox(documents, (pendingWrites) => store.setState({ pendingWrites }));
+  const backoff = createBackoff(scheduler, startSending);
+  let sending: Promise<void> | null = null;
+  let isClosed = false;
+
+  function findSendableEntry(): OutboxEntry | undefined {
+    if (isClosed) return undefined;
+    return outbox.getEntries().find(({ write }) => !backoff.isDelayed(getOrderingKey(write)));
+  }
+
+  function startSending(): void {
+    const entry = sending ? undefined : findSendableEntry();
+    if (!entry) return;
+    sending = sendEntry(entry).finally(() => {
+      sending = null;
+      startSending();
+    });
+  }
+
+  async function sendEntry(entry: OutboxEntry): Promise<void> {
+    try {
+      await sendWrite(entry.write);
+      await onAcknowledged(entry.write);
+      backoff.resetDelay(getOrderingKey(entry.write));
+      await outbox.removeEntry(entry);
+    } catch (error) {
+      if (!isClosed) await handleFailure(entry, error);
+    }
+  }
+
+  async function handleFailure(entry: OutboxEntry, error: unknown): Promise<void> {
+    const { write } = entry;
+    if (!isRejection(error)) return backoff.startDelay(getOrderingKey(write));
+    if ('runId' in write && write.kind !== 'deleteRun' && hasStatus(error, RUN_DELETED_STATUS)) {
+      await enqueueWrite({ kind: 'deleteRun', runId: write.runId });
+      return;
+    }
+    await setNotices([...new Set([...store.getState().notices, describeRejection(write, error)])]);
+    // The queue holds the only copy of an unsent run, so a refusal must not discard it.
+    if (write.kind === 'saveRun') {
+      backoff.startDelay(getOrderingKey(write), REJECTED_RUN_RETRY_DELAY_MS);
+    } else {
+      await outbox.removeEntry(entry);
+    }
+  }
+
+  async function setNotices(notices: string[]): Promise<void> {
+    store.setState({ notices });
+    await documents.writeDocument(NOTICES_KEY, notices);
+  }
+
+  async function enqueueWrite(write: Write): Promise<boolean> {
+    const isStored = await outbox.addWrite(write);
+    if (write.kind !== 'uploadSamples') backoff.resetDelay(getOrderingKey(write));
+    startSending();
+    return isStored;
+  }
+
+  return {
+    store,
+    enqueueWrite,
+
+    async flushQueue() {
+      backoff.resetAllDelays();
+      startSending();
+      while (sending) await sending;
+    },
+
+    dismissNotice: (dismissedNotice) =>
+      setNotices(store.getState().notices.filter((notice) => notice !== dismissedNotice)),
+
+    async openQueue() {
+      await outbox.restoreEntries();
+      const notices = await documents.readDocument(NOTICES_KEY, z.array(z.string()));
+      store.setState({ notices: notices ?? [] });
+    },
+
+    closeQueue() {
+      isClosed = true;
+      backoff.resetAllDelays();
+    },
+  };
+}

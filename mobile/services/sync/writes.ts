@@ -1,0 +1,76 @@
+import { z } from 'zod';
+
+import {
+  zAccountUpdate,
+  zCoachMemory,
+  zHeartRateBackfill,
+  zProfileRaceUpdate,
+  zRace,
+  zRunUpload,
+} from '../../api/zod.gen';
+
+/** Ten minutes of samples, about 90 kB, which a weak connection sends before the timeout. */
+export const MAX_BATCH_SAMPLE_COUNT = 600;
+
+const runId = z.string();
+
+export const writeSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('updateAccount'), update: zAccountUpdate }),
+  z.object({
+    kind: z.literal('saveProfileRace'),
+    race: zRace,
+    update: zProfileRaceUpdate,
+    addedAt: z.string(),
+  }),
+  z.object({ kind: z.literal('removeProfileRace'), raceId: z.string() }),
+  z.object({ kind: z.literal('saveRun'), runId, run: zRunUpload }),
+  // The samples stay in the run's storage; the write names a half-open range of them.
+  z.object({ kind: z.literal('uploadSamples'), runId, fromIndex: z.int(), toIndex: z.int() }),
+  // Local only: deletes the run's samples from the phone once the writes before it have been sent.
+  z.object({ kind: z.literal('pruneRun'), runId }),
+  z.object({ kind: z.literal('backfillHeartRate'), runId, backfill: zHeartRateBackfill }),
+  z.object({ kind: z.literal('renameRun'), runId, title: z.string(), updatedAt: z.string() }),
+  z.object({ kind: z.literal('deleteRun'), runId }),
+  z.object({ kind: z.literal('saveMemory'), facts: z.array(zCoachMemory) }),
+  z.object({ kind: z.literal('deleteMemoryFact'), key: z.string() }),
+  z.object({ kind: z.literal('resetMemory'), resetAt: z.string() }),
+]);
+
+/** An idempotent change that the phone owes the server. */
+export type Write = z.infer<typeof writeSchema>;
+
+/** Writes with the same key are sent in order; a failing write delays no other key. */
+export function getOrderingKey(write: Write): string {
+  switch (write.kind) {
+    case 'updateAccount':
+      return 'account';
+    case 'saveProfileRace':
+      return `race/${write.race.id}`;
+    case 'removeProfileRace':
+      return `race/${write.raceId}`;
+    case 'saveMemory':
+    case 'deleteMemoryFact':
+    case 'resetMemory':
+      return 'memory';
+    default:
+      return `run/${write.runId}`;
+  }
+}
+
+/** Whether `write` makes every earlier write with its ordering key unnecessary. */
+export function supersedesEarlierWrites({ kind }: Write): boolean {
+  return kind === 'deleteRun' || kind === 'removeProfileRace' || kind === 'resetMemory';
+}
+
+/** One write with the effect of two that share an ordering key, or null if both must be sent. */
+export function mergeWrites(earlier: Write, later: Write): Write | null {
+  if (earlier.kind === 'uploadSamples' && later.kind === 'uploadSamples') {
+    const isContinuation =
+      later.fromIndex >= earlier.fromIndex && later.fromIndex <= earlier.toIndex;
+    const toIndex = Math.max(earlier.toIndex, later.toIndex);
+    const fitsOneBatch = toIndex - earlier.fromIndex <= MAX_BATCH_SAMPLE_COUNT;
+    return isContinuation && fitsOneBatch ? { ...earlier, toIndex } : null;
+  }
+  const isReplaceable = later.kind === 'saveRun' || later.kind === 'backfillHeartRate';
+  return isReplaceable && earlier.kind === later.kind ? later : null;
+}
