@@ -13,10 +13,12 @@ const POINT_SPACING_M = 25;
 const JITTER_TOLERANCE_M = 3;
 const CUE_TOLERANCE_M = 50;
 const MIN_ELEVATION_COVERAGE = 0.8;
+/** Elevation services mark a missing value with -9999 or -32768. */
+const MIN_VALID_ELEVATION = -500;
 /** A reading of exactly 0 is a missing value when every other reading is above this height. */
 const SEA_LEVEL_BAND_M = 20;
 
-export interface ScaledLine {
+interface ScaledLine {
   distanceM: number;
   points: RoutePoint[];
   /** Empty when the file has no usable elevation. */
@@ -49,7 +51,7 @@ export function scaleLine(positions: LinePosition[], distanceM: number): ScaledL
     scaledDistM: getClamped(points, index).distM,
   }));
   const samples = rawPoints.flatMap(({ distM, elevation }) =>
-    elevation === null
+    elevation === null || elevation < MIN_VALID_ELEVATION
       ? []
       : { distM: interpolateAt(distanceMap, distM, (entry) => entry.scaledDistM), eleM: elevation },
   );

@@ -11,7 +11,7 @@ const METERS_PER_FOOT = 0.3048;
 /** The highest ground in the contiguous United States. */
 const MAX_PLAUSIBLE_ELEVATION_M = 4421;
 
-export interface ImportedRoute {
+interface ImportedRoute {
   route: Route;
   name: string;
   measuredDistanceM: number;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_RACE_DISTANCE_M, MIN_RACE_DISTANCE_M } from './distances.js';
 
-export const elevationUnitSchema = z.enum(['m', 'ft']).meta({ id: 'ElevationUnit' });
+const elevationUnitSchema = z.enum(['m', 'ft']).meta({ id: 'ElevationUnit' });
 
 export const importOptionsSchema = z.object({
   distanceM: z.coerce.number().min(MIN_RACE_DISTANCE_M).max(MAX_RACE_DISTANCE_M).optional(),

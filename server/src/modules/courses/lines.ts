@@ -17,6 +17,7 @@ import { findMinBy, getClamped } from './series.js';
 
 const MAX_LINE_COUNT = 200;
 const MAX_CANDIDATE_COUNT = 12;
+const MAX_CHAIN_START_COUNT = 6;
 const MAX_NAME_LENGTH = 80;
 const MAX_JOIN_GAP_M = 100;
 /** A second half can branch off a first half that continues to its own finish line. */
@@ -60,10 +61,6 @@ function createCandidate({ name, positions }: Line, index: number): CandidateLin
     positions: inliers,
     lengthM: measureLengthM(inliers),
   };
-}
-
-function isLoop({ positions }: Line): boolean {
-  return getDistanceM(getClamped(positions, 0), getClamped(positions, Infinity)) <= MAX_JOIN_GAP_M;
 }
 
 interface Join {
@@ -122,21 +119,19 @@ function isDuplicate(line: CandidateLine, other: CandidateLine): boolean {
   });
 }
 
-/** Chains start at a line that continues no other line, or at the file's first line. */
 function listJoinedLines(lines: CandidateLine[], distanceM?: number): CandidateLine[] {
   const joins = new Map(lines.map((line) => [line, listJoins(line, lines)]));
   const successors = new Set(lines.map((line) => joins.get(line)?.[0]?.next));
-  return lines
-    .filter(
-      (line, index) => index === 0 || lines.length <= MAX_CANDIDATE_COUNT || !successors.has(line),
-    )
-    .flatMap((line) =>
-      listChains(line, joins).filter((chain, index, chains) => {
-        if (distanceM !== undefined) return matchesCertifiedDistance(chain.lengthM, distanceM);
-        const isComplete = index === chains.length - 1 && !isLoop(line);
-        return isComplete || findStandardDistanceM(chain.lengthM) !== undefined;
-      }),
-    );
+  // A line that continues no other line is the likeliest start; in a loop, every line continues one.
+  const firstLines = lines
+    .toSorted((a, b) => Number(successors.has(a)) - Number(successors.has(b)))
+    .slice(0, MAX_CHAIN_START_COUNT);
+  const isPlausible = (chain: CandidateLine, index: number): boolean => {
+    if (distanceM !== undefined) return matchesCertifiedDistance(chain.lengthM, distanceM);
+    const usesEveryLine = index + 2 === lines.length;
+    return usesEveryLine || findStandardDistanceM(chain.lengthM) !== undefined;
+  };
+  return firstLines.flatMap((line) => listChains(line, joins).findLast(isPlausible) ?? []);
 }
 
 function listMatchingLines(lines: CandidateLine[], distanceM: number): CandidateLine[] {

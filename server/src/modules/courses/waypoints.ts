@@ -1,11 +1,14 @@
 import { METERS_PER_MILE } from './distances.js';
 import { findPasses, getPositionAt, type Pass } from './polyline.js';
 import type { Waypoint } from './readers/types.js';
+import { RouteFileError } from './route-file-error.js';
 import type { RoutePoi, RoutePoint } from './route.js';
 import { sortByDistance } from './series.js';
 import type { TurnCue } from './turns.js';
 
 const MAX_STATION_OFFSET_M = 100;
+const MAX_STATION_WAYPOINT_COUNT = 500;
+const MAX_CUE_COUNT = 2000;
 const MAX_CUE_OFFSET_M = 30;
 /** A second pass counts only on the same road as the closest one, not on the next street. */
 const ROAD_WIDTH_M = 30;
@@ -14,7 +17,7 @@ const MIN_STATION_SPACING_M = 150;
 
 const TURN_CUE =
   /^(turn|keep|bear|slight|sharp|continue|head|make|start on|left|right|straight)\b|\bonto\b/i;
-const NAMED_TURN_CUE = /\b(left|right)\b[^;]{0,20}? onto ([\p{L}\d .'’-]{2,60})/iu;
+const NAMED_TURN_CUE = /\b(left|right)\b[^;]{0,20}? onto ([\p{L}\d .'’-]{2,60})(?=[;,/(]|$)/iu;
 const PLACE_NAME =
   /\bwater (st|street|rd|road|ave|avenue|way|tower|works|park|front|treatment|crossing|view)\b/gi;
 const NOT_A_DRINK = /\b(first|medical)[ -]aid( station)?|\bno (water|aid|toilets?|restrooms?)\b/gi;
@@ -95,7 +98,13 @@ function findStationPasses(points: readonly RoutePoint[], waypoint: Waypoint): P
 }
 
 export function findStations(points: readonly RoutePoint[], waypoints: Waypoint[]): RoutePoi[] {
-  const stations = waypoints.flatMap((waypoint) =>
+  const stationWaypoints = waypoints.filter((waypoint) => classifyWaypoint(waypoint).length > 0);
+  if (stationWaypoints.length > MAX_STATION_WAYPOINT_COUNT) {
+    throw new RouteFileError(
+      `This file marks ${stationWaypoints.length} aid stations; the limit is ${MAX_STATION_WAYPOINT_COUNT}.`,
+    );
+  }
+  const stations = stationWaypoints.flatMap((waypoint) =>
     classifyWaypoint(waypoint).flatMap((kind) =>
       findStationPasses(points, waypoint).map((pass) => createStation(points, kind, pass.distM)),
     ),
@@ -104,12 +113,14 @@ export function findStations(points: readonly RoutePoint[], waypoints: Waypoint[
 }
 
 export function findTurnCues(points: readonly RoutePoint[], waypoints: Waypoint[]): TurnCue[] {
-  return waypoints.flatMap((waypoint) => {
+  const cues = waypoints.flatMap((waypoint) => {
     // The description comes first because devices truncate names to ten characters.
     const [, side, street] = NAMED_TURN_CUE.exec(`${waypoint.description}; ${waypoint.name}`) ?? [];
-    if (!side || !street) return [];
+    return side && street ? { waypoint, side, street: street.trim() } : [];
+  });
+  return cues.slice(0, MAX_CUE_COUNT).flatMap(({ waypoint, side, street }) => {
     const direction = side.toLowerCase() === 'left' ? 'left' : 'right';
     const passes = findPasses(points, waypoint, MAX_CUE_OFFSET_M);
-    return passes.map(({ distM }): TurnCue => ({ distM, direction, street: street.trim() }));
+    return passes.map(({ distM }): TurnCue => ({ distM, direction, street }));
   });
 }

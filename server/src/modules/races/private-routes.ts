@@ -3,11 +3,13 @@ import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
 import { raceRoutes, races } from '../../db/schema/races.js';
 import { HttpError, NotFoundError } from '../../http/errors.js';
-import { createEmptyCourse } from '../courses/compose.js';
+import { assignPoiIds, createEmptyCourse } from '../courses/compose.js';
 import type { Route } from '../courses/route.js';
 import { getClamped } from '../courses/series.js';
+import { listNearestTowns } from '../nearby/towns.js';
 import { upsertProfileEntry } from './profile-races.js';
 import { assertRouteFitsRace, getDraftRoute } from './route-drafts.js';
+import { findRoutePlaces } from './route-places.js';
 import { buildRaceRow, upsertRoute, type RaceDefinition } from './rows.js';
 import type { NewRace, RaceDetail } from './schemas.js';
 import { getRace, getRaceDetail } from './service.js';
@@ -56,8 +58,14 @@ export async function removeRaceRoute(
   return getRaceDetail(db, userId, raceId);
 }
 
-function definePrivateRace({ draftId, name, date }: NewRace, route: Route): RaceDefinition {
+async function definePrivateRace(
+  db: Database,
+  { draftId, name, date }: NewRace,
+  route: Route,
+): Promise<RaceDefinition> {
   const start = getClamped(route.points, 0);
+  const [town] = await listNearestTowns(getClamped(route.points, Infinity));
+  const pois = assignPoiIds(draftId, await findRoutePlaces(db, route));
   return {
     facts: {
       id: draftId,
@@ -67,10 +75,10 @@ function definePrivateRace({ draftId, name, date }: NewRace, route: Route): Race
       isDateExpected: false,
       startsAt: null,
       timeZone: lookUpTimeZone(start.lat, start.lon),
-      city: '',
-      state: '',
+      city: town?.name ?? '',
+      state: town?.state ?? '',
     },
-    course: createEmptyCourse(draftId, route.distanceM),
+    course: { ...createEmptyCourse(draftId, route.distanceM), pois },
   };
 }
 
@@ -85,7 +93,8 @@ export async function createPrivateRace(
     const message = `You have ${MAX_PRIVATE_RACE_COUNT} imported races. Delete one to add another.`;
     throw new HttpError(409, 'too_many_races', message);
   }
-  const row = { ...buildRaceRow('private', definePrivateRace(newRace, route)), ownerId: userId };
+  const definition = await definePrivateRace(db, newRace, route);
+  const row = { ...buildRaceRow('private', definition), ownerId: userId };
   await db.transaction(async (transaction) => {
     await transaction.insert(races).values(row).onConflictDoUpdate({ target: races.id, set: row });
     await attachRoute(transaction, userId, row.id, route);

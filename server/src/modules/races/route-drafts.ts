@@ -19,8 +19,9 @@ import { getRace, loadCourseContent } from './service.js';
 
 const UPLOAD_THREAD_COUNT = 1;
 const MAX_QUEUED_UPLOAD_COUNT = 16;
-/** Far enough for a reversed point-to-point marathon. */
 const MAX_START_OFFSET_M = 50_000;
+/** A route that starts this much closer to the race's finish than to its start is reversed. */
+const MIN_REVERSAL_M = 5000;
 const DRAFT_RETENTION_DAYS = 1;
 
 const uploadPool = createImportPool(UPLOAD_THREAD_COUNT);
@@ -50,12 +51,14 @@ export function assertRouteFitsRace(route: Route, race: Race): void {
       `This route is ${formatLength(route.distanceM)}, but the race is ${formatLength(race.distanceM)}.`,
     );
   }
-  const offsetM = getDistanceM(getClamped(route.points, 0), {
-    lat: race.startLat,
-    lon: race.startLon,
-  });
+  const start = getClamped(route.points, 0);
+  const offsetM = getDistanceM(start, { lat: race.startLat, lon: race.startLon });
   if (offsetM > MAX_START_OFFSET_M) {
     throw createRefusal(`This route starts ${formatLength(offsetM)} away from ${race.name}.`);
+  }
+  const finishOffsetM = getDistanceM(start, { lat: race.finishLat, lon: race.finishLon });
+  if (offsetM - finishOffsetM > MIN_REVERSAL_M) {
+    throw createRefusal(`This route runs backward: it starts at the finish of ${race.name}.`);
   }
 }
 

@@ -3,6 +3,11 @@ import { DOMParser, type Document, type Element } from '@xmldom/xmldom';
 import { RouteFileError } from '../route-file-error.js';
 import { readGeoJsonObject } from './geojson.js';
 import type { RouteFileContent, Waypoint } from './types.js';
+import { restoreTagCase } from './xml-case.js';
+
+const SPECIFIED_ROOT_NAMES = ['gpx', 'kml', 'TrainingCenterDatabase'];
+const ROOT_TAG = new RegExp(`<(${SPECIFIED_ROOT_NAMES.join('|')})\\b`, 'i');
+const DAMAGED_MESSAGE = 'This file is truncated or its XML is damaged. Download it again.';
 
 function parseXml(text: string): Document {
   // Recoverable faults, such as a bare ampersand in a name, are ignored; fatal ones still throw.
@@ -10,9 +15,7 @@ function parseXml(text: string): Document {
   try {
     return parser.parseFromString(text, 'text/xml');
   } catch (error) {
-    throw new RouteFileError('This file is truncated or its XML is damaged. Download it again.', {
-      cause: error,
-    });
+    throw new RouteFileError(DAMAGED_MESSAGE, { cause: error });
   }
 }
 
@@ -50,15 +53,18 @@ function readKml(document: Document): RouteFileContent {
 }
 
 export function readXml(text: string): RouteFileContent {
-  const document = parseXml(text);
-  switch (document.documentElement?.localName?.toLowerCase()) {
+  const [, rootName] = ROOT_TAG.exec(text) ?? [];
+  if (!rootName) throw new RouteFileError('This file is XML or HTML, but not GPX, KML or TCX.');
+  // The parser would find this too, but only after reading a large file for seconds.
+  if (!text.includes(`</${rootName}`)) throw new RouteFileError(DAMAGED_MESSAGE);
+
+  const document = parseXml(SPECIFIED_ROOT_NAMES.includes(rootName) ? text : restoreTagCase(text));
+  switch (rootName.toLowerCase()) {
     case 'gpx':
       return readGeoJsonObject(gpx(document));
     case 'kml':
       return readKml(document);
-    case 'trainingcenterdatabase':
-      return readTcx(document);
     default:
-      throw new RouteFileError('This XML file is not GPX, KML or TCX.');
+      return readTcx(document);
   }
 }
