@@ -2,6 +2,7 @@ import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { colors } from '../theme';
+import { runCommand } from './data/runCommand';
 
 const MARK_PATH = path.join(__dirname, '../../brand/mark.svg');
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/images');
@@ -59,4 +60,4 @@ async function renderImages(): Promise<void> {
   }
 }
 
-void renderImages();
+runCommand(renderImages);

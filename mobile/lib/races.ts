@@ -1,0 +1,55 @@
+import type { ProfileRace, Race } from '../api/types.gen';
+import { formatDate } from './format';
+import { getZonedDate, getZonedTimestampMs } from './timeZone';
+
+export const RACE_CATEGORIES = [
+  { label: '10K', distanceM: 10_000 },
+  { label: 'Half', distanceM: 21_097.5 },
+  { label: 'Marathon', distanceM: 42_195 },
+] as const;
+
+export type RaceCategory = (typeof RACE_CATEGORIES)[number]['label'];
+
+/** A route that a runner drew or recorded measures a little more or less than its race. */
+const CATEGORY_TOLERANCE = 0.03;
+
+export function getRaceCategory(race: Pick<Race, 'distanceM'>): RaceCategory | undefined {
+  return RACE_CATEGORIES.find(
+    ({ distanceM }) => Math.abs(race.distanceM / distanceM - 1) <= CATEGORY_TOLERANCE,
+  )?.label;
+}
+
+/** "Los Angeles, CA". */
+export function formatRaceLocation({ city, state }: Race): string {
+  return [city, state].filter(Boolean).join(', ');
+}
+
+/** "Sun, Nov 7", or "Expected Sun, Nov 7" for a date that is derived from an earlier year. */
+export function formatRaceDate(race: Race, style?: Parameters<typeof formatDate>[1]): string {
+  const date = formatDate(race.date, style);
+  return race.isDateExpected ? `Expected ${date}` : date;
+}
+
+/** The runner's wave time, else the race's start time, else the start of race day. */
+export function getRaceStartMs({ race, waveStartsAt }: ProfileRace): number {
+  const startsAt = waveStartsAt ?? race.startsAt;
+  return startsAt ? Date.parse(startsAt) : getZonedTimestampMs(race.date, 0, race.timeZone);
+}
+
+/** Compares race day with today in the race's own time zone. */
+export function getRaceTiming(race: Race, nowMs: number): 'upcoming' | 'today' | 'past' {
+  const today = getZonedDate(nowMs, race.timeZone);
+  if (race.date === today) return 'today';
+  return race.date > today ? 'upcoming' : 'past';
+}
+
+/** Separates the race to count down to from the others, which list upcoming races first. */
+export function selectNextRace(
+  profileRaces: readonly ProfileRace[],
+  nowMs: number,
+): { nextRace: ProfileRace | undefined; otherRaces: ProfileRace[] } {
+  const sorted = [...profileRaces].sort((a, b) => getRaceStartMs(a) - getRaceStartMs(b));
+  const past = sorted.filter(({ race }) => getRaceTiming(race, nowMs) === 'past').reverse();
+  const [nextRace, ...later] = sorted.filter((profileRace) => !past.includes(profileRace));
+  return { nextRace, otherRaces: [...later, ...past] };
+}
