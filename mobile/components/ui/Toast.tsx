@@ -9,7 +9,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 3000;
-const ERROR_TOAST_DURATION_MS = 7000;
+export const ERROR_TOAST_DURATION_MS = 7000;
 
 interface Toast {
   message: string;
