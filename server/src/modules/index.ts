@@ -1,6 +1,7 @@
 import { accountModule } from './account/index.js';
 import { authModule } from './auth/index.js';
 import { badgesModule } from './badges/index.js';
+import { catalogModule } from './catalog/index.js';
 import { healthModule } from './health/index.js';
 import { liveModule } from './live/index.js';
 import { memoryModule } from './memory/index.js';
@@ -12,6 +13,7 @@ import { runsModule } from './runs/index.js';
 export const modules: ServerModule[] = [
   healthModule,
   racesModule,
+  catalogModule,
   nearbyModule,
   authModule,
   accountModule,

@@ -1,9 +1,8 @@
 import { tzOffset } from '@date-fns/tz';
 import { z } from 'zod';
 import { dateSchema, latSchema, lonSchema, raceIdSchema } from '../../http/fields.js';
+import { METERS_PER_MILE } from '../courses/distances.js';
 import { hillSchema, poiSchema } from '../courses/schemas.js';
-
-export const METERS_PER_MILE = 1609.344;
 
 /** In the order of Date.getDay(). */
 export const WEEKDAYS = [

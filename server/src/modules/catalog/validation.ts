@@ -1,9 +1,5 @@
-import {
-  catalogEntryFieldsSchema,
-  listMileMarkerDistances,
-  METERS_PER_MILE,
-  type CatalogEntry,
-} from './schemas.js';
+import { METERS_PER_MILE } from '../courses/distances.js';
+import { catalogEntryFieldsSchema, listMileMarkerDistances, type CatalogEntry } from './schemas.js';
 
 function listDistancesByLayer(entry: CatalogEntry): Record<string, number[]> {
   const listItemDistances = (layer?: { items?: { distM: number }[] }): number[] =>

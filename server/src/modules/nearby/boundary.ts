@@ -1,5 +1,6 @@
 import CheapRuler from 'cheap-ruler';
 import type { LatLon } from '../../http/fields.js';
+import { getDistanceM } from '../courses/polyline.js';
 import { findMinBy, getClamped, roundTo, sumValues } from '../courses/series.js';
 
 const CENTER_DECIMAL_COUNT = 4;
@@ -64,4 +65,12 @@ export function findContainingNeighborhood(
     neighborhoods.filter((neighborhood) => isInNeighborhood(position, neighborhood)),
     ({ west, south, east, north }) => (east - west) * (north - south),
   );
+}
+
+export function sortByProximity<Place extends LatLon>(places: Place[], position: LatLon): Place[] {
+  return places.toSorted((a, b) => getDistanceM(position, a) - getDistanceM(position, b));
+}
+
+export function hasOverlap(a: Bounds, b: Bounds): boolean {
+  return a.west <= b.east && b.west <= a.east && a.south <= b.north && b.south <= a.north;
 }

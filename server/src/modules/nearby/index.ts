@@ -14,7 +14,7 @@ export const nearbyModule: ServerModule = {
       operationId: 'getNearby',
       summary: 'List the landmarks and neighborhoods around a position',
       access: 'user',
-      query: z.object({ lat: latTextSchema, lon: lonTextSchema }),
+      query: z.object({ lat: latTextSchema.nonoptional(), lon: lonTextSchema.nonoptional() }),
       response: nearbySchema,
       handler: ({ query }, { db }) => findNearbyPlaces(db, query),
     }),

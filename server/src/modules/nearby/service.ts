@@ -8,15 +8,15 @@ import {
   findContainingNeighborhood,
   getBounds,
   getCenter,
+  sortByProximity,
   type Bounds,
   type Neighborhood,
 } from './boundary.js';
 import { NOTABILITY_BY_TYPE, type Landmark } from './landmark-file.js';
 import type { Nearby, NearbyLandmark, NearbyNeighborhood } from './schemas.js';
-import { listTowns, TOWN_RADIUS_M } from './towns.js';
+import { listNearestTowns, TOWN_RADIUS_M } from './towns.js';
 
 const SEARCH_RADIUS_M = 2000;
-const TOWN_SEARCH_RADIUS_M = 10_000;
 const MAX_LANDMARK_COUNT = 40;
 const MAX_NEIGHBORHOOD_COUNT = 12;
 const MAX_TOWN_COUNT = 3;
@@ -70,10 +70,6 @@ function rankLandmarks(candidates: Landmark[], position: LatLon): NearbyLandmark
   return selected;
 }
 
-function sortByProximity<Place extends LatLon>(places: Place[], position: LatLon): Place[] {
-  return places.toSorted((a, b) => getDistanceM(position, a) - getDistanceM(position, b));
-}
-
 function convertNeighborhoods(candidates: Neighborhood[], position: LatLon): NearbyNeighborhood[] {
   const current = findContainingNeighborhood(candidates, position);
   return candidates.map((neighborhood) => ({
@@ -86,15 +82,15 @@ function convertNeighborhoods(candidates: Neighborhood[], position: LatLon): Nea
 }
 
 async function findTowns(position: LatLon): Promise<NearbyNeighborhood[]> {
-  const towns = await listTowns(getBounds([position], TOWN_SEARCH_RADIUS_M));
-  return sortByProximity(towns, position)
-    .slice(0, MAX_TOWN_COUNT)
-    .map((town, index) => ({
-      id: `town:${town.lat},${town.lon}`,
-      ...town,
-      isCurrent: index === 0 && getDistanceM(position, town) <= TOWN_RADIUS_M,
-      boundary: [],
-    }));
+  const towns = await listNearestTowns(position);
+  return towns.slice(0, MAX_TOWN_COUNT).map(({ name, lat, lon }, index) => ({
+    id: `town:${lat},${lon}`,
+    title: name,
+    lat,
+    lon,
+    isCurrent: index === 0 && getDistanceM(position, { lat, lon }) <= TOWN_RADIUS_M,
+    boundary: [],
+  }));
 }
 
 export async function findNearbyPlaces(db: Database, position: LatLon): Promise<Nearby> {

@@ -1,0 +1,75 @@
+import path from 'node:path';
+import { parse } from 'csv-parse/sync';
+import { findMinBy, getClamped } from '../../courses/series.js';
+import { readTextFile } from '../file-value.js';
+import type { CatalogEntry } from '../schemas.js';
+import type { Geodata } from './geodata.js';
+
+const PERCENTILES = [10, 25, 50, 75, 90];
+const CHECKPOINT_SPACING_M = 5000;
+/** A percentile's paces are the medians of the finishers within this many points of it. */
+const COHORT_RADIUS_PCT = 2.5;
+
+type SplitSummary = Omit<NonNullable<CatalogEntry['splits']>, 'source' | 'year'>;
+
+function listDifferences(totals: number[]): number[] {
+  return totals.map((total, index) => total - (totals[index - 1] ?? 0));
+}
+
+function isIncreasing(totals: number[]): boolean {
+  return listDifferences(totals).every((difference) => difference > 0);
+}
+
+function getMedianPaces(cohort: number[][], checkpointsM: number[]): number[] {
+  const durationRows = cohort.map(listDifferences);
+  return listDifferences(checkpointsM).map((lengthM, index) => {
+    const durationsSec = durationRows.map((row) => getClamped(row, index)).sort((a, b) => a - b);
+    return Math.round(
+      (getClamped(durationsSec, Math.floor(durationsSec.length / 2)) / lengthM) * 1000,
+    );
+  });
+}
+
+/** Each row holds a finisher's cumulative seconds; the header holds the checkpoints in meters. */
+export function summarizeSplits(text: string): SplitSummary {
+  const [header = [], ...rows] = parse(text, { skip_empty_lines: true }).map((row) =>
+    row.map(Number),
+  );
+  if (header.length === 0 || !isIncreasing(header)) {
+    throw new Error('the header must list increasing checkpoint distances in meters');
+  }
+  const isKeptColumn = (_: number, index: number): boolean =>
+    index === header.length - 1 || getClamped(header, index) % CHECKPOINT_SPACING_M === 0;
+  const checkpointsM = header.filter(isKeptColumn);
+  const finishers = rows
+    .map((row) => row.filter(isKeptColumn))
+    .filter(isIncreasing)
+    .sort((a, b) => getClamped(a, Infinity) - getClamped(b, Infinity));
+  if (finishers.length === 0) throw new Error('no row has increasing seconds at every checkpoint');
+
+  const getRank = (percentile: number): number => Math.floor((finishers.length * percentile) / 100);
+  const percentiles = PERCENTILES.map((percentile) => {
+    const cohort = finishers.slice(
+      getRank(percentile - COHORT_RADIUS_PCT),
+      getRank(percentile + COHORT_RADIUS_PCT) + 1,
+    );
+    return { percentile, pacesSecPerKm: getMedianPaces(cohort, checkpointsM) };
+  });
+  return { finisherCount: finishers.length, checkpointsM, percentiles };
+}
+
+/** Summarizes the race's newest results. */
+export async function readSplits(
+  geodata: Geodata,
+  raceId: string,
+): Promise<CatalogEntry['splits']> {
+  const listings = geodata.resultListings.filter(({ race }) => race === raceId);
+  const listing = findMinBy(listings, ({ year }) => -year);
+  if (!listing) return undefined;
+  const filePath = path.join(geodata.directory, 'splits', listing.file);
+  return {
+    source: listing.source,
+    year: listing.year,
+    ...(await readTextFile(filePath, summarizeSplits)),
+  };
+}
