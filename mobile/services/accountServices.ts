@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '../platform/common';
-import { createRunStore, type RunStore } from '../stores/runStore';
+import { createRunStore, mirrorInForeground, type RunStore } from '../stores/runStore';
 import { authorizeApiClient, type ApiClient } from './api/apiClient';
 import { createTokenManager, type TokenManager } from './auth/tokenManager';
 import type { CoreServices } from './coreServices';
@@ -16,6 +16,8 @@ export interface AccountServices extends AccountData {
   documents: DocumentStore;
   runController: RunController;
   runStore: RunStore;
+  /** The screens' copy of `runStore`, which is frozen so that a locked phone renders nothing. */
+  visibleRunStore: RunStore;
   talkBack: TalkBack;
   tokens: TokenManager;
   /** Restores the queue and the active run from storage, then syncs in the background. */
@@ -35,6 +37,7 @@ export function createAccountServices(
   const tokens = createTokenManager({ userId, publicApi, tokenStorage, onSessionExpired });
   const api = authorizeApiClient(publicApi, tokens);
   const runStore = createRunStore();
+  const visibleRunStore = createRunStore();
   const data = createAccountData(core, { api, documents, runStore, userId });
   const runController = createRunController({ ...core, ...data, api, runStore });
   let subscriptions: Unsubscribe[] = [];
@@ -47,6 +50,7 @@ export function createAccountServices(
     ]);
     await runController.restoreRun();
     subscriptions = [
+      ...mirrorInForeground(runStore, visibleRunStore, appState),
       appState.subscribe((isForeground) => isForeground && void data.syncAccount()),
       networkStore.subscribe(({ isOnline }) => isOnline && void data.syncAccount()),
     ];
@@ -73,6 +77,7 @@ export function createAccountServices(
     documents,
     runController,
     runStore,
+    visibleRunStore,
     talkBack: createTalkBack({ ...core, recognizer, runController }),
     tokens,
     openAccount,

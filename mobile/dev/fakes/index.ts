@@ -3,6 +3,7 @@ import type { KeyValueStorage } from '../../platform/storage';
 import { createFakeAudioSession, createFakeRecognizer, createFakeSynthesizer } from './audio';
 import { createFakeClock, type FakeClock } from './clock';
 import { createFakeDevice, type DeviceConditions, type FakeDevice } from './device';
+import { createFakeNetwork, type FakeNetwork } from './network';
 import {
   createFakeHeartRateSource,
   createFakeLocationSource,
@@ -10,9 +11,9 @@ import {
   type FakeLocationSource,
 } from './sensors';
 import { createFakeTokenStorage, createMemoryStorage } from './storage';
-import { createFakeMapRenderer, createFakeNetwork, createFakeSystemServices } from './system';
+import { createFakeMapRenderer, createFakeSystemServices } from './system';
 
-export interface FakePlatform extends Platform {
+export interface FakePlatform extends Platform, FakeNetwork {
   clock: FakeClock;
   heartRate: FakeHeartRateSource;
   location: FakeLocationSource;

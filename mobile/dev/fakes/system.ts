@@ -2,24 +2,6 @@ import type { Platform } from '../../platform';
 import type { MapRenderer } from '../../platform/map';
 import { subscribeToField, type FakeDevice } from './device';
 
-export function createFakeNetwork(
-  device: FakeDevice,
-  sendRequest: typeof fetch,
-): Pick<Platform, 'connectivity' | 'fetch'> {
-  return {
-    connectivity: {
-      subscribe(listener) {
-        listener(device.getState().isOnline);
-        return subscribeToField(device, 'isOnline', listener);
-      },
-    },
-    async fetch(input, init) {
-      if (!device.getState().isOnline) throw new TypeError('Network request failed');
-      return sendRequest(input, init);
-    },
-  };
-}
-
 /** A renderer without a map token, so the app draws its SVG map. */
 export function createFakeMapRenderer(device: FakeDevice): MapRenderer {
   const getOtherNames = (name: string): string[] =>

@@ -12,7 +12,7 @@ import { useAccountServices } from '../useServices';
  */
 export function useRunValue<T>(selectValue: (run: RunSnapshot) => T): T | null {
   return useStore(
-    useAccountServices().runStore,
+    useAccountServices().visibleRunStore,
     useShallow(({ run }) => run && selectValue(run)),
   );
 }

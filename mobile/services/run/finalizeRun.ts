@@ -1,7 +1,8 @@
 import type { BadgeCode, RunUpload } from '../../api/types.gen';
 import { zRunUpload } from '../../api/zod.gen';
 import { reviewRun } from '../../engine';
-import { backfillHeartRate, buildThumbnail, getEarnedBadgeCodes } from '../../engine/summary';
+import { buildThumbnail, getEarnedBadgeCodes } from '../../engine/summary';
+import { dropWarmUp } from '../../engine/summary/recordedRun';
 import { getRunProgress } from '../../engine/tracking';
 import type { Platform } from '../../platform';
 import { logFailure } from '../logFailure';
@@ -32,30 +33,26 @@ async function buildReviewWrites(
 ): Promise<Write[]> {
   const startedAtMs = Date.parse(upload.startedAt);
   const { pendingWrites } = syncQueue.store.getState();
-  const [allSamples, allCallouts, readings, memory = [], badges = []] = await Promise.all([
-    record.samples.readRange(0),
-    record.callouts.readRange(0),
+  const [samples, callouts, heartRates, memory = [], badges = []] = await Promise.all([
+    record.samples.readAll(),
+    record.callouts.readAll(),
     heartRateService.getReadings(startedAtMs, state.tracking.endedAtMs ?? startedAtMs),
     resourceCache.readData(memoryResource, pendingWrites),
     resourceCache.readData(badgesResource, pendingWrites),
   ]);
 
-  // Crossing the start line restarts the clock, which excludes a warm-up that was recorded.
-  const runSamples = allSamples.filter(({ timestampMs }) => timestampMs >= startedAtMs);
-  const samples = backfillHeartRate(runSamples, readings);
-  const review = reviewRun({ state, context, samples, memory });
+  const recordedRun = dropWarmUp({ state: state.tracking, context, samples });
+  const review = reviewRun({ state, context, samples, heartRates, memory });
   const isRepeatedBadge = (code: BadgeCode): boolean =>
     ONE_TIME_BADGE_CODES.includes(code) &&
     badges.some((badge) => badge.code === code && badge.runId !== upload.id);
 
   const run = zRunUpload.parse({
     ...upload,
-    thumbnail: buildThumbnail(samples),
+    thumbnail: buildThumbnail(recordedRun.samples),
     summary: review.summary,
-    callouts: allCallouts.filter(({ t }) => Date.parse(t) >= startedAtMs),
-    badgeCodes: getEarnedBadgeCodes({ state, context, samples }).filter(
-      (code) => !isRepeatedBadge(code),
-    ),
+    callouts: callouts.filter(({ t }) => Date.parse(t) >= startedAtMs),
+    badgeCodes: getEarnedBadgeCodes(recordedRun).filter((code) => !isRepeatedBadge(code)),
   });
   return [
     { kind: 'saveRun', runId: run.id, run },

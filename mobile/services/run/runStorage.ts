@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
 import type { Callout, Course } from '../../api/types.gen';
-import { zCallout } from '../../api/zod.gen';
+import { zCallout, zUser } from '../../api/zod.gen';
 import { runStateSchema } from '../../engine';
-import { coachSettingsSchema } from '../../engine/coach/state';
 import { runSetupSchema, type RunSample } from '../../engine/tracking';
 import { createChunkedLog, type ChunkedLog } from '../storage/chunkedLog';
 import type { DocumentStore } from '../storage/documentStore';
@@ -23,7 +22,7 @@ const runHeaderSchema = z.object({
   createdAtMs: z.int(),
   race: z.object({ id: z.string(), name: z.string(), distanceM: z.number() }).nullable(),
   setup: runSetupSchema,
-  settings: coachSettingsSchema,
+  settings: zUser.pick({ coachId: true, units: true, calloutFrequency: true }),
 });
 
 const checkpointSchema = z.object({

@@ -12,6 +12,7 @@ export interface ChunkedLog<Item> {
   flushChunks(): Promise<void>;
   /** The items from `fromIndex` up to but excluding `toIndex`, less those of corrupt chunks. */
   readRange(fromIndex: number, toIndex?: number): Promise<Item[]>;
+  readAll(): Promise<Item[]>;
 }
 
 interface ChunkedLogOptions<Item> {
@@ -39,12 +40,27 @@ export function createChunkedLog<Item>(options: ChunkedLogOptions<Item>): Chunke
     );
   }
 
+  async function findTailIndex(): Promise<number> {
+    const keys = await documents.listKeys(keyPrefix);
+    return Math.max(tailIndex, ...keys.map((key) => Number(key.slice(keyPrefix.length))));
+  }
+
+  async function readRange(fromIndex: number, toIndex = getLength()): Promise<Item[]> {
+    const items: Item[] = [];
+    for (let index = Math.floor(fromIndex / chunkSize); index * chunkSize < toIndex; index++) {
+      const offset = index * chunkSize;
+      const chunk = await readChunk(index);
+      items.push(...chunk.slice(Math.max(0, fromIndex - offset), toIndex - offset));
+    }
+    return items;
+  }
+
   return {
     getLength,
+    readRange,
 
     async restoreTail() {
-      const keys = await documents.listKeys(keyPrefix);
-      tailIndex = Math.max(0, ...keys.map((key) => Number(key.slice(keyPrefix.length))));
+      tailIndex = await findTailIndex();
       tailItems = await readChunk(tailIndex);
     },
 
@@ -64,14 +80,6 @@ export function createChunkedLog<Item>(options: ChunkedLogOptions<Item>): Chunke
       }
     },
 
-    async readRange(fromIndex, toIndex = getLength()) {
-      const items: Item[] = [];
-      for (let index = Math.floor(fromIndex / chunkSize); index * chunkSize < toIndex; index++) {
-        const offset = index * chunkSize;
-        const chunk = await readChunk(index);
-        items.push(...chunk.slice(Math.max(0, fromIndex - offset), toIndex - offset));
-      }
-      return items;
-    },
+    readAll: async () => readRange(0, ((await findTailIndex()) + 1) * chunkSize),
   };
 }

@@ -1,0 +1,50 @@
+import type { Platform } from '../../platform';
+import { subscribeToField, type FakeDevice } from './device';
+
+export interface FakeNetwork extends Pick<Platform, 'connectivity' | 'fetch'> {
+  /** Resolves once the app's promise chains have run and no request is in flight. */
+  waitUntilIdle(): Promise<void>;
+}
+
+/** Browsers lack setImmediate, and delay a nested setTimeout by 4 ms. */
+export function yieldToEventLoop(): Promise<unknown> {
+  return new Promise((resolve) => {
+    if (typeof setImmediate === 'function') return void setImmediate(resolve, undefined);
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = () => resolve(port1.close());
+    port2.postMessage(null);
+  });
+}
+
+export function createFakeNetwork(device: FakeDevice, sendRequest: typeof fetch): FakeNetwork {
+  const pendingRequests = new Set<Promise<Response>>();
+
+  async function downloadResponse(...parameters: Parameters<typeof fetch>): Promise<Response> {
+    const response = await sendRequest(...parameters);
+    await response.clone().text();
+    return response;
+  }
+
+  return {
+    connectivity: {
+      subscribe(listener) {
+        listener(device.getState().isOnline);
+        return subscribeToField(device, 'isOnline', listener);
+      },
+    },
+
+    async fetch(input, init) {
+      if (!device.getState().isOnline) throw new TypeError('Network request failed');
+      const request = downloadResponse(input, init);
+      pendingRequests.add(request);
+      return request.finally(() => pendingRequests.delete(request));
+    },
+
+    async waitUntilIdle() {
+      do {
+        await Promise.allSettled(pendingRequests);
+        await yieldToEventLoop();
+      } while (pendingRequests.size > 0);
+    },
+  };
+}

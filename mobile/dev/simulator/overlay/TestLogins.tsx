@@ -1,0 +1,31 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { Banner, Chip } from '../../../components/ui';
+import { useServices } from '../../../hooks/useServices';
+import { ChipRow } from './ControlRows';
+
+/** The accounts that the server's dev entry seeds. */
+const TEST_EMAILS = ['runner@example.com', 'supporter@example.com'];
+const TEST_PASSWORD = 'milecall-dev';
+
+export function TestLogins({ onSignedIn }: { onSignedIn: () => void }): ReactElement {
+  const { auth, config } = useServices();
+  const signIn = useMutation({
+    mutationFn: (email: string) => auth.signIn({ email, password: TEST_PASSWORD }),
+    onSuccess: onSignedIn,
+  });
+
+  return (
+    <>
+      <ChipRow label="Sign in as">
+        {TEST_EMAILS.map((email) => (
+          <Chip key={email} icon="person" label={email} onPress={() => signIn.mutate(email)} />
+        ))}
+      </ChipRow>
+      {signIn.error && (
+        <Banner tone="error" message={`${config.apiUrl}: ${signIn.error.message}`} />
+      )}
+    </>
+  );
+}
