@@ -2,7 +2,7 @@ import { Redis } from 'ioredis';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from './config.js';
-import { createDatabase, createPool, type Database } from './db/client.js';
+import { createPool, createPooledDatabase, type Database } from './db/client.js';
 import { EventBus } from './events.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer, type Mailer } from './mailer.js';
@@ -50,7 +50,7 @@ export function createDependencies(config: Config, adapters: Partial<Adapters> =
     logger,
     pool,
     redis,
-    db: createDatabase(pool),
+    db: createPooledDatabase(pool),
     events: new EventBus(logger),
     rateLimiter: new RateLimiter(redis),
     clock: { now: () => new Date() },

@@ -24,8 +24,22 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   return pool;
 }
 
-export function createDatabase(client: pg.Pool | pg.Client): Database {
+export function createDatabase(client: pg.Pool | pg.PoolClient | pg.Client): Database {
   return drizzle({ client, casing: 'snake_case' });
+}
+
+export function createPooledDatabase(pool: pg.Pool): Database {
+  const db = createDatabase(pool);
+  // Drizzle never releases a pooled client whose BEGIN fails, so each outage would shrink the pool.
+  db.transaction = async (task, config) => {
+    const client = await pool.connect();
+    try {
+      return await createDatabase(client).transaction(task, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
 }
 
 async function connectClient(databaseUrl: string): Promise<pg.Client> {
