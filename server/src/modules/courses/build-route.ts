@@ -11,6 +11,7 @@ import { findStations, findTurnCues } from './waypoints.js';
 const POINT_SPACING_M = 25;
 /** Removes a watch's jitter, which would add length wherever the runner slowed or stood. */
 const JITTER_TOLERANCE_M = 3;
+const JITTER_SECTION_M = 200;
 const CUE_TOLERANCE_M = 50;
 const MIN_ELEVATION_COVERAGE = 0.8;
 /** Elevation services mark a missing value with -9999 or -32768. */
@@ -36,10 +37,19 @@ function filterUsableElevation(samples: ElevationSample[], distanceM: number): E
   return [...known, { distM: distanceM, eleM: last.eleM }];
 }
 
+/** Works in sections, because simplifying the whole line would erase laps of a straight road. */
+function removeJitter(points: RoutePoint[]): RoutePoint[] {
+  const sections: RoutePoint[][] = [];
+  for (const point of points) {
+    (sections[Math.floor(point.distM / JITTER_SECTION_M)] ??= []).push(point);
+  }
+  return sections.flatMap((section) => simplifyLine(section, JITTER_TOLERANCE_M));
+}
+
 /** Assigns each position its distance along the course, so that the line ends at distanceM. */
 export function scaleLine(positions: LinePosition[], distanceM: number): ScaledLine {
   const rawPoints = addDistances(positions);
-  const keptPoints = simplifyLine(rawPoints, JITTER_TOLERANCE_M);
+  const keptPoints = removeJitter(rawPoints);
   const unscaledPoints = addDistances(keptPoints.map(({ lat, lon }) => ({ lat, lon })));
   const lengthM = getClamped(unscaledPoints, Infinity).distM;
   const points = unscaledPoints.map((point) => ({

@@ -94,12 +94,14 @@ export function findPasses(
     const start: [number, number] = [from.lon, from.lat];
     const end: [number, number] = [to.lon, to.lat];
     const offsetM = ruler.pointToSegmentDistance(target, start, end);
-    if (offsetM > radiusM) {
-      if (currentPass) passes.push(currentPass);
-      currentPass = undefined;
-    } else if (!currentPass || offsetM < currentPass.offsetM) {
+    if (offsetM > radiusM) continue;
+    if (!currentPass || offsetM < currentPass.offsetM) {
       const fraction = ruler.pointOnLine([start, end], target).t;
       currentPass = { distM: Math.round(from.distM + (to.distM - from.distM) * fraction), offsetM };
+    }
+    if (ruler.distance(target, end) > radiusM) {
+      passes.push(currentPass);
+      currentPass = undefined;
     }
   }
   return currentPass ? [...passes, currentPass] : passes;

@@ -17,6 +17,7 @@ type TurnDirection = NonNullable<RoutePoi['direction']>;
 
 interface Corner {
   distM: number;
+  chordM: number;
   /** Positive to the left. */
   angleDeg: number;
   farAngleDeg: number;
@@ -63,21 +64,29 @@ function getDirection({ angleDeg }: Corner): TurnDirection {
   return angleDeg > 0 ? 'left' : 'right';
 }
 
-/** Returns the local maxima of the heading change, sharpest first. */
+/** The straight line between the ends of the two legs is shortest at a corner's apex. */
+function measureChordM(path: PlanePoint[], index: number): number {
+  const from = getClamped(path, index - NEAR_LEG.outerM / STEP_M);
+  const to = getClamped(path, index + NEAR_LEG.outerM / STEP_M);
+  return Math.hypot(to.x - from.x, to.y - from.y);
+}
+
+/** Returns the apexes where the heading changes enough for a turn, sharpest first. */
 function findCorners(points: readonly RoutePoint[]): Corner[] {
   const distanceM = getClamped(points, Infinity).distM;
   const distances = listDistances(distanceM, STEP_M);
   const path = smoothPath(points, distances);
-  const angles = path.map((_, index) => measureAngleDeg(path, index, NEAR_LEG));
-  const getSizeDeg = (index: number): number => Math.abs(getClamped(angles, index));
+  const chords = path.map((_, index) => measureChordM(path, index));
   const corners = distances.flatMap((distM, index) => {
-    const minSizeDeg = Math.max(MIN_TURN_DEG, getSizeDeg(index - 1), getSizeDeg(index + 1));
-    const isAtEnd = Math.min(distM, distanceM - distM) < NEAR_LEG.outerM;
-    if (isAtEnd || getSizeDeg(index) < minSizeDeg) return [];
-    const farAngleDeg = measureAngleDeg(path, index, FAR_LEG);
-    return [{ distM, angleDeg: getClamped(angles, index), farAngleDeg }];
+    const chordM = getClamped(chords, index);
+    const isApex = chordM <= Math.min(getClamped(chords, index - 1), getClamped(chords, index + 1));
+    if (!isApex || Math.min(distM, distanceM - distM) < NEAR_LEG.outerM) return [];
+    const angleDeg = measureAngleDeg(path, index, NEAR_LEG);
+    return { distM, chordM, angleDeg, farAngleDeg: measureAngleDeg(path, index, FAR_LEG) };
   });
-  return corners.sort((a, b) => Math.abs(b.angleDeg) - Math.abs(a.angleDeg));
+  return corners
+    .filter(({ angleDeg }) => Math.abs(angleDeg) >= MIN_TURN_DEG)
+    .sort((a, b) => a.chordM - b.chordM);
 }
 
 function isSameCorner(sharper: Corner, other: Corner): boolean {

@@ -16,9 +16,11 @@ const textSchema = z
   .union([z.string(), z.object({ value: z.string() }).transform(({ value }) => value)])
   .catch('');
 
+const lowercaseKeysSchema = z.record(z.string().toLowerCase(), z.unknown());
+
 const objectSchema = z.object({
   type: z.string().toLowerCase(),
-  properties: z.record(z.string(), z.unknown()).nullish(),
+  properties: lowercaseKeysSchema.nullish().catch(null),
   features: z.array(z.unknown()).optional(),
   geometries: z.array(z.unknown()).optional(),
   geometry: z.unknown().optional(),
@@ -28,9 +30,8 @@ const objectSchema = z.object({
 type Properties = Record<string, unknown>;
 
 function getText(properties: Properties, keys: string[]): string {
-  const texts = Object.entries(properties)
-    .filter(([key]) => keys.includes(key.toLowerCase()))
-    .map(([, value]) => textSchema.parse(value).replace(/<[^<>]*>/g, ' '))
+  const texts = keys
+    .map((key) => textSchema.parse(properties[key]).replace(/<[^<>]*>/g, ' '))
     .map((text) => text.replace(/\s+/g, ' ').trim());
   return [...new Set(texts)].filter(Boolean).join('; ');
 }
@@ -62,7 +63,7 @@ function readSegments(segments: LinePosition[][], properties: Properties): Route
 }
 
 function readObject(value: unknown, parentProperties: Properties): RouteFileContent {
-  const object = objectSchema.parse(value);
+  const object = objectSchema.parse(lowercaseKeysSchema.parse(value));
   const properties = object.properties ?? parentProperties;
   switch (object.type) {
     case 'point':

@@ -20,10 +20,10 @@ const NAMES_BY_LOWERCASE = new Map(MIXED_CASE_NAMES.map((name) => [name.toLowerC
 /** XML names are case-sensitive, so tags in another letter case get their specified spelling back. */
 export function restoreTagCase(text: string): string {
   return text.replace(
-    /<(\/?)([\w:]{1,64})([^<>]*)>/g,
-    (_, slash: string, name: string, attributes: string) => {
+    /<([/?]?)([\w:]{1,64})([^<>]*)>/g,
+    (_, prefix: string, name: string, attributes: string) => {
       const lowercaseName = name.toLowerCase();
-      return `<${slash}${NAMES_BY_LOWERCASE.get(lowercaseName) ?? lowercaseName}${attributes.toLowerCase()}>`;
+      return `<${prefix}${NAMES_BY_LOWERCASE.get(lowercaseName) ?? lowercaseName}${attributes.toLowerCase()}>`;
     },
   );
 }

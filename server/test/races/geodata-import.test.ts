@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { importGeodata } from '../../src/modules/races/geodata-import.js';
+import {
+  correctSharedRoute,
+  getSharedCourse,
+  getSharedRoute,
+  savePublicRaces,
+} from '../../src/modules/races/public-races.js';
+import { defineSampleRace } from '../support/races.js';
+import { createMarker, sampleTrack, toGpx } from '../support/route-files.js';
+import { startTestServer } from '../support/server.js';
+
+const { db } = await startTestServer();
+
+/** Creates two races, and a directory with the route file of the first. */
+async function setUpDirectory() {
+  const raceId = randomUUID();
+  const directory = await mkdtemp(join(tmpdir(), 'geodata-'));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  const writeRoute = (id: string, content: string) =>
+    writeFile(join(directory, 'routes', `${id}.gpx`), content);
+  await mkdir(join(directory, 'routes'));
+  await writeRoute(raceId, toGpx([sampleTrack]));
+  await savePublicRaces(db, 'catalog', [
+    defineSampleRace({ raceId }),
+    defineSampleRace({ raceId: 'other' }),
+  ]);
+  return { raceId, writeRoute, runImport: () => importGeodata(db, directory, () => undefined) };
+}
+
+describe('importGeodata', () => {
+  it('reports a bad file and imports the others', async () => {
+    const { raceId, writeRoute, runImport } = await setUpDirectory();
+    await writeRoute('other', '');
+    expect((await runImport()).failures).toEqual(['other.gpx: This file is empty.']);
+    expect((await getSharedCourse(db, raceId))?.geometry).toBe('route');
+  });
+
+  it('gives a course a new version when its file changes', async () => {
+    const { raceId, writeRoute, runImport } = await setUpDirectory();
+    await runImport();
+    const before = await getSharedCourse(db, raceId);
+    await writeRoute(raceId, toGpx([sampleTrack], [createMarker('Water', [0, 900])]));
+    await runImport();
+    expect((await getSharedCourse(db, raceId))?.version).not.toBe(before?.version);
+  });
+
+  it('keeps a corrected route through a catalog change and an unchanged import', async () => {
+    const { raceId, runImport } = await setUpDirectory();
+    await runImport();
+    const corrected = { ...(await getSharedRoute(db, raceId))!, pois: [] };
+    await correctSharedRoute(db, raceId, corrected);
+    await savePublicRaces(db, 'catalog', [
+      defineSampleRace({ raceId, notes: { surface: 'Paved' } }),
+    ]);
+    await runImport();
+    expect(await getSharedRoute(db, raceId)).toEqual(corrected);
+  });
+
+  it('refuses a directory without routes or places', async () => {
+    await expect(importGeodata(db, join(tmpdir(), randomUUID()), () => undefined)).rejects.toThrow(
+      /neither a routes\/ nor a poi\/ directory/,
+    );
+  });
+});
