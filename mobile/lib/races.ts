@@ -30,10 +30,18 @@ export function formatRaceDate(race: Race, style?: Parameters<typeof formatDate>
   return race.isDateExpected ? `Expected ${date}` : date;
 }
 
-/** The runner's wave time, else the race's start time, else the start of race day. */
-export function getRaceStartMs({ race, waveStartsAt }: ProfileRace): number {
-  const startsAt = waveStartsAt ?? race.startsAt;
-  return startsAt ? Date.parse(startsAt) : getZonedTimestampMs(race.date, 0, race.timeZone);
+/** The race with the runner's own wave time, if any, as its date and start. */
+export function applyWaveTime({ race, waveStartsAt }: ProfileRace): Race {
+  if (!waveStartsAt) return race;
+  const date = getZonedDate(Date.parse(waveStartsAt), race.timeZone);
+  return { ...race, date, startsAt: waveStartsAt, isDateExpected: false };
+}
+
+/** The start time or, where that is unknown, the start of race day. */
+export function getRaceStartMs(race: Race): number {
+  return race.startsAt
+    ? Date.parse(race.startsAt)
+    : getZonedTimestampMs(race.date, 0, race.timeZone);
 }
 
 /** Compares race day with today in the race's own time zone. */
@@ -43,12 +51,14 @@ export function getRaceTiming(race: Race, nowMs: number): 'upcoming' | 'today' |
   return race.date > today ? 'upcoming' : 'past';
 }
 
-/** Separates the race to count down to from the others, which list upcoming races first. */
+/** The race to count down to, and the others with upcoming ones first. Wave times are applied. */
 export function selectNextRace(
   profileRaces: readonly ProfileRace[],
   nowMs: number,
 ): { nextRace: ProfileRace | undefined; otherRaces: ProfileRace[] } {
-  const sorted = [...profileRaces].sort((a, b) => getRaceStartMs(a) - getRaceStartMs(b));
+  const sorted = profileRaces
+    .map((profileRace) => ({ ...profileRace, race: applyWaveTime(profileRace) }))
+    .sort((a, b) => getRaceStartMs(a.race) - getRaceStartMs(b.race));
   const past = sorted.filter(({ race }) => getRaceTiming(race, nowMs) === 'past').reverse();
   const [nextRace, ...later] = sorted.filter((profileRace) => !past.includes(profileRace));
   return { nextRace, otherRaces: [...later, ...past] };

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useSession } from '../hooks/data/useAuth';
-import { useRunPhase } from '../hooks/run/useRun';
+import { useRunController, useRunPhase } from '../hooks/run/useRun';
 import { useShareLinkListener } from '../hooks/usePendingShareCode';
 import { ActiveRunScreen } from '../screens/ActiveRunScreen';
 import { AidStationsScreen } from '../screens/AidStationsScreen';
@@ -39,6 +39,7 @@ function useActiveFlow(): 'corral' | 'run' | 'signedIn' | 'signedOut' {
 /** Only the active flow's screens exist, so a run has no screen that a back gesture could reach. */
 export function RootNavigator(): ReactElement {
   const flow = useActiveFlow();
+  const runController = useRunController();
   useShareLinkListener();
 
   return (
@@ -59,7 +60,12 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="CoachPicker" component={CoachPickerScreen} />
           <Stack.Screen name="CoachMemory" component={CoachMemoryScreen} />
           <Stack.Screen name="RaceSetup" component={RaceSetupScreen} />
-          <Stack.Screen name="RunSummary" component={RunSummaryScreen} />
+          <Stack.Screen
+            name="RunSummary"
+            component={RunSummaryScreen}
+            // An expired session ends when its run is dismissed, so that waits for the summary.
+            listeners={{ beforeRemove: () => runController.dismissRun() }}
+          />
           <Stack.Screen name="Badges" component={BadgesScreen} />
           <Stack.Screen name="Spectator" component={SpectatorScreen} />
           <Stack.Screen name="BlockedSenders" component={BlockedSendersScreen} />

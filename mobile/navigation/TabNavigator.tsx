@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect, type ReactElement } from 'react';
-import { useRunController, useRunValue } from '../hooks/run/useRun';
+import { useRunValue } from '../hooks/run/useRun';
 import { clearPendingShareCode, usePendingShareCode } from '../hooks/usePendingShareCode';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { HomeScreen } from '../screens/HomeScreen';
@@ -13,15 +13,12 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 function useEndedRunRedirect(navigation: Pick<RootNavigation, 'navigate'>): void {
-  const runController = useRunController();
   const endedRunId = useRunValue(({ id, progress }) =>
     progress.state === 'finished' || progress.state === 'abandoned' ? id : null,
   );
   useEffect(() => {
-    if (endedRunId === null) return;
-    navigation.navigate('RunSummary', { runId: endedRunId });
-    void runController.dismissRun();
-  }, [endedRunId, navigation, runController]);
+    if (endedRunId !== null) navigation.navigate('RunSummary', { runId: endedRunId });
+  }, [endedRunId, navigation]);
 }
 
 function useShareLinkRedirect(navigation: Pick<RootNavigation, 'push'>): void {

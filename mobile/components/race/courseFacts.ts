@@ -8,3 +8,7 @@ export function getHardestHill(course: Course): Hill | undefined {
 export function getWaterStations(course: Course): Poi[] {
   return course.pois.filter(({ kind }) => kind === 'water' || kind === 'aid');
 }
+
+export function getPois(course: Course, kind: Poi['kind']): Poi[] {
+  return course.pois.filter((poi) => poi.kind === kind);
+}

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-import { useIsOnline } from '../../hooks/data/useSyncStatus';
 import { colors } from '../../theme';
 
 interface PullToRefreshProps extends Omit<RefreshControlProps, 'refreshing' | 'onRefresh'> {
@@ -10,7 +9,6 @@ interface PullToRefreshProps extends Omit<RefreshControlProps, 'refreshing' | 'o
 /** A `refreshControl` that spins until the promise of `onRefresh` settles. */
 export function PullToRefresh({ onRefresh, ...controlProps }: PullToRefreshProps): ReactElement {
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const isOnline = useIsOnline();
 
   function handleRefresh(): void {
     setIsRefreshing(true);
@@ -19,8 +17,7 @@ export function PullToRefresh({ onRefresh, ...controlProps }: PullToRefreshProps
 
   return (
     <RefreshControl
-      // An offline refetch is paused until the connection returns, which may take hours.
-      refreshing={isRefreshing && isOnline}
+      refreshing={isRefreshing}
       onRefresh={handleRefresh}
       tintColor={colors.primary}
       colors={[colors.primary]}

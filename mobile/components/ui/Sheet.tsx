@@ -18,6 +18,8 @@ interface SheetProps {
   /** Called for a swipe down, a backdrop tap, the close button and Android's back button. */
   onClose: () => void;
   title: string;
+  /** False leaves vertical drags to the content, as a picker wheel needs. */
+  isContentDraggable?: boolean;
   children: ReactNode;
 }
 
@@ -52,7 +54,13 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
-function SheetPanel({ isOpen, onClose, title, children }: SheetProps): ReactElement {
+function SheetPanel({
+  isOpen,
+  onClose,
+  title,
+  isContentDraggable = true,
+  children,
+}: SheetProps): ReactElement {
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useScreenInsets();
 
@@ -87,6 +95,7 @@ function SheetPanel({ isOpen, onClose, title, children }: SheetProps): ReactElem
           ref={sheetRef}
           accessible={false}
           enablePanDownToClose
+          enableContentPanningGesture={isContentDraggable}
           topInset={insets.top}
           animationConfigs={ANIMATION_CONFIG}
           backdropComponent={Backdrop}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type RefCallback } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { colors, radii, sizes, spacing } from '../../theme';
@@ -9,7 +9,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' |
   label: string;
   errorMessage?: string;
   hint?: string;
-  ref?: RefCallback<Pick<NativeTextInput, 'focus'>>;
+  ref?: (input: Pick<NativeTextInput, 'focus'> | null) => void;
 }
 
 export function TextField({

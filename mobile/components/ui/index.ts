@@ -11,6 +11,7 @@ export { Icon, IconDisc, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { ListRow } from './ListRow';
 export { OfflineBanner } from './OfflineBanner';
+export { PickerField } from './PickerField';
 export { PullToRefresh } from './PullToRefresh';
 export { Screen, ScreenFooter } from './Screen';
 export { SearchField } from './SearchField';

@@ -1,0 +1,188 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Course, Race } from '../../../api/types.gen';
+import { getElevationAt, getPositionAt } from '../../../engine/course/lookup';
+import { useIsCourseDownloaded } from '../../../hooks/data/useRaces';
+import { useIsOnline } from '../../../hooks/data/useSyncStatus';
+import { useScreenInsets } from '../../../hooks/useLayout';
+import {
+  ELEVATION_UNITS,
+  formatCourseMark,
+  formatDistanceValue,
+  formatElevation,
+  formatElevationValue,
+  joinDetails,
+  UNKNOWN_VALUE,
+} from '../../../lib/format';
+import { formatRaceDate, formatRaceLocation } from '../../../lib/races';
+import type { Units } from '../../../lib/units';
+import { colors, spacing, withOpacity } from '../../../theme';
+import { ElevationChart } from '../../chart/ElevationChart';
+import { CourseMap } from '../../map/CourseMap';
+import type { CourseMarker } from '../../map/scene';
+import { Stat, StatRow, StatusPill, Text } from '../../ui';
+import { getWaterStations } from '../courseFacts';
+
+const MAP_TO_WINDOW_RATIO = 0.35;
+/** Keeps the route clear of the back and share buttons. */
+const MAP_SIDE_PADDING = 72;
+const MAP_FADE_COLORS = [withOpacity(colors.background, 0), colors.background] as const;
+
+export function useRaceMapHeight(): number {
+  return useScreenInsets().top + Math.round(useWindowDimensions().height * MAP_TO_WINDOW_RATIO);
+}
+
+interface RaceOverviewProps {
+  race: Race;
+  course: Course;
+  units: Units;
+  isOnProfile: boolean;
+}
+
+function describePosition(course: Course, distM: number, units: Units): string {
+  const neighborhood = course.pois
+    .filter((poi) => poi.kind === 'neighborhood' && poi.distM <= distM)
+    .at(-1);
+  return joinDetails(
+    formatCourseMark(distM, units),
+    formatElevation(getElevationAt(course.elevation, distM) ?? 0, units),
+    neighborhood?.title,
+  );
+}
+
+/** The map, headline figures and elevation chart. Scrubbing the chart moves a dot on the map. */
+export function RaceOverview({
+  race,
+  course,
+  units,
+  isOnProfile,
+}: RaceOverviewProps): ReactElement {
+  const [cursorDistM, setCursorDistM] = useState<number>();
+  const insets = useScreenInsets();
+  const mapHeight = useRaceMapHeight();
+  const hasCursor = cursorDistM !== undefined;
+  const markers: CourseMarker[] = hasCursor
+    ? [{ id: 'cursor', kind: 'cursor', coordinate: getPositionAt(course.points, cursorDistM) }]
+    : [];
+
+  return (
+    <>
+      <View>
+        <CourseMap
+          course={course}
+          hasAidMarkers
+          markers={markers}
+          padding={{
+            top: insets.top + spacing.md,
+            left: MAP_SIDE_PADDING,
+            right: MAP_SIDE_PADDING,
+          }}
+          style={{ height: mapHeight }}
+        />
+        <LinearGradient colors={MAP_FADE_COLORS} style={styles.mapFade} />
+      </View>
+      <View style={styles.content}>
+        <View style={styles.heading}>
+          <Text variant="heading" role="heading">
+            {race.name}
+          </Text>
+          <Text color={colors.textSecondary}>
+            {joinDetails(formatRaceDate(race, 'full'), formatRaceLocation(race))}
+          </Text>
+          {isOnProfile && <DownloadStatus raceId={race.id} />}
+        </View>
+        <CourseStats course={course} units={units} />
+        {course.elevation.length > 0 && (
+          <View>
+            <View style={styles.chartHeader}>
+              <Text variant="label" role="heading">
+                Elevation
+              </Text>
+              <Text
+                variant={hasCursor ? 'captionStrong' : 'caption'}
+                align="right"
+                numberOfLines={1}
+                style={styles.readout}
+              >
+                {hasCursor ? describePosition(course, cursorDistM, units) : 'Drag to explore'}
+              </Text>
+            </View>
+            <ElevationChart
+              course={course}
+              units={units}
+              cursorDistM={cursorDistM}
+              onScrub={setCursorDistM}
+            />
+          </View>
+        )}
+      </View>
+    </>
+  );
+}
+
+function DownloadStatus({ raceId }: { raceId: string }): ReactElement {
+  const isDownloaded = useIsCourseDownloaded(raceId);
+  const isOnline = useIsOnline();
+  if (isDownloaded) {
+    return (
+      <StatusPill
+        label="Ready offline"
+        icon="checkmark-circle"
+        color={colors.success}
+        style={styles.status}
+      />
+    );
+  }
+  const label = isOnline ? 'Downloading the course' : 'Downloads when you reconnect';
+  return <StatusPill label={label} icon="cloud-download-outline" style={styles.status} />;
+}
+
+function CourseStats({ course, units }: { course: Course; units: Units }): ReactElement {
+  const { distanceM, elevationGainM } = course;
+  const stationCount = getWaterStations(course).length;
+  return (
+    <StatRow>
+      <Stat label="Distance" value={formatDistanceValue(distanceM, units)} unit={units} />
+      {elevationGainM === null ? (
+        <Stat label="Climb" value={UNKNOWN_VALUE} unit="unknown" />
+      ) : (
+        <Stat
+          label="Climb"
+          value={formatElevationValue(elevationGainM, units)}
+          unit={ELEVATION_UNITS[units]}
+        />
+      )}
+      {course.aidStatus === 'unknown' ? (
+        <Stat label="Water" value={UNKNOWN_VALUE} unit="unknown" />
+      ) : (
+        <Stat
+          label="Water"
+          value={String(stationCount)}
+          unit={stationCount === 1 ? 'stop' : 'stops'}
+        />
+      )}
+    </StatRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  mapFade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: spacing.sm,
+    pointerEvents: 'none',
+  },
+  content: { gap: spacing.screen, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
+  heading: { gap: spacing.xs },
+  status: { alignSelf: 'flex-start', marginTop: spacing.xs },
+  chartHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginBottom: spacing.xs,
+  },
+  readout: { flex: 1 },
+});

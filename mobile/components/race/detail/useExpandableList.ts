@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import type { Action } from '../../ui/Button';
+
+interface ExpandableList<Item> {
+  visibleItems: Item[];
+  /** The section header's toggle; undefined when every item fits. */
+  toggleAction: (Action & { accessibilityLabel: string }) | undefined;
+}
+
+/** `pluralName` names the items for screen readers. */
+export function useExpandableList<Item>(
+  items: Item[],
+  collapsedCount: number,
+  pluralName: string,
+): ExpandableList<Item> {
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (items.length <= collapsedCount) return { visibleItems: items, toggleAction: undefined };
+
+  const label = isExpanded ? 'Show fewer' : `All ${items.length}`;
+  return {
+    visibleItems: isExpanded ? items : items.slice(0, collapsedCount),
+    toggleAction: {
+      label,
+      accessibilityLabel: `${label} ${pluralName}`,
+      onPress: () => setIsExpanded(!isExpanded),
+    },
+  };
+}
