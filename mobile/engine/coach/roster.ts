@@ -3,7 +3,7 @@ export type CoachId = (typeof COACH_IDS)[number];
 
 /** Phones ship different voices, so a coach states a preference and the adapter resolves it. */
 export interface Voice {
-  id: CoachId | 'neutral';
+  voiceId: CoachId | 'neutral';
   /** BCP 47 tag; the fallback when no preferred voice is installed. */
   language: string;
   /** Case-insensitive substrings of an installed voice's identifier or name, best first. */
@@ -29,7 +29,7 @@ export interface Coach {
 
 /** Speaks safety lines for every coach, and every line after the runner reports distress. */
 export const NEUTRAL_VOICE: Voice = {
-  id: 'neutral',
+  voiceId: 'neutral',
   language: 'en-US',
   preferredNames: ['Samantha', 'en-us-x-tpf'],
   rate: 0.95,
@@ -46,7 +46,7 @@ export const COACHES: Record<CoachId, Coach> = {
     sampleLine: 'That hill is about to find out who you are!',
     soundTestLine: 'Blaze here! If you can hear me, we are already winning!',
     voice: {
-      id: 'hype',
+      voiceId: 'hype',
       language: 'en-US',
       preferredNames: ['Evan', 'Aaron', 'Nathan', 'en-us-x-iol'],
       rate: 1.12,
@@ -62,7 +62,7 @@ export const COACHES: Record<CoachId, Coach> = {
     sampleLine: 'Eight seconds fast. Not the plan.',
     soundTestLine: 'Sarge here. Radio check. If you hear this, you have no excuses.',
     voice: {
-      id: 'strict',
+      voiceId: 'strict',
       language: 'en-US',
       preferredNames: ['Tom', 'Alex', 'Aaron', 'en-us-x-tpd'],
       rate: 1,
@@ -78,7 +78,7 @@ export const COACHES: Record<CoachId, Coach> = {
     sampleLine: 'Shoulders down. Let it roll.',
     soundTestLine: "Hi, it's Willow. Set me just loud enough to feel like company.",
     voice: {
-      id: 'chill',
+      voiceId: 'chill',
       language: 'en-US',
       preferredNames: ['Ava', 'Moira', 'Samantha', 'en-us-x-sfg'],
       rate: 0.94,
@@ -94,7 +94,7 @@ export const COACHES: Record<CoachId, Coach> = {
     sampleLine: 'A banana suit just passed you.',
     soundTestLine: "It's Roxy. You can hear me? Great. That was your first mistake.",
     voice: {
-      id: 'roast',
+      voiceId: 'roast',
       language: 'en-US',
       preferredNames: ['Zoe', 'Nicky', 'Karen', 'en-us-x-iog'],
       rate: 1.14,
@@ -110,7 +110,7 @@ export const COACHES: Record<CoachId, Coach> = {
     sampleLine: 'You paid for this. Do try to enjoy it.',
     soundTestLine: 'Alistair speaking. The equipment works. We shall have to go through with it.',
     voice: {
-      id: 'deadpan',
+      voiceId: 'deadpan',
       language: 'en-GB',
       preferredNames: ['Arthur', 'Daniel', 'Oliver', 'en-gb-x-rjs', 'en-gb-x-gbd'],
       rate: 0.97,
@@ -126,7 +126,7 @@ export const COACHES: Record<CoachId, Coach> = {
     sampleLine: 'Twelve seconds in hand. Hold this effort.',
     soundTestLine: 'Tempo here. Audio check: one, two, three. Three out of three.',
     voice: {
-      id: 'analyst',
+      voiceId: 'analyst',
       language: 'en-US',
       preferredNames: ['Allison', 'Tessa', 'Samantha', 'en-us-x-tpc'],
       rate: 1.06,

@@ -14,3 +14,22 @@ export const INTENTS = [
   'other',
 ] as const;
 export type Intent = (typeof INTENTS)[number];
+
+/** Phrases that the recognizer should prefer when a word is unclear. */
+export const RECOGNITION_HINTS = [
+  'aid station',
+  'water',
+  'porta potty',
+  'next hill',
+  'pace',
+  'splits',
+  'miles left',
+  'finish time',
+  'elapsed time',
+  'heart rate',
+  'mute',
+  'unmute',
+  'dizzy',
+  'chest pain',
+  'medic',
+];

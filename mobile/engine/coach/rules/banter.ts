@@ -1,0 +1,80 @@
+import { countPhraseUse, getNextBanter, getPhraseCount } from '../phrases/rotation';
+import type { Banter } from '../phrases/types';
+import { getPlanStanding } from '../planStanding';
+import {
+  getRaceFraction,
+  getSpokenCount,
+  isWalkBreak,
+  type Candidate,
+  type Situation,
+} from '../situation';
+import type { CoachSettings } from '../state';
+import { isQuietStretch } from './conditions';
+
+type Pool = keyof Banter;
+
+const BANTER_INTERVALS_MS: Record<CoachSettings['calloutFrequency'], number> = {
+  low: 300_000,
+  normal: 180_000,
+  high: 90_000,
+};
+const EARLY_MAX_FRACTION = 0.25;
+const LATE_MIN_FRACTION = 0.7;
+const CLOSING_MIN_FRACTION = 0.95;
+const FADING_MIN_FRACTION = 0.55;
+const GENERAL_LINES_PER_RACE_LINE = 3;
+
+function getStagePool(raceFraction: number | null): Pool {
+  if (raceFraction === null) return 'quickRun';
+  if (raceFraction < EARLY_MAX_FRACTION) return 'early';
+  if (raceFraction < LATE_MIN_FRACTION) return 'middle';
+  return raceFraction < CLOSING_MIN_FRACTION ? 'late' : 'closing';
+}
+
+function listSituationalPools(situation: Situation): Pool[] {
+  const { coach, progress } = situation;
+  const isSlow = coach.paceTrend?.kind === 'pace_slow';
+  const raceFraction = getRaceFraction(situation) ?? 0;
+  const isAhead = getPlanStanding(situation) === 'ahead' && !isSlow;
+  const pools: (Pool | false)[] = [
+    progress.currentHill !== null && 'climbing',
+    isSlow && raceFraction > FADING_MIN_FRACTION && 'fading',
+    isAhead && raceFraction > EARLY_MAX_FRACTION && 'ahead',
+    isQuietStretch(situation) && 'quiet',
+  ];
+  return pools.filter((pool) => pool !== false);
+}
+
+/** In order of preference. Specific and general lines alternate, so that neither runs out early. */
+function listPools(situation: Situation): Pool[] {
+  const { coach, progress } = situation;
+  if (isWalkBreak(progress)) return ['recovering'];
+  const stagePool = getStagePool(getRaceFraction(situation));
+  const specificPools = [...listSituationalPools(situation), stagePool];
+  if (stagePool === 'closing') return [...specificPools, 'late', 'race', 'general'];
+
+  const isRaceLineDue =
+    getPhraseCount(coach, 'race') * GENERAL_LINES_PER_RACE_LINE < getPhraseCount(coach, 'general');
+  const racePools: Pool[] = isRaceLineDue ? ['race', 'general'] : ['general', 'race'];
+  const generalPools: Pool[] = stagePool === 'quickRun' ? ['general'] : racePools;
+  return getSpokenCount(coach, 'banter') % 2 === 0
+    ? [...specificPools, ...generalPools]
+    : [...generalPools, ...specificPools];
+}
+
+/** Proposes nothing once the fitting lines are used up: silence is better than a repeat. */
+export function proposeBanter(situation: Situation): Candidate | null {
+  const { coach, progress } = situation;
+  if (progress.motion === 'stopped') return null;
+  for (const pool of listPools(situation)) {
+    const line = getNextBanter(coach, pool);
+    if (!line) continue;
+    return {
+      kind: 'banter',
+      fact: line,
+      cooldownMs: BANTER_INTERVALS_MS[coach.settings.calloutFrequency],
+      stateUpdate: { phraseCounts: countPhraseUse(coach, pool) },
+    };
+  }
+  return null;
+}

@@ -1,0 +1,24 @@
+import type { Candidate, Situation } from '../situation';
+import { spellRoundedDuration } from '../speech/quantities';
+
+const FUEL_INTERVAL_MS = 35 * 60_000;
+const FIRST_RACE_REMINDER_SEC = 35 * 60;
+/** A Quick Run has no known length, so fuel matters only once it has become a long run. */
+const FIRST_QUICK_RUN_REMINDER_SEC = 60 * 60;
+const MIN_RACE_DISTANCE_M = 15_000;
+const MIN_REMAINING_DISTANCE_M = 3000;
+
+export function proposeFuel({ course, progress }: Situation): Candidate | null {
+  const isDue = course
+    ? course.distanceM >= MIN_RACE_DISTANCE_M &&
+      course.distanceM - progress.distanceM >= MIN_REMAINING_DISTANCE_M &&
+      progress.timerSec >= FIRST_RACE_REMINDER_SEC
+    : progress.timerSec >= FIRST_QUICK_RUN_REMINDER_SEC;
+  if (!isDue || progress.currentHill) return null;
+  return {
+    kind: 'fuel',
+    fact: `Fuel check, ${spellRoundedDuration(progress.timerSec)} in.`,
+    remarkKey: 'fuel',
+    cooldownMs: FUEL_INTERVAL_MS,
+  };
+}

@@ -1,0 +1,28 @@
+import type { Candidate, Situation } from '../situation';
+import { spellInteger } from '../speech/numbers';
+
+const FIRST_REPORT_SEC = 10 * 60;
+const REPORT_INTERVAL_MS = 20 * 60_000;
+const MIN_REPORTED_CHANGE_BPM = 5;
+
+export function describeHeartRate(heartRateBpm: number): string {
+  return `Heart rate ${spellInteger(Math.round(heartRateBpm))}`;
+}
+
+/** Reports without judging, because the coach does not know the runner's zones. */
+export function proposeHeartRate({ coach, progress }: Situation): Candidate | null {
+  const { heartRateBpm, timerSec } = progress;
+  if (heartRateBpm === null || timerSec < FIRST_REPORT_SEC) return null;
+  const changeBpm = Math.round(heartRateBpm - (coach.reportedHeartRateBpm ?? heartRateBpm));
+  const change =
+    Math.abs(changeBpm) < MIN_REPORTED_CHANGE_BPM
+      ? ''
+      : `, ${changeBpm > 0 ? 'up' : 'down'} ${spellInteger(Math.abs(changeBpm))}`;
+  return {
+    kind: 'heart_rate',
+    fact: `${describeHeartRate(heartRateBpm)}${change}.`,
+    remarkKey: 'heartRate',
+    cooldownMs: REPORT_INTERVAL_MS,
+    stateUpdate: { reportedHeartRateBpm: heartRateBpm },
+  };
+}

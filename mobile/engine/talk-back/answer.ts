@@ -1,0 +1,72 @@
+import type { CalloutKind } from '../coach/callout';
+import type { Question } from '../coach/events';
+import type { Candidate, Situation } from '../coach/situation';
+import { replyToConversation, type Reply } from './conversation';
+import { answerLocation, answerNextAid, answerNextHill, answerNextToilet } from './courseAnswers';
+import type { Intent } from './intents';
+import { parseIntent } from './parseIntent';
+import {
+  answerDistanceLeft,
+  answerElapsedTime,
+  answerHeartRate,
+  answerPace,
+  answerProjectedFinish,
+} from './progressAnswers';
+
+type Answerer = (situation: Situation) => string;
+
+/** After this long, the distance in a line about aid or a hill is out of date. */
+const MAX_VERBATIM_AGE_MS = 30_000;
+const UPDATED_ANSWERS: Partial<Record<CalloutKind, Answerer>> = {
+  aid: answerNextAid,
+  hill: answerNextHill,
+};
+
+const DISTRESS_ANSWER: Candidate = {
+  kind: 'safety',
+  intent: 'distress',
+  fact: 'Stop now and move to the side. Find medical staff or call nine one one. Tell someone near you.',
+  stateUpdate: { hasReportedDistress: true, goalOffer: null, notices: [] },
+};
+
+const MUTE_REPLY: Reply = {
+  fact: "Muted. I'll still answer questions.",
+  remarkKey: 'replyMuted',
+  stateUpdate: { isMuted: true },
+};
+
+function repeatLastLine(situation: Situation): string {
+  const { lastLine, spokenAtMs } = situation.coach;
+  if (!lastLine) return "I haven't said anything yet.";
+  const ageMs = situation.nowMs - (spokenAtMs[lastLine.kind] ?? 0);
+  const answerAgain = UPDATED_ANSWERS[lastLine.kind];
+  return answerAgain && ageMs > MAX_VERBATIM_AGE_MS ? answerAgain(situation) : lastLine.text;
+}
+
+const ANSWERERS: Record<Exclude<Intent, 'distress' | 'mute' | 'other'>, Answerer> = {
+  next_aid: answerNextAid,
+  next_toilet: answerNextToilet,
+  next_hill: answerNextHill,
+  location: answerLocation,
+  pace: answerPace,
+  distance_left: answerDistanceLeft,
+  projected_finish: answerProjectedFinish,
+  elapsed_time: answerElapsedTime,
+  heart_rate: answerHeartRate,
+  repeat: repeatLastLine,
+};
+
+export function answerQuestion(question: Question, situation: Situation): Candidate {
+  const transcript = 'text' in question ? question.text : '';
+  const intent = 'intent' in question ? question.intent : parseIntent(transcript);
+  switch (intent) {
+    case 'distress':
+      return DISTRESS_ANSWER;
+    case 'mute':
+      return { ...MUTE_REPLY, kind: 'answer', intent };
+    case 'other':
+      return { ...replyToConversation(transcript, situation), kind: 'answer', intent };
+    default:
+      return { fact: ANSWERERS[intent](situation), kind: 'answer', intent };
+  }
+}
