@@ -256,4 +256,5 @@ export const remarks: Remarks = {
     'Another brick in something huge. Same time tomorrow? Kidding! Unless?',
     'You went out a runner and came back more of one!',
   ],
+  goalChanged: ['Fresh target! Same superstar!', "Love it! Let's go get that one!"],
 };

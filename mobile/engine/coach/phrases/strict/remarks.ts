@@ -246,4 +246,5 @@ export const remarks: Remarks = {
     'You said you would run, and you ran. Keep that habit.',
     'Session logged. Recovery is part of the job, so do it properly.',
   ],
+  goalChanged: ['New orders. Same discipline.', 'Adapting is part of the job.'],
 };

@@ -1,0 +1,6 @@
+import type { PhraseSet } from '../types';
+import { generalBanter } from './banter';
+import { raceBanter } from './raceBanter';
+import { remarks } from './remarks';
+
+export const deadpanPhrases: PhraseSet = { remarks, banter: { ...generalBanter, ...raceBanter } };
