@@ -31,11 +31,11 @@ function listLandmarks({ landmarks, registerLandmarks }: CatalogEntry): CatalogL
 }
 
 function buildPoints(entry: CatalogEntry): RoutePoint[] {
-  const { start, farthestPoint, finish } = entry.route;
+  const { start, extremePoints = [], finish } = entry.route;
   return dedupeByDistance([
     ...entry.neighborhoods.items.flatMap(({ center }) => center ?? []),
     ...listLandmarks(entry).map(({ distM, lat, lon }) => ({ distM, lat, lon })),
-    ...(farthestPoint ? [farthestPoint] : []),
+    ...extremePoints,
     { distM: 0, ...start },
     { distM: entry.distanceM, ...finish },
   ]);

@@ -86,8 +86,8 @@ export const catalogEntryFieldsSchema = z.strictObject({
   schedule: scheduleSchema,
   route: layerSchema.extend({
     start: positionSchema,
-    /** The point farthest from the start, which gives a loop its extent. */
-    farthestPoint: pointSchema.optional(),
+    /** Where the course reaches farthest north, east, south and west, which gives it its extent. */
+    extremePoints: z.array(pointSchema).max(4).optional(),
     finish: positionSchema,
   }),
   /** `mileMarkersM` is the elevation at the start, at each mile marker and at the finish. */

@@ -7,6 +7,8 @@ import { getBounds, type Neighborhood } from './boundary.js';
 export const NEIGHBORHOOD_FILE_NAME = 'poi/neighborhoods.geojson';
 
 const MAX_NAME_LENGTH = 200;
+/** Joins the names of a combined area, as in "Lakeside/Lester Park". */
+const NAME_SEPARATOR_PATTERN = / - | ?\/ ?/g;
 /** Bounds the size of a response, which carries the rings to the phone. */
 const MAX_RING_POINT_COUNT = 100;
 
@@ -31,6 +33,7 @@ export function parseNeighborhoodFile(text: string): Neighborhood[] {
     const boundary = rings
       .map((ring) => ring.map(([lon, lat]) => ({ lat, lon })))
       .map((ring) => limitPointCount(ring, MAX_RING_POINT_COUNT));
-    return { id: index, title: properties.name, boundary, ...getBounds(boundary.flat()) };
+    const title = properties.name.replaceAll(NAME_SEPARATOR_PATTERN, ' and ');
+    return { id: index, title, boundary, ...getBounds(boundary.flat()) };
   });
 }

@@ -22,6 +22,7 @@ const MINOR_PATTERN =
 export function formatListingTitle(name: string): string {
   return name
     .replaceAll(/\s*[([].*?([)\]]|$)/g, '')
+    .replace(/-Catholic$/, '')
     .replace(/^(.+), (The|Old)$/, '$2 $1')
     .replaceAll('&', ' and ')
     .replaceAll(/\s+/g, ' ')

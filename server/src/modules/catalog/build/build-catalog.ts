@@ -9,7 +9,7 @@ import { catalogEntrySchema } from '../validation.js';
 import { buildFactLayers, buildSchedule, mergeSchedules } from './facts.js';
 import { formatSource, readGeodata, type Geodata, type RouteListing } from './geodata.js';
 import { positionLandmarks, selectRegisterLandmarks } from './landmarks.js';
-import { findNeighborhoods } from './neighborhoods.js';
+import { updateNeighborhoods } from './neighborhoods.js';
 import { readSplits } from './splits.js';
 import { buildTerrainLayers } from './terrain.js';
 
@@ -39,7 +39,12 @@ async function buildEntry(
   if (!schedule) return undefined;
 
   const origin = { source: formatSource([listing.source]), year: listing.courseYear };
-  const hostCity = { ...origin, items: [{ title: city, distM: 0 }] };
+  const hostArea = { ...origin, items: [{ title: `${city} area`, distM: 0 }] };
+  const neighborhoods = await updateNeighborhoods(
+    geodata.neighborhoods,
+    route,
+    existing?.neighborhoods,
+  );
   const landmarks = positionLandmarks(existing?.landmarks, route);
   const references = [existing?.references ?? [], listing.source, facts.sources ?? []].flat();
   const defaults = { id, name, aliases: [], city, state, ...buildFactLayers(facts) };
@@ -49,7 +54,7 @@ async function buildEntry(
     distanceM,
     schedule,
     ...buildTerrainLayers(route, origin),
-    neighborhoods: (await findNeighborhoods(geodata.neighborhoods, route)) ?? hostCity,
+    neighborhoods: neighborhoods ?? hostArea,
     landmarks,
     registerLandmarks: selectRegisterLandmarks(geodata.landmarks, route, landmarks?.items),
     splits: (await readSplits(geodata, id)) ?? existing?.splits,

@@ -90,7 +90,7 @@ function convertVisit(visit: Visit): NeighborhoodLayer['items'][number] {
 }
 
 /** Lists the neighborhoods along a route, and towns where no boundary covers it. */
-export async function findNeighborhoods(
+async function findNeighborhoods(
   allNeighborhoods: Neighborhood[],
   route: Route,
 ): Promise<NeighborhoodLayer | undefined> {
@@ -106,4 +106,15 @@ export async function findNeighborhoods(
     year: getClamped(origins, 0).year,
     items: visits.map(convertVisit),
   };
+}
+
+/** A layer whose source contains "written" has been edited, and is kept. */
+export async function updateNeighborhoods(
+  allNeighborhoods: Neighborhood[],
+  route: Route,
+  existing?: NeighborhoodLayer,
+): Promise<NeighborhoodLayer | undefined> {
+  return existing?.source.includes('written')
+    ? existing
+    : findNeighborhoods(allNeighborhoods, route);
 }

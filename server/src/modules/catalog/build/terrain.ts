@@ -1,19 +1,33 @@
-import type { LatLon } from '../../../http/fields.js';
 import { getElevationAt, sumElevationGain } from '../../courses/elevation.js';
-import { getDistanceM, getPositionAt } from '../../courses/polyline.js';
+import { getPositionAt } from '../../courses/polyline.js';
 import type { Route, RoutePoint } from '../../courses/route.js';
-import { findMinBy, roundTo } from '../../courses/series.js';
+import { getClamped, roundTo, sortByDistance } from '../../courses/series.js';
 import { listMileMarkerDistances, type CatalogEntry, type Layer } from '../schemas.js';
 
-/** Closer to the finish than this, the farthest point adds nothing to the outline. */
-const MIN_REMAINING_DISTANCE_M = 1000;
+/** Closer than this to the start, the finish or another extreme, a point adds nothing. */
+const MIN_EXTREME_SPACING_M = 500;
+const EXTREME_DECIMAL_COUNT = 3;
 
-function findFarthestPoint(route: Route, start: LatLon): RoutePoint | undefined {
-  const point = findMinBy(route.points, (position) => -getDistanceM(start, position));
-  return point && route.distanceM - point.distM >= MIN_REMAINING_DISTANCE_M ? point : undefined;
+function findExtremePoints({ points, distanceM }: Route): RoutePoint[] {
+  const byLat = points.toSorted((a, b) => a.lat - b.lat);
+  const byLon = points.toSorted((a, b) => a.lon - b.lon);
+  const candidates = [byLat, byLon].flatMap((sorted) => [
+    getClamped(sorted, 0),
+    getClamped(sorted, Infinity),
+  ]);
+  return sortByDistance(candidates)
+    .filter(({ distM }, index, sorted) => {
+      const previousDistM = sorted[index - 1]?.distM ?? 0;
+      return Math.min(distM - previousDistM, distanceM - distM) >= MIN_EXTREME_SPACING_M;
+    })
+    .map(({ lat, lon, distM }) => ({
+      lat: roundTo(lat, EXTREME_DECIMAL_COUNT),
+      lon: roundTo(lon, EXTREME_DECIMAL_COUNT),
+      distM,
+    }));
 }
 
-/** Reduces a route to summary figures: three positions, mile marker elevations and hills. */
+/** Reduces a route to summary figures: its ends and extent, mile marker elevations and hills. */
 export function buildTerrainLayers(
   route: Route,
   origin: Layer,
@@ -23,7 +37,7 @@ export function buildTerrainLayers(
   const finish = getPositionAt(route.points, route.distanceM);
   const hills = route.hills.map((hill) => ({ ...hill, baseEleM: getEleM(hill.startDistM) }));
   return {
-    route: { ...origin, start, farthestPoint: findFarthestPoint(route, start), finish },
+    route: { ...origin, start, extremePoints: findExtremePoints(route), finish },
     elevation:
       route.elevation.length === 0
         ? undefined
