@@ -8,6 +8,8 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   '@gorhom',
   '@shopify/flash-list',
   'cheap-ruler',
+  'd3-',
+  'react-error-boundary',
 ];
 
 const transformIgnorePatterns = [
@@ -16,8 +18,11 @@ const transformIgnorePatterns = [
   '/node_modules/@react-native/babel-preset/',
 ];
 
+const transform = { '\\.(mjs|[jt]sx?)$': 'babel-jest' };
+
 const nodeProject = {
   testEnvironment: 'node',
+  transform,
   transformIgnorePatterns,
   // Global lookups are slow in Jest's sandbox, and the engine calls Math on every sample.
   sandboxInjectedGlobals: ['Math'],
@@ -46,6 +51,7 @@ module.exports = {
       resolver: 'react-native-worklets/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/jest/setup.js'],
+      transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns,
     },
   ],
