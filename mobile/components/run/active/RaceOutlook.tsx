@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getNearestMarkerDistM } from '../../../engine/tracking';
+import { useRunController, useRunValue } from '../../../hooks/run/useRun';
+import { formatDistanceValue, formatDuration, joinDetails, UNIT_NAMES } from '../../../lib/format';
+import { colors, sizes, spacing } from '../../../theme';
+import { Button, Card, IconButton, showToast, Text } from '../../ui';
+
+/** Coarser than the clock, so that the projection does not flicker with every sample. */
+const PROJECTION_STEP_SEC = 10;
+
+function formatProjectedTime(durationSec: number): string {
+  return formatDuration(Math.round(durationSec / PROJECTION_STEP_SEC) * PROJECTION_STEP_SEC);
+}
+
+function FinishProjection(): ReactElement | null {
+  const text = useRunValue(
+    ({ progress: { projection } }) =>
+      projection &&
+      joinDetails(
+        `At this pace ${formatProjectedTime(projection.atPaceSec)}`,
+        `Likely ${formatProjectedTime(projection.likelySec)}`,
+      ),
+  );
+  if (!text) return null;
+  return (
+    <Text variant="captionStrong" color={colors.textSecondary} align="center">
+      {text}
+    </Text>
+  );
+}
+
+function GoalOffer(): ReactElement | null {
+  const { dispatchEvent } = useRunController();
+  const goalTimeSec = useRunValue(({ coach }) => coach.goalOffer?.goalTimeSec);
+  if (!goalTimeSec) return null;
+
+  return (
+    <Card accentColor={colors.primary} style={styles.offer}>
+      <View style={styles.offerText}>
+        <Text variant="label" color={colors.primary}>
+          New goal?
+        </Text>
+        <Text variant="heading">{formatDuration(goalTimeSec)}</Text>
+      </View>
+      <IconButton
+        icon="close"
+        label="Keep my goal"
+        size={sizes.runTouchTarget}
+        onPress={() => void dispatchEvent({ type: 'goalOfferDismissed' })}
+      />
+      <IconButton
+        icon="checkmark"
+        label="Take the new goal"
+        variant="primary"
+        size={sizes.runTouchTarget}
+        onPress={() => void dispatchEvent({ type: 'goalChange', goalTimeSec })}
+      />
+    </Card>
+  );
+}
+
+function MarkerCorrection(): ReactElement | null {
+  const { dispatchEvent } = useRunController();
+  const marker = useRunValue(({ progress, coach }) => {
+    const { units } = coach.settings;
+    const distM = getNearestMarkerDistM(progress.distanceM, units);
+    if (!progress.canCorrectDistance || distM === null) return null;
+    return {
+      units,
+      name: `${UNIT_NAMES[units].singular.toLowerCase()} ${formatDistanceValue(distM, units, 0)}`,
+    };
+  });
+  if (!marker) return null;
+
+  return (
+    <Button
+      label={`I’m at ${marker.name}`}
+      icon="flag"
+      variant="secondary"
+      style={styles.markerButton}
+      onPress={() => {
+        void dispatchEvent({ type: 'markerCorrection', units: marker.units });
+        showToast(`Distance set to ${marker.name}`);
+      }}
+    />
+  );
+}
+
+/** Where the race is heading, and the two ways to correct it. Empty in a Quick Run. */
+export function RaceOutlook(): ReactElement {
+  return (
+    <>
+      <FinishProjection />
+      <GoalOffer />
+      <MarkerCorrection />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  offer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  offerText: { flex: 1 },
+  markerButton: { minHeight: sizes.runTouchTarget },
+});

@@ -1,0 +1,63 @@
+import type { RunProgress } from '../../../engine/tracking';
+import { formatDuration, joinDetails } from '../../../lib/format';
+import { colors } from '../../../theme';
+import type { IconName } from '../../ui';
+
+const MIN_PLAN_TOLERANCE_SEC = 20;
+const PLAN_TOLERANCE_RATIO = 0.01;
+
+export interface RunStatus {
+  label: string;
+  color: string;
+  icon: IconName;
+}
+
+function formatMargin(marginSec: number): string {
+  return marginSec < 60 ? `${marginSec} s` : formatDuration(marginSec);
+}
+
+function getPlanStatus(secondsAhead: number, elapsedTimeSec: number): RunStatus {
+  const marginSec = Math.round(Math.abs(secondsAhead));
+  const margin = `${formatMargin(marginSec)} ${secondsAhead > 0 ? 'ahead' : 'behind'}`;
+  if (marginSec <= Math.max(MIN_PLAN_TOLERANCE_SEC, elapsedTimeSec * PLAN_TOLERANCE_RATIO)) {
+    return {
+      label: joinDetails('On plan', marginSec > 0 && margin),
+      color: colors.success,
+      icon: 'checkmark',
+    };
+  }
+  return secondsAhead > 0
+    ? { label: `${margin} of plan`, color: colors.caution, icon: 'arrow-up' }
+    : { label: `${margin} plan`, color: colors.caution, icon: 'arrow-down' };
+}
+
+/** The one line that says how the run is going. A pause outranks GPS, which outranks the plan. */
+export function getRunStatus(progress: RunProgress, isRace: boolean): RunStatus {
+  if (progress.state === 'paused') {
+    const cause = progress.pauseCause === 'auto' ? 'Auto-paused' : 'Paused';
+    return {
+      label: joinDetails(cause, isRace && 'race clock runs'),
+      color: colors.caution,
+      icon: 'pause',
+    };
+  }
+  if (progress.signal === 'lost') {
+    return {
+      label: 'Signal lost · distance will catch up',
+      color: colors.error,
+      icon: 'cellular-outline',
+    };
+  }
+  if (progress.isOffCourse) {
+    return {
+      label: 'Off course · follow the marshals',
+      color: colors.caution,
+      icon: 'git-branch-outline',
+    };
+  }
+  if (progress.secondsAhead !== null)
+    return getPlanStatus(progress.secondsAhead, progress.elapsedTimeSec);
+  return progress.motion === 'walking'
+    ? { label: 'Walking', color: colors.primary, icon: 'walk' }
+    : { label: 'Running', color: colors.primary, icon: 'footsteps' };
+}
