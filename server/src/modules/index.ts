@@ -2,6 +2,7 @@ import { accountModule } from './account/index.js';
 import { authModule } from './auth/index.js';
 import { badgesModule } from './badges/index.js';
 import { catalogModule } from './catalog/index.js';
+import { courseAccuracyModule } from './course-accuracy/index.js';
 import { healthModule } from './health/index.js';
 import { liveModule } from './live/index.js';
 import { memoryModule } from './memory/index.js';
@@ -15,6 +16,7 @@ export const modules: ServerModule[] = [
   racesModule,
   catalogModule,
   nearbyModule,
+  courseAccuracyModule,
   authModule,
   accountModule,
   runsModule,

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { parse } from 'csv-parse/sync';
+import { getMedian } from '../../courses/median.js';
 import { findMinBy, getClamped } from '../../courses/series.js';
 import { readTextFile } from '../file-value.js';
 import type { CatalogEntry } from '../schemas.js';
@@ -23,10 +24,8 @@ function isIncreasing(totals: number[]): boolean {
 function getMedianPaces(cohort: number[][], checkpointsM: number[]): number[] {
   const durationRows = cohort.map(listDifferences);
   return listDifferences(checkpointsM).map((lengthM, index) => {
-    const durationsSec = durationRows.map((row) => getClamped(row, index)).sort((a, b) => a - b);
-    return Math.round(
-      (getClamped(durationsSec, Math.floor(durationsSec.length / 2)) / lengthM) * 1000,
-    );
+    const durationSec = getMedian(durationRows.map((row) => getClamped(row, index)));
+    return Math.round((durationSec / lengthM) * 1000);
   });
 }
 
