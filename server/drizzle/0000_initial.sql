@@ -32,6 +32,37 @@ CREATE TABLE "sessions" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "course_contributions" (
+	"user_id" uuid NOT NULL,
+	"race_id" text NOT NULL,
+	"race_date" date NOT NULL,
+	CONSTRAINT "course_contributions_user_id_race_id_race_date_pk" PRIMARY KEY("user_id","race_id","race_date")
+);
+--> statement-breakpoint
+CREATE TABLE "course_corrections" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "course_corrections_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"race_id" text NOT NULL,
+	"race_date" date NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"kind" text NOT NULL,
+	"start_dist_m" integer NOT NULL,
+	"end_dist_m" integer NOT NULL,
+	"run_count" integer NOT NULL,
+	"observed_count" integer NOT NULL,
+	"points" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "course_observations" (
+	"race_id" text NOT NULL,
+	"race_date" date NOT NULL,
+	"dist_m" integer NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"run_count" integer NOT NULL,
+	"walking_count" integer NOT NULL,
+	CONSTRAINT "course_observations_race_id_race_date_dist_m_lat_lon_pk" PRIMARY KEY("race_id","race_date","dist_m","lat","lon")
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"user_id" uuid NOT NULL,
 	"blocked_user_id" uuid NOT NULL,
@@ -262,6 +293,10 @@ CREATE TABLE "users" (
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "platform_identities" ADD CONSTRAINT "platform_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "course_contributions" ADD CONSTRAINT "course_contributions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "course_contributions" ADD CONSTRAINT "course_contributions_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "course_corrections" ADD CONSTRAINT "course_corrections_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "course_observations" ADD CONSTRAINT "course_observations_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_user_id_users_id_fk" FOREIGN KEY ("blocked_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
