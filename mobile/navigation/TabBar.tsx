@@ -1,10 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
-import { Icon, SpringPressable, Text } from '../components/ui';
+import { BottomFade, Icon, SpringPressable, Text } from '../components/ui';
 import { useLayoutSize } from '../hooks/useLayout';
 import { colors, motion, opacities, radii, sizes, spacing, withOpacity } from '../theme';
 import type { TabParamList } from './routes';
@@ -18,7 +17,6 @@ const TABS = {
 } as const;
 
 const ICON_SIZE = 22;
-const SCRIM_COLORS = [withOpacity(colors.background, 0), colors.background] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const [size, handleLayout] = useLayoutSize();
@@ -35,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
-      <LinearGradient colors={SCRIM_COLORS} locations={[0, 0.75]} style={styles.scrim} />
+      <BottomFade style={StyleSheet.absoluteFill} />
       <View style={styles.pill}>
         <BlurView intensity={40} tint="dark" style={StyleSheet.absoluteFill} />
         <View style={styles.tint} />
@@ -76,7 +74,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },
-  scrim: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   pill: {
     height: sizes.tabBar,
     padding: 5,

@@ -118,6 +118,7 @@ function RaceDetailContent({ detail }: { detail: RaceDetail }): ReactElement {
           <PoiTimeline title="Neighborhoods" pois={getPois(course, 'neighborhood')} units={units} />
           <PoiTimeline title="Landmarks" pois={getPois(course, 'landmark')} units={units} />
           <ConditionsSection course={course} units={units} />
+          <PoiTimeline title="Turns" pois={getPois(course, 'turn')} units={units} />
           <CourseDataSection
             detail={detail}
             onImportRoute={() => navigation.navigate('RouteImport', params)}

@@ -43,6 +43,7 @@ export const newPasswordFormSchema = z.object({
 
 export const EMAIL_INPUT_PROPS = {
   label: 'Email',
+  placeholder: 'name@example.com',
   inputMode: 'email',
   autoComplete: 'email',
   autoCapitalize: 'none',

@@ -74,13 +74,13 @@ export function CourseMap({
 
   return (
     <View style={[styles.map, style]}>
-      <View accessible role="img" aria-label={accessibilityLabel} style={StyleSheet.absoluteFill}>
-        {MapView && !hasLoadError ? (
-          <MapView {...viewProps} onLoadError={() => setHasLoadError(true)} />
-        ) : (
+      {MapView && !hasLoadError ? (
+        <MapView {...viewProps} onLoadError={() => setHasLoadError(true)} />
+      ) : (
+        <View accessible role="img" aria-label={accessibilityLabel} style={StyleSheet.absoluteFill}>
           <SvgMap {...viewProps} />
-        )}
-      </View>
+        </View>
+      )}
       {isOutline && (
         <StatusPill
           label="Outline, not the exact route"

@@ -5,6 +5,7 @@ import { buildLinePath, type MapProjection } from './projection';
 
 const LINE_GLOW_FACTOR = 3.6;
 const MARKER_GLOW_FACTOR = 2.1;
+const MARKER_BORDER_FACTOR = 0.33;
 
 interface LineShapeProps {
   line: MapLine;
@@ -42,7 +43,14 @@ export function MarkerShape({ marker, projection }: MarkerShapeProps): ReactElem
       {hasGlow && (
         <Circle cx={x} cy={y} r={radiusPx * MARKER_GLOW_FACTOR} fill={color} opacity={0.25} />
       )}
-      <Circle cx={x} cy={y} r={radiusPx} fill={color} stroke={borderColor} strokeWidth={2} />
+      <Circle
+        cx={x}
+        cy={y}
+        r={radiusPx}
+        fill={color}
+        stroke={borderColor}
+        strokeWidth={radiusPx * MARKER_BORDER_FACTOR}
+      />
     </>
   );
 }

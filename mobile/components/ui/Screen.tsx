@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { useScreenInsets } from '../../hooks/useLayout';
 import { colors, spacing } from '../../theme';
+import { BottomFade } from './BottomFade';
 import { Glow } from './Glow';
 import { PullToRefresh } from './PullToRefresh';
 
@@ -74,7 +75,12 @@ export function Screen({
 
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
   const { bottom } = useScreenInsets();
-  return <View style={[styles.footer, { paddingBottom: bottom }]}>{children}</View>;
+  return (
+    <View style={[styles.footer, { paddingBottom: bottom }]}>
+      <BottomFade style={styles.footerFade} />
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -85,5 +91,6 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
   scrollContent: { flexGrow: 1, paddingHorizontal: spacing.screen },
   fixedContent: { flex: 1, paddingHorizontal: spacing.screen },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
+  footerFade: { top: -spacing.lg, height: spacing.lg },
 });

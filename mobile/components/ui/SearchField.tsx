@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Searchbar } from 'react-native-paper';
-import { colors } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { colors, radii, sizes, spacing } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-
-const FIELD_HEIGHT = 50;
 
 interface SearchFieldProps {
   label: string;
@@ -14,42 +12,48 @@ interface SearchFieldProps {
   maxLength?: number;
 }
 
-export function SearchField({
-  label,
-  value,
-  onChangeText,
-  maxLength,
-}: SearchFieldProps): ReactElement {
+/** Not Paper's Searchbar, whose leading icon is a button that does nothing. */
+export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactElement {
   return (
-    <Searchbar
-      aria-label={label}
-      placeholder={label}
-      placeholderTextColor={colors.textSecondary}
-      value={value}
-      onChangeText={onChangeText}
-      maxLength={maxLength}
-      autoCapitalize="none"
-      autoCorrect={false}
-      icon={() => <Icon name="search" color={colors.textSecondary} />}
-      clearIcon={() => null}
-      right={() =>
-        value !== '' && (
+    <View style={styles.field}>
+      <TextInput
+        mode="outlined"
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        keyboardAppearance="dark"
+        outlineColor={colors.border}
+        outlineStyle={styles.outline}
+        contentStyle={styles.content}
+        style={styles.input}
+        {...inputProps}
+      />
+      <View style={styles.searchIcon}>
+        <Icon name="search" color={colors.textSecondary} />
+      </View>
+      {inputProps.value !== '' && (
+        <View style={styles.clearButton}>
           <IconButton
             variant="plain"
             icon="close-circle"
             label="Clear search"
             color={colors.textSecondary}
-            onPress={() => onChangeText('')}
+            onPress={() => inputProps.onChangeText('')}
           />
-        )
-      }
-      style={styles.field}
-      inputStyle={styles.input}
-    />
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { minHeight: FIELD_HEIGHT, backgroundColor: colors.surfaceRaised },
-  input: { minHeight: FIELD_HEIGHT, color: colors.text },
+  field: { justifyContent: 'center' },
+  input: { height: 50, backgroundColor: colors.surface },
+  content: { paddingLeft: sizes.touchTarget, paddingRight: sizes.touchTarget },
+  outline: { borderRadius: radii.pill },
+  searchIcon: { position: 'absolute', left: spacing.lg, pointerEvents: 'none' },
+  clearButton: { position: 'absolute', right: spacing.xs },
 });

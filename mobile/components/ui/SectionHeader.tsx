@@ -15,7 +15,7 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactEleme
       <Text variant="label" role="heading" style={styles.title}>
         {title}
       </Text>
-      {action && <Button variant="link" {...action} />}
+      {action && <Button variant="link" style={styles.action} {...action} />}
     </View>
   );
 }
@@ -29,4 +29,5 @@ const styles = StyleSheet.create({
     marginTop: spacing.md,
   },
   title: { flex: 1 },
+  action: { justifyContent: 'flex-end' },
 });

@@ -1,4 +1,5 @@
 export { Banner } from './Banner';
+export { BottomFade } from './BottomFade';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';

@@ -1,14 +1,9 @@
 import type { ReactElement } from 'react';
 import type { Course, Hill } from '../../../api/types.gen';
-import {
-  formatCourseMark,
-  formatDistance,
-  formatElevation,
-  joinDetails,
-} from '../../../lib/format';
+import { formatCourseMark, formatDistance, joinDetails } from '../../../lib/format';
 import type { Units } from '../../../lib/units';
 import { colors } from '../../../theme';
-import { ListRow, SectionHeader } from '../../ui';
+import { Button, ListRow } from '../../ui';
 import { useExpandableList } from './useExpandableList';
 
 function getHillTitle({ isHardest, name }: Hill): string {
@@ -18,9 +13,8 @@ function getHillTitle({ isHardest, name }: Hill): string {
 
 function describeHill(hill: Hill, units: Units): string {
   return joinDetails(
-    formatCourseMark(hill.startDistM, units),
+    hill.startDistM === 0 ? 'At the start' : formatCourseMark(hill.startDistM, units),
     `${formatDistance(hill.endDistM - hill.startDistM, units)} at ${hill.avgGradePct.toFixed(1)}%`,
-    `+${formatElevation(hill.gainM, units)}`,
   );
 }
 
@@ -37,7 +31,6 @@ export function ClimbsSection({
 
   return (
     <>
-      <SectionHeader title="Climbs" action={toggleAction} />
       {hills.length === 0 && (
         <ListRow
           icon="remove"
@@ -46,13 +39,14 @@ export function ClimbsSection({
           subtitle="Nothing steep enough for a warning."
         />
       )}
-      {visibleItems.map((hill) => (
+      {visibleItems.map((hill, index) => (
         <ListRow
           key={hill.startDistM}
           icon="trending-up"
           iconColor={hill.isHardest ? colors.caution : undefined}
           title={getHillTitle(hill)}
           subtitle={describeHill(hill, units)}
+          trailing={index === 0 && toggleAction && <Button variant="link" {...toggleAction} />}
         />
       ))}
     </>

@@ -45,7 +45,7 @@ function describeRouteImport({ race, hasOwnRoute }: RaceDetail): {
   return {
     title: 'Import the route file',
     subtitle: race.hasRoute
-      ? "Course changed? Use the organizer's latest file."
+      ? 'Course changed? Use the latest file.'
       : "The organizer's file adds the exact line and every turn.",
   };
 }

@@ -7,7 +7,7 @@ import { colors, radii, spacing } from '../../../theme';
 import { SectionHeader, Text } from '../../ui';
 import { useExpandableList } from './useExpandableList';
 
-const COLLAPSED_COUNT = 5;
+const COLLAPSED_COUNT = 4;
 
 interface PoiTimelineProps {
   title: string;

@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Course, Race } from '../../../api/types.gen';
@@ -17,17 +16,17 @@ import {
 } from '../../../lib/format';
 import { formatRaceDate, formatRaceLocation } from '../../../lib/races';
 import type { Units } from '../../../lib/units';
-import { colors, spacing, withOpacity } from '../../../theme';
+import { colors, sizes, spacing } from '../../../theme';
 import { ElevationChart } from '../../chart/ElevationChart';
 import { CourseMap } from '../../map/CourseMap';
 import type { CourseMarker } from '../../map/scene';
-import { Stat, StatRow, StatusPill, Text } from '../../ui';
+import { BottomFade, Stat, StatRow, StatusPill, Text } from '../../ui';
 import { getWaterStations } from '../courseFacts';
+import { ExpandMapButton } from './ExpandMapButton';
 
 const MAP_TO_WINDOW_RATIO = 0.35;
-/** Keeps the route clear of the back and share buttons. */
+/** Keeps the route clear of the buttons on the map. */
 const MAP_SIDE_PADDING = 72;
-const MAP_FADE_COLORS = [withOpacity(colors.background, 0), colors.background] as const;
 
 export function useRaceMapHeight(): number {
   return useScreenInsets().top + Math.round(useWindowDimensions().height * MAP_TO_WINDOW_RATIO);
@@ -80,7 +79,10 @@ export function RaceOverview({
           }}
           style={{ height: mapHeight }}
         />
-        <LinearGradient colors={MAP_FADE_COLORS} style={styles.mapFade} />
+        <BottomFade style={styles.mapFade} />
+        <View style={[styles.expandButton, { top: insets.top + sizes.touchTarget + spacing.sm }]}>
+          <ExpandMapButton course={course} />
+        </View>
       </View>
       <View style={styles.content}>
         <View style={styles.heading}>
@@ -138,7 +140,7 @@ function DownloadStatus({ raceId }: { raceId: string }): ReactElement {
   return <StatusPill label={label} icon="cloud-download-outline" style={styles.status} />;
 }
 
-function CourseStats({ course, units }: { course: Course; units: Units }): ReactElement {
+export function CourseStats({ course, units }: { course: Course; units: Units }): ReactElement {
   const { distanceM, elevationGainM } = course;
   const stationCount = getWaterStations(course).length;
   return (
@@ -167,14 +169,8 @@ function CourseStats({ course, units }: { course: Course; units: Units }): React
 }
 
 const styles = StyleSheet.create({
-  mapFade: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    height: spacing.sm,
-    pointerEvents: 'none',
-  },
+  mapFade: { bottom: 0, height: spacing.md },
+  expandButton: { position: 'absolute', right: spacing.screen },
   content: { gap: spacing.screen, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
   heading: { gap: spacing.xs },
   status: { alignSelf: 'flex-start', marginTop: spacing.xs },

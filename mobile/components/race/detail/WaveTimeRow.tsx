@@ -131,9 +131,7 @@ function WaveTimeForm({ race, startsAt, onSave }: WaveTimeFormProps): ReactEleme
 
   return (
     <>
-      <Text color={colors.textSecondary}>
-        The local time at the race. Your countdown follows it.
-      </Text>
+      <Text color={colors.textSecondary}>In local time at the race.</Text>
       <PickerField label="Day" options={dateOptions} value={date} onChange={setDate} />
       <View style={styles.time}>
         <PickerField
