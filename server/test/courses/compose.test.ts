@@ -49,6 +49,16 @@ describe('mergeRoute', () => {
     );
   });
 
+  it('keeps a neighborhood whose outline position is far from the route', () => {
+    const pois = assignPoiIds(SAMPLE_RACE_ID, [
+      { kind: 'neighborhood', distM: 2900, title: 'Millside', ...getPosition([1160, 1740]) },
+    ]);
+    expect(mergeRoute(buildSampleOutline({ pois }), route).pois[0]).toMatchObject({
+      title: 'Millside',
+      distM: 2900,
+    });
+  });
+
   it('drops a landmark that a changed route does not pass', async () => {
     const changedRoute = await parseRoute(
       toGpx([

@@ -76,11 +76,16 @@ function mergeHills(base: CourseContent, route: Route): Hill[] {
   return markHardest([...routeHills, ...missingHills].sort((a, b) => a.startDistM - b.startDistM));
 }
 
+/** Only a landmark has a position of its own; other places are judged by the outline's vertex. */
+function isStillOnRoute(place: Poi, base: CourseContent, route: Route): boolean {
+  const vertex = base.points[findSampleIndex(base.points, place.distM)];
+  const anchor = place.kind === 'landmark' ? place : (vertex ?? place);
+  return getDistanceM(anchor, getPositionAt(route.points, anchor.distM)) <= MAX_PLACE_OFFSET_M;
+}
+
 /** Moves a named place to where the route passes it, or drops it if the route no longer does. */
-function relocatePlace(place: Poi, route: Route): RoutePoi[] {
-  const isInRange =
-    getDistanceM(place, getPositionAt(route.points, place.distM)) <= MAX_PLACE_OFFSET_M;
-  const passes: { distM: number }[] = isInRange
+function relocatePlace(place: Poi, base: CourseContent, route: Route): RoutePoi[] {
+  const passes: { distM: number }[] = isStillOnRoute(place, base, route)
     ? [place]
     : findPasses(route.points, place, MAX_PLACE_OFFSET_M);
   const pass = findMinBy(passes, ({ distM }) => Math.abs(distM - place.distM));
@@ -103,7 +108,7 @@ function mergePois(base: CourseContent, route: Route): RoutePoi[] {
     .map((poi) => ({ ...poi, ...getPositionAt(route.points, poi.distM) }));
   const places = base.pois.filter((poi) => !isStation(poi) && !isTurn(poi));
   return [
-    ...places.flatMap((place) => relocatePlace(place, route)),
+    ...places.flatMap((place) => relocatePlace(place, base, route)),
     ...baseStations.filter(
       (station) =>
         !route.pois.some(

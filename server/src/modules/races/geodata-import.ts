@@ -47,7 +47,7 @@ async function importEntry(
   return 'imported';
 }
 
-async function importRoutes(
+export async function importRoutes(
   db: Database,
   directory: string,
   onProgress: (line: string) => void,
