@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { RaceDetail } from '../../../api/types.gen';
+import { useDeleteRace, useRemoveRaceRoute } from '../../../hooks/data/useRouteImport';
+import type { RootNavigation } from '../../../navigation/routes';
+import { showToast } from '../../ui';
+import { DestructiveAction } from '../DestructiveAction';
+
+/** A private race is nothing but its route, so removing that deletes the race. */
+export function RemoveRouteAction({ detail }: { detail: RaceDetail }): ReactElement | null {
+  const { race, hasOwnRoute } = detail;
+  const navigation = useNavigation<RootNavigation>();
+  const raceDeletion = useDeleteRace(race.id);
+  const routeRemoval = useRemoveRaceRoute(race.id);
+
+  if (race.origin === 'private') {
+    return (
+      <DestructiveAction
+        label="Delete this race"
+        title="Delete this race?"
+        message={`${race.name} and its route will be deleted. Your runs stay in History.`}
+        confirmLabel="Delete race"
+        mutation={raceDeletion}
+        onSuccess={() => {
+          showToast('Race deleted', 'info');
+          navigation.popToTop();
+        }}
+      />
+    );
+  }
+  if (!hasOwnRoute && !routeRemoval.isPending) return null;
+  return (
+    <DestructiveAction
+      label="Remove my route"
+      title="Remove your route?"
+      message={`${race.name} will use the catalog's course again.`}
+      confirmLabel="Remove route"
+      mutation={routeRemoval}
+      onSuccess={() => {
+        showToast('Route removed', 'info');
+        navigation.goBack();
+      }}
+    />
+  );
+}
