@@ -8,6 +8,8 @@ export const RACE_CATEGORIES = [
   { label: 'Marathon', distanceM: 42_195 },
 ] as const;
 
+export const PACING_STRATEGY_NAMES = { even: 'Even effort', negative: 'Negative split' } as const;
+
 export type RaceCategory = (typeof RACE_CATEGORIES)[number]['label'];
 
 /** A route that a runner drew or recorded measures a little more or less than its race. */

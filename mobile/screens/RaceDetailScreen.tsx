@@ -12,7 +12,8 @@ import { PacePlanSection } from '../components/race/detail/PacePlanSection';
 import { PoiTimeline } from '../components/race/detail/PoiTimeline';
 import { RaceDetailHeader } from '../components/race/detail/RaceDetailHeader';
 import { RaceDetailSkeleton } from '../components/race/detail/RaceDetailSkeleton';
-import { RaceOverview, useRaceMapHeight } from '../components/race/detail/RaceOverview';
+import { useRaceMapHeight } from '../components/race/detail/RaceMapHero';
+import { RaceOverview } from '../components/race/detail/RaceOverview';
 import { RemoveRaceButton } from '../components/race/detail/RemoveRaceButton';
 import { WaveTimeRow } from '../components/race/detail/WaveTimeRow';
 import {

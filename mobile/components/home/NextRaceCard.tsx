@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ProfileRace, Race } from '../../api/types.gen';
@@ -9,8 +10,8 @@ import { RouteThumbnail } from '../map/RouteThumbnail';
 import { Card, Stat, Text } from '../ui';
 
 const THUMBNAIL_SIZES = {
-  compact: { width: 72, height: 112 },
-  regular: { width: 92, height: 136 },
+  compact: { width: 92, height: 116 },
+  regular: { width: 112, height: 136 },
 } as const;
 
 interface NextRaceCardProps {
@@ -64,7 +65,7 @@ function Countdown({ race, nowMs }: { race: Race; nowMs: number }): ReactElement
     <>
       {days > 0 && <Stat size="large" value={String(days)} unit={days === 1 ? 'day' : 'days'} />}
       <Stat size="large" value={String(hours)} unit="hr" />
-      <Stat size="large" value={String(minutes)} unit="min" />
+      {days < daysInWeek && <Stat size="large" value={String(minutes)} unit="min" />}
     </>
   );
 }

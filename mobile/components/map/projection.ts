@@ -14,6 +14,7 @@ interface Viewport {
 }
 
 export interface MapProjection {
+  pixelsPerM: number;
   toPixel(coordinate: LatLon): Vector;
   toCoordinate(pixel: Vector): LatLon;
 }
@@ -44,6 +45,7 @@ export function fitProjection(
   const centerY = padding.top + innerHeight / 2;
 
   return {
+    pixelsPerM,
     toPixel(coordinate) {
       const { x, y } = toMeters(coordinate);
       return {

@@ -7,12 +7,16 @@ import { getHardestHill, getWaterStations } from '../race/courseFacts';
 const MARKER_STYLES = {
   start: { color: colors.success, borderColor: colors.background, radiusPx: 7, hasGlow: false },
   finish: { color: colors.text, borderColor: colors.background, radiusPx: 6, hasGlow: false },
-  aid: { color: colors.water, borderColor: colors.background, radiusPx: 3.5, hasGlow: false },
+  aid: { color: colors.water, borderColor: colors.background, radiusPx: 4.5, hasGlow: false },
+  denseAid: { color: colors.water, borderColor: colors.background, radiusPx: 2.8, hasGlow: false },
   cursor: { color: colors.primary, borderColor: colors.text, radiusPx: 6, hasGlow: true },
   runner: { color: colors.primary, borderColor: colors.text, radiusPx: 8, hasGlow: true },
   spot: { color: colors.supporter, borderColor: colors.text, radiusPx: 8, hasGlow: true },
   squad: { color: colors.supporter, borderColor: colors.text, radiusPx: 5, hasGlow: false },
 } as const;
+
+/** More full-size dots than this would hide the route under them. */
+const MAX_FULL_SIZE_AID_COUNT = 12;
 
 export interface CourseMarker {
   id: string;
@@ -71,5 +75,7 @@ export function buildEndpointMarkers(coordinates: readonly LatLon[]): CourseMark
 /** An outline has none, because it does not say where a distance lies on the ground. */
 export function buildAidMarkers(course: Course): CourseMarker[] {
   if (course.geometry === 'outline') return [];
-  return getWaterStations(course).map((poi) => ({ id: poi.id, kind: 'aid', coordinate: poi }));
+  const stations = getWaterStations(course);
+  const kind = stations.length > MAX_FULL_SIZE_AID_COUNT ? 'denseAid' : 'aid';
+  return stations.map((poi) => ({ id: poi.id, kind, coordinate: poi }));
 }

@@ -52,7 +52,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactEl
 const styles = StyleSheet.create({
   field: { justifyContent: 'center' },
   input: { height: 50, backgroundColor: colors.surface },
-  content: { paddingLeft: sizes.touchTarget, paddingRight: sizes.touchTarget },
+  content: { paddingHorizontal: sizes.touchTarget },
   outline: { borderRadius: radii.pill },
   searchIcon: { position: 'absolute', left: spacing.lg, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: spacing.xs },

@@ -3,7 +3,14 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { BackHandler, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useScreenInsets } from '../../hooks/useLayout';
@@ -12,6 +19,9 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 const ANIMATION_CONFIG = { duration: motion.normalMs };
+
+/** True within a sheet until it has slid into view. */
+export const SheetOpeningContext = createContext(false);
 
 interface SheetProps {
   isOpen: boolean;
@@ -63,6 +73,7 @@ function SheetPanel({
 }: SheetProps): ReactElement {
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useScreenInsets();
+  const [isOpening, setIsOpening] = useState(true);
 
   useEffect(() => {
     if (isOpen) sheetRef.current?.expand();
@@ -101,6 +112,7 @@ function SheetPanel({
           backdropComponent={Backdrop}
           backgroundStyle={styles.background}
           handleIndicatorStyle={styles.handle}
+          onChange={() => setIsOpening(false)}
           onClose={isOpen ? onClose : undefined}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -111,7 +123,7 @@ function SheetPanel({
                 </Text>
                 <IconButton icon="close" label="Close" onPress={onClose} />
               </View>
-              {children}
+              <SheetOpeningContext value={isOpening}>{children}</SheetOpeningContext>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>

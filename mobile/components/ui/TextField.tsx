@@ -1,15 +1,24 @@
-import { useState, type ReactElement } from 'react';
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { colors, radii, spacing } from '../../theme';
 import { IconButton } from './IconButton';
+import { SheetOpeningContext } from './Sheet';
 import { Text } from './Text';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'style' | 'ref'> {
   label: string;
   errorMessage?: string;
   hint?: string;
-  ref?: (input: Pick<NativeTextInput, 'focus'> | null) => void;
+  ref?: Ref<Pick<NativeTextInput, 'focus'>>;
 }
 
 export function TextField({
@@ -17,9 +26,20 @@ export function TextField({
   errorMessage,
   hint,
   secureTextEntry,
+  autoFocus = false,
+  ref,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isRevealed, setIsRevealed] = useState(false);
+  const inputRef = useRef<NativeTextInput>(null);
+  const isSheetOpening = useContext(SheetOpeningContext);
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
+
+  // Focusing a field that is still off screen would scroll its container.
+  useEffect(() => {
+    if (autoFocus && !isSheetOpening) inputRef.current?.focus();
+  }, [autoFocus, isSheetOpening]);
+
   return (
     <View style={styles.field}>
       <Text variant="label" aria-hidden>
@@ -27,6 +47,7 @@ export function TextField({
       </Text>
       <View style={styles.inputRow}>
         <TextInput
+          ref={inputRef}
           mode="outlined"
           aria-label={label}
           error={Boolean(errorMessage)}
@@ -63,7 +84,7 @@ const styles = StyleSheet.create({
   field: { gap: 6 },
   inputRow: { justifyContent: 'center' },
   input: { backgroundColor: colors.surface, height: 52 },
-  secureContent: { paddingRight: sizes.button },
+  secureContent: { marginRight: spacing.xxl },
   outline: { borderRadius: radii.md },
   revealButton: { position: 'absolute', right: spacing.xs },
 });

@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
   chips: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    gap: spacing.xs,
+    gap: 2,
     paddingHorizontal: spacing.screen,
   },
 });

@@ -6,7 +6,7 @@ import { CourseMap } from '../../map/CourseMap';
 import { IconButton, Sheet, StatusPill } from '../../ui';
 import { getHardestHill, getWaterStations } from '../courseFacts';
 
-const MAP_TO_WINDOW_RATIO = 0.66;
+const MAP_TO_WINDOW_RATIO = 0.64;
 
 /** Opens a large map with a legend. The map in the page is fixed, so that the page can scroll. */
 export function ExpandMapButton({ course }: { course: Course }): ReactElement {

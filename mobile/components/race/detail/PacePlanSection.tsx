@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Course, ProfileRace } from '../../../api/types.gen';
 import { getPlanRows } from '../../../engine/pacing/planRows';
 import { formatDuration, formatHoursMinutes } from '../../../lib/format';
+import { PACING_STRATEGY_NAMES } from '../../../lib/races';
 import type { Units } from '../../../lib/units';
 import { colors, spacing } from '../../../theme';
 import { ListRow, SectionHeader, SegmentedControl, Text } from '../../ui';
@@ -11,7 +12,6 @@ import { findClosestGroup, groupFinishers } from './pastRunners';
 import { useExpandableList } from './useExpandableList';
 
 const COLLAPSED_ROW_COUNT = 5;
-const STRATEGY_NAMES = { even: 'Even effort', negative: 'Negative split' } as const;
 
 interface PacePlanSectionProps {
   course: Course;
@@ -51,7 +51,9 @@ export function PacePlanSection({
           iconColor={colors.primary}
           title={ownGoalSec ? `Goal ${formatDuration(ownGoalSec)}` : 'Set a goal time'}
           subtitle={
-            ownGoalSec ? STRATEGY_NAMES[pacingStrategy] : 'Get your own pace for every split.'
+            ownGoalSec
+              ? PACING_STRATEGY_NAMES[pacingStrategy]
+              : 'Get your own pace for every split.'
           }
           hasDivider={rows.length === 0}
           onPress={onSetGoal}

@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Course, Race } from '../../../api/types.gen';
-import { getElevationAt, getPositionAt } from '../../../engine/course/lookup';
+import { getElevationAt } from '../../../engine/course/lookup';
 import { useIsCourseDownloaded } from '../../../hooks/data/useRaces';
 import { useIsOnline } from '../../../hooks/data/useSyncStatus';
-import { useScreenInsets } from '../../../hooks/useLayout';
 import {
   ELEVATION_UNITS,
   formatCourseMark,
@@ -16,21 +15,11 @@ import {
 } from '../../../lib/format';
 import { formatRaceDate, formatRaceLocation } from '../../../lib/races';
 import type { Units } from '../../../lib/units';
-import { colors, sizes, spacing } from '../../../theme';
+import { colors, spacing } from '../../../theme';
 import { ElevationChart } from '../../chart/ElevationChart';
-import { CourseMap } from '../../map/CourseMap';
-import type { CourseMarker } from '../../map/scene';
-import { BottomFade, Stat, StatRow, StatusPill, Text } from '../../ui';
+import { Stat, StatRow, StatusPill, Text } from '../../ui';
 import { getWaterStations } from '../courseFacts';
-import { ExpandMapButton } from './ExpandMapButton';
-
-const MAP_TO_WINDOW_RATIO = 0.35;
-/** Keeps the route clear of the buttons on the map. */
-const MAP_SIDE_PADDING = 72;
-
-export function useRaceMapHeight(): number {
-  return useScreenInsets().top + Math.round(useWindowDimensions().height * MAP_TO_WINDOW_RATIO);
-}
+import { RaceMapHero } from './RaceMapHero';
 
 interface RaceOverviewProps {
   race: Race;
@@ -58,32 +47,11 @@ export function RaceOverview({
   isOnProfile,
 }: RaceOverviewProps): ReactElement {
   const [cursorDistM, setCursorDistM] = useState<number>();
-  const insets = useScreenInsets();
-  const mapHeight = useRaceMapHeight();
   const hasCursor = cursorDistM !== undefined;
-  const markers: CourseMarker[] = hasCursor
-    ? [{ id: 'cursor', kind: 'cursor', coordinate: getPositionAt(course.points, cursorDistM) }]
-    : [];
 
   return (
     <>
-      <View>
-        <CourseMap
-          course={course}
-          hasAidMarkers
-          markers={markers}
-          padding={{
-            top: insets.top + spacing.md,
-            left: MAP_SIDE_PADDING,
-            right: MAP_SIDE_PADDING,
-          }}
-          style={{ height: mapHeight }}
-        />
-        <BottomFade style={styles.mapFade} />
-        <View style={[styles.expandButton, { top: insets.top + sizes.touchTarget + spacing.sm }]}>
-          <ExpandMapButton course={course} />
-        </View>
-      </View>
+      <RaceMapHero course={course} cursorDistM={cursorDistM} />
       <View style={styles.content}>
         <View style={styles.heading}>
           <Text variant="heading" role="heading">
@@ -169,8 +137,6 @@ export function CourseStats({ course, units }: { course: Course; units: Units })
 }
 
 const styles = StyleSheet.create({
-  mapFade: { bottom: 0, height: spacing.md },
-  expandButton: { position: 'absolute', right: spacing.screen },
   content: { gap: spacing.screen, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
   heading: { gap: spacing.xs },
   status: { alignSelf: 'flex-start', marginTop: spacing.xs },

@@ -47,11 +47,11 @@ function describeStart(
   }
   return {
     title: race.startsAt
-      ? `Starts at ${formatTimeOfDay(race.startsAt, race.timeZone)} local time`
+      ? `Starts at ${formatTimeOfDay(race.startsAt, race.timeZone)}`
       : 'Start time unknown',
     subtitle: race.isDateExpected
       ? 'The date is expected from an earlier year. Check it with the organizer.'
-      : formatDate(race.date),
+      : `${formatDate(race.date)}, local time`,
   };
 }
 
