@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
 import type { RateLimit } from '../rate-limiter.js';
@@ -23,7 +24,12 @@ type Parsed<Kind> = Kind extends z.ZodType
     ? Buffer
     : undefined;
 
-type Result<Kind> = Kind extends z.ZodType ? z.input<Kind> : Kind extends string ? string : void;
+/** A JSON result that is too large to build in memory can be a stream of its text. */
+type Result<Kind> = Kind extends z.ZodType
+  ? z.input<Kind> | Readable
+  : Kind extends string
+    ? string
+    : void;
 
 export interface RouteRequest<UserId = unknown, Params = unknown, Query = unknown, Body = unknown> {
   userId: UserId;

@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { Router, type Request, type RequestHandler, type Response } from 'express';
 import type { Dependencies } from '../dependencies.js';
 import { authenticateAccessToken } from '../modules/auth/access-tokens.js';
@@ -9,13 +11,14 @@ function getBearerToken(request: Request): string | undefined {
   return request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
 }
 
-function sendResult(route: Route, result: unknown, response: Response): void {
+async function sendResult(route: Route, result: unknown, response: Response): Promise<void> {
   const status = getSuccessStatus(route);
   response.status(status).set({ 'Cache-Control': 'no-store', ...route.headers });
 
   if (route.response === undefined) response.end();
   else if (route.response === 'html') response.type('html').send(result);
   else if (route.response === 'redirect') response.redirect(status, String(result));
+  else if (result instanceof Readable) await pipeline(result, response.type('json'));
   // Parsing strips undeclared fields, so a database column cannot leak by accident.
   else response.json(route.response.parse(result));
 }
@@ -41,7 +44,7 @@ function createRequestHandler(route: Route, dependencies: Dependencies): Request
       query: route.query && parseInput(route.query, request.query, 'query'),
       body: await readBody(request, response),
     };
-    sendResult(route, await route.handler(routeRequest, dependencies), response);
+    await sendResult(route, await route.handler(routeRequest, dependencies), response);
   };
 }
 

@@ -1,7 +1,7 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import { isConnectionError, isForeignKeyViolation } from '../db/errors.js';
+import { isConnectionError, isForeignKeyViolation, unwrapQueryError } from '../db/errors.js';
 import { HttpError, RateLimitError } from '../http/errors.js';
 
 /** What Express and its body parsers throw for a malformed request. */
@@ -32,7 +32,8 @@ export function toHttpError(error: unknown): HttpError {
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, next) => {
-    if (response.headersSent) return next(error);
+    // Express closes the connection and prints the error, which must not hold query parameters.
+    if (response.headersSent) return next(unwrapQueryError(error));
 
     const httpError = toHttpError(error);
     if (httpError.status >= 500) {

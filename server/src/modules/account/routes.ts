@@ -40,6 +40,6 @@ export const accountRoutes = [
     access: 'user',
     rateLimit: { name: 'exports', maxCount: 10, windowSec: 3600 },
     response: accountExportSchema,
-    handler: ({ userId }, dependencies) => exportAccount(dependencies, userId),
+    handler: ({ userId, baseUrl }, dependencies) => exportAccount(dependencies, userId, baseUrl),
   }),
 ];

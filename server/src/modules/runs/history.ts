@@ -10,6 +10,7 @@ import type { BadgeCode } from '../badges/schemas.js';
 import { assertNotDeleted, toRun } from './rows.js';
 import type { MonthTotal, RunDetail, RunPage, RunPageQuery } from './schemas.js';
 
+const DETAIL_CHUNK_SIZE = 10;
 const CURSOR_SEPARATOR = '_';
 const INVALID_PARAMETER_VALUE = '22023';
 
@@ -77,11 +78,10 @@ export async function listDeletedRunIds(db: Database, userId: string): Promise<s
   return rows.map((row) => row.runId);
 }
 
-/** Lists all of the user's runs, oldest first, or only `runId`. */
-export async function listRunDetails(
+async function listRunDetails(
   db: Database,
   userId: string,
-  runId?: string,
+  runIds: string[],
 ): Promise<RunDetail[]> {
   const codes = db
     .select({ code: badges.code })
@@ -97,7 +97,7 @@ export async function listRunDetails(
     })
     .from(runs)
     .leftJoin(runDetails, eq(runDetails.runId, runs.id))
-    .where(and(eq(runs.userId, userId), runId ? eq(runs.id, runId) : undefined))
+    .where(and(eq(runs.userId, userId), inArray(runs.id, runIds)))
     .orderBy(runs.startedAt);
   return rows.map(({ run, callouts, ...details }) => ({
     ...toRun(run),
@@ -111,8 +111,21 @@ export async function getRunDetail(
   userId: string,
   runId: string,
 ): Promise<RunDetail> {
-  const [detail] = await listRunDetails(db, userId, runId);
+  const [detail] = await listRunDetails(db, userId, [runId]);
   if (detail) return detail;
   await assertNotDeleted(db, userId, runId);
   throw new NotFoundError('Run');
+}
+
+/** Yields every run of the user, oldest first, with only a few in memory at a time. */
+export async function* iterateRunDetails(db: Database, userId: string): AsyncGenerator<RunDetail> {
+  const rows = await db
+    .select({ id: runs.id })
+    .from(runs)
+    .where(eq(runs.userId, userId))
+    .orderBy(runs.startedAt);
+  const runIds = rows.map((row) => row.id);
+  for (let index = 0; index < runIds.length; index += DETAIL_CHUNK_SIZE) {
+    yield* await listRunDetails(db, userId, runIds.slice(index, index + DETAIL_CHUNK_SIZE));
+  }
 }
