@@ -11,6 +11,10 @@ describe('containsProfanity', () => {
     'Run your ass off',
     'Get your ass up that hill',
     'Go Dick!',
+    'Love you Dick!',
+    'Go bib 455!',
+    'KICK ASSSSS',
+    'Don’t kill yourself on the hills',
     'Cocktails at the finish',
     'Hell yes, damn fast',
     'Pass them all on Mass Ave',
@@ -45,6 +49,9 @@ describe('containsProfanity', () => {
     'Nigel',
     'Matsushita',
     'Harshit',
+    'Anushka',
+    'Riddick',
+    'Dyker Heights',
   ])('passes the name %j', (text) => {
     expect(containsProfanity(text)).toBe(false);
   });
@@ -53,6 +60,12 @@ describe('containsProfanity', () => {
     'fuck you',
     'You run like shit',
     'asshole',
+    'dumbass',
+    'bullshit',
+    'shitty pace',
+    'motherfucker',
+    'clusterfuck',
+    'kill yourself',
     'move it, fat ass',
     'you are a dick',
     'dickhead',
