@@ -9,7 +9,6 @@ import {
   connectClient,
   createRunner,
   createSpectator,
-  createViewer,
   createWatchedRace,
   poll,
   startRunner,

@@ -8,7 +8,7 @@ import { getCourse } from '../races/service.js';
 import { reviseShares } from './revisions.js';
 import type { LiveSnapshot } from './schemas.js';
 import { parseShareCode } from './share-code.js';
-import { listFollowViews, type FollowView } from './snapshots.js';
+import { findFollowView, type FollowView } from './snapshots.js';
 
 const MAX_FOLLOW_COUNT = 50;
 const NEW_CODE_RATE_LIMIT: RateLimit = { name: 'share codes', maxCount: 20, windowSec: 600 };
@@ -28,7 +28,7 @@ async function getFollowView(
   userId: string,
   typedCode: string,
 ): Promise<FollowView> {
-  const [view] = await listFollowViews(dependencies, isFollow(userId, requireShareCode(typedCode)));
+  const view = await findFollowView(dependencies, userId, requireShareCode(typedCode));
   if (!view) throw new NotFoundError('Share code');
   return view;
 }
@@ -58,7 +58,7 @@ export async function followRunner(
   typedCode: string,
 ): Promise<FollowView> {
   const code = requireShareCode(typedCode);
-  const [view] = await listFollowViews(dependencies, isFollow(userId, code));
+  const view = await findFollowView(dependencies, userId, code);
   if (view) return view;
 
   await insertFollow(dependencies, userId, code);
@@ -76,14 +76,6 @@ export async function unfollowRunner(
   await reviseShares(dependencies, eq(shares.code, code), (transaction) =>
     transaction.delete(follows).where(isFollow(userId, code)),
   );
-}
-
-export async function listFollows(
-  dependencies: Dependencies,
-  userId: string,
-): Promise<LiveSnapshot[]> {
-  const views = await listFollowViews(dependencies, eq(follows.userId, userId));
-  return views.map((view) => view.snapshot);
 }
 
 export function isOnCourse({ race }: LiveSnapshot, distM: number): boolean {

@@ -11,6 +11,7 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
+import { cachePreparedQuery } from '../../db/prepared-query.js';
 import {
   follows,
   shares,
@@ -63,8 +64,8 @@ export async function listRunMessages(
   return listMessages(db, userId, eq(spectatorMessages.runId, runId));
 }
 
-export function listSpots(db: Database, share: ShareRow): Promise<SupporterSpot[]> {
-  return db
+const getSpotQuery = cachePreparedQuery((db) =>
+  db
     .select({
       supporterId: users.id,
       supporterName: users.displayName,
@@ -74,13 +75,18 @@ export function listSpots(db: Database, share: ShareRow): Promise<SupporterSpot[
     .innerJoin(users, eq(users.id, follows.userId))
     .where(
       and(
-        eq(follows.shareId, share.id),
-        eq(follows.code, share.code),
+        eq(follows.shareId, sql.placeholder('id')),
+        eq(follows.code, sql.placeholder('code')),
         isNotNull(follows.spotDistM),
-        not(hasBlocked(share.userId, follows.userId)),
+        not(hasBlocked(sql.placeholder('userId'), follows.userId)),
       ),
     )
-    .orderBy(follows.spotDistM);
+    .orderBy(follows.spotDistM)
+    .prepare('list_spots'),
+);
+
+export function listSpots(db: Database, { id, code, userId }: ShareRow): Promise<SupporterSpot[]> {
+  return getSpotQuery(db).execute({ id, code, userId });
 }
 
 export async function getRaceInbox(

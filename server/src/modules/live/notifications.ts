@@ -1,9 +1,7 @@
-import { eq } from 'drizzle-orm';
-import { follows } from '../../db/schema/live.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { LiveNotification } from './notifier.js';
 import type { LiveSnapshot } from './schemas.js';
-import { listFollowViews } from './snapshots.js';
+import { listFollowerViews } from './snapshots.js';
 
 function createNotification(
   kind: LiveNotification['kind'],
@@ -40,7 +38,7 @@ export async function notifyFollowers(
   shareId: string,
   kind: LiveNotification['kind'],
 ): Promise<void> {
-  const views = await listFollowViews(dependencies, eq(follows.shareId, shareId));
+  const views = await listFollowerViews(dependencies, shareId);
   for (const { userId, snapshot } of views) {
     if (snapshot.state !== 'ended')
       dependencies.notifier.send(userId, createNotification(kind, snapshot));

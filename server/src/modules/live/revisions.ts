@@ -1,5 +1,6 @@
-import { sql, type Column, type SQL } from 'drizzle-orm';
+import { sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
+import { cachePreparedQuery } from '../../db/prepared-query.js';
 import { shares, type ShareRow } from '../../db/schema/live.js';
 import type { Dependencies } from '../../dependencies.js';
 
@@ -8,15 +9,20 @@ export type ShareVersion = Pick<ShareRow, 'id' | 'revision' | 'lastMessageSeq'>;
 export const nextRevision = sql`${shares.revision} + 1`;
 
 /** Like `inArray`, with one query parameter however many `ids` there are. */
-export function isAnyUuid(column: Column, ids: string[]): SQL {
+export function isAnyUuid(column: Column, ids: string[] | Placeholder): SQL {
   return sql`${column} = any(${sql.param(ids)}::uuid[])`;
 }
 
-export function listShareVersions(db: Database, shareIds: string[]): Promise<ShareVersion[]> {
-  return db
+const getVersionQuery = cachePreparedQuery((db) =>
+  db
     .select({ id: shares.id, revision: shares.revision, lastMessageSeq: shares.lastMessageSeq })
     .from(shares)
-    .where(isAnyUuid(shares.id, shareIds));
+    .where(isAnyUuid(shares.id, sql.placeholder('shareIds')))
+    .prepare('list_share_versions'),
+);
+
+export function listShareVersions(db: Database, shareIds: string[]): Promise<ShareVersion[]> {
+  return getVersionQuery(db).execute({ shareIds });
 }
 
 export async function announceShareChanges(

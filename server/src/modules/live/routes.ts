@@ -3,13 +3,7 @@ import { defineRoute } from '../../http/route.js';
 import { courseSchema } from '../courses/schemas.js';
 import { runParamsSchema } from '../runs/schemas.js';
 import { blockSupporter, listBlockedSupporters, unblockSupporter } from './blocks.js';
-import {
-  followRunner,
-  getFollowedCourse,
-  listFollows,
-  saveSupporterSpot,
-  unfollowRunner,
-} from './follows.js';
+import { followRunner, getFollowedCourse, saveSupporterSpot, unfollowRunner } from './follows.js';
 import { getRaceInbox, listRunMessages, saveReceipt } from './inbox.js';
 import {
   codeParamsSchema,
@@ -27,6 +21,7 @@ import {
 } from './schemas.js';
 import { renderSharePage } from './share-page.js';
 import { listShares, revokeShareCode, saveShare } from './shares.js';
+import { listFollows } from './snapshots.js';
 
 const shareRoutes = [
   defineRoute({

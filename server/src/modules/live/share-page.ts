@@ -7,7 +7,7 @@ const STYLE = `
     background: radial-gradient(420px 320px at 70% 0, #3a1f4f, transparent) no-repeat #0e0e0e;
     color: #fff; font: 15px/1.5 'Mona Sans', system-ui, sans-serif; text-align: center;
   }
-  main { width: 100%; max-width: 360px; display: grid; gap: 16px; }
+  main { width: 100%; max-width: 360px; display: grid; gap: 16px; text-wrap: balance; }
   h1 { font-size: 30px; font-weight: 800; letter-spacing: -0.03em; line-height: 1.1; }
   p { color: #adaaaa; }
   .sphere {

@@ -1,5 +1,6 @@
-import { and, eq, isNotNull, isNull, lte, not, or } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lte, not, or, sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
+import { cachePreparedQuery } from '../../db/prepared-query.js';
 import { follows, shares, squadLinks, type ShareRow } from '../../db/schema/live.js';
 import { users } from '../../db/schema/users.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -11,16 +12,21 @@ import { linkRun } from './run-link.js';
 import type { Share, ShareRevocation, ShareUpdate } from './schemas.js';
 import { generateShareCode, parseShareCode } from './share-code.js';
 
+const getShareQuery = cachePreparedQuery((db) => {
+  const isForRace = sql`${shares.raceId} is not distinct from ${sql.placeholder('raceId')}`;
+  return db
+    .select()
+    .from(shares)
+    .where(and(eq(shares.userId, sql.placeholder('userId')), isForRace))
+    .prepare('find_share');
+});
+
 export async function findShare(
   db: Database,
   userId: string,
   raceId: string | null,
 ): Promise<ShareRow | undefined> {
-  const isForRace = raceId === null ? isNull(shares.raceId) : eq(shares.raceId, raceId);
-  const [share] = await db
-    .select()
-    .from(shares)
-    .where(and(eq(shares.userId, userId), isForRace));
+  const [share] = await getShareQuery(db).execute({ userId, raceId });
   return share;
 }
 

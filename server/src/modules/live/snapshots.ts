@@ -1,5 +1,6 @@
-import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
+import { cachePreparedQuery } from '../../db/prepared-query.js';
 import {
   follows,
   livePositions,
@@ -36,7 +37,11 @@ export interface FollowView {
   snapshot: LiveSnapshot;
 }
 
-function listSnapshotRows(db: Database, condition: SQL | undefined): Promise<SnapshotRow[]> {
+interface SnapshotQuery {
+  execute(values: Record<string, unknown>): Promise<SnapshotRow[]>;
+}
+
+function prepareSnapshotQuery(db: Database, queryName: string, condition?: SQL): SnapshotQuery {
   const { id, name, date, startsAt, timeZone, distanceM } = races;
   return db
     .select({
@@ -61,8 +66,20 @@ function listSnapshotRows(db: Database, condition: SQL | undefined): Promise<Sna
     .leftJoin(runs, eq(runs.id, shares.runId))
     .leftJoin(livePositions, eq(livePositions.runId, shares.runId))
     .where(condition)
-    .orderBy(desc(follows.createdAt));
+    .orderBy(desc(follows.createdAt))
+    .prepare(queryName);
 }
+
+const isByUser = eq(follows.userId, sql.placeholder('userId'));
+const getUserQuery = cachePreparedQuery((db) =>
+  prepareSnapshotQuery(db, 'list_user_follows', isByUser),
+);
+const getCodeQuery = cachePreparedQuery((db) =>
+  prepareSnapshotQuery(db, 'find_follow', and(isByUser, eq(follows.code, sql.placeholder('code')))),
+);
+const getShareQuery = cachePreparedQuery((db) =>
+  prepareSnapshotQuery(db, 'list_share_follows', eq(follows.shareId, sql.placeholder('shareId'))),
+);
 
 function hasAccess({ follow, share, isBlocked, run }: SnapshotRow, now: Date): boolean {
   return (
@@ -159,16 +176,31 @@ function toSnapshot(row: SnapshotRow, now: Date): LiveSnapshot {
   return hasAccess(row, now) ? snapshot : toEndedSnapshot(snapshot);
 }
 
-/** Reads the follows that match `condition`, newest first. Every access check goes through here. */
-export async function listFollowViews(
+function toFollowView(row: SnapshotRow, now: Date): FollowView {
+  return { userId: row.follow.userId, share: row.share, snapshot: toSnapshot(row, now) };
+}
+
+export async function findFollowView(
   { db, clock }: Dependencies,
-  condition: SQL | undefined,
+  userId: string,
+  code: string,
+): Promise<FollowView | undefined> {
+  const [row] = await getCodeQuery(db).execute({ userId, code });
+  return row && toFollowView(row, clock.now());
+}
+
+export async function listFollowerViews(
+  { db, clock }: Dependencies,
+  shareId: string,
 ): Promise<FollowView[]> {
-  const rows = await listSnapshotRows(db, condition);
-  const now = clock.now();
-  return rows.map((row) => ({
-    userId: row.follow.userId,
-    share: row.share,
-    snapshot: toSnapshot(row, now),
-  }));
+  const rows = await getShareQuery(db).execute({ shareId });
+  return rows.map((row) => toFollowView(row, clock.now()));
+}
+
+export async function listFollows(
+  { db, clock }: Dependencies,
+  userId: string,
+): Promise<LiveSnapshot[]> {
+  const rows = await getUserQuery(db).execute({ userId });
+  return rows.map((row) => toSnapshot(row, clock.now()));
 }

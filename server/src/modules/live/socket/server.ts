@@ -1,6 +1,7 @@
 import type http from 'node:http';
 import { Server } from 'socket.io';
 import type { Dependencies } from '../../../dependencies.js';
+import type { RateLimit } from '../../../rate-limiter.js';
 import { authenticateAccessToken } from '../../auth/access-tokens.js';
 import type { StopFunction } from '../../module.js';
 import { toSentMessage } from '../messages.js';
@@ -15,23 +16,25 @@ import { getUserRoom } from './rooms.js';
 import { RunnerSessions } from './runner-sessions.js';
 import { ShareSync } from './share-sync.js';
 import { SquadFeed } from './squad-feed.js';
-import type { LiveServer } from './types.js';
+import type { LiveServer, LiveSocket } from './types.js';
 import { WatchSessions } from './watch-sessions.js';
 import { WatcherCounter } from './watcher-counter.js';
 
 const MAX_EVENT_BYTES = 32 * 1024;
+const CONNECTION_RATE_LIMIT: RateLimit = { name: 'connections', maxCount: 60, windowSec: 60 };
 
 /** The token is checked only here, so its expiry never interrupts a run. */
+async function authenticateSocket(socket: LiveSocket, dependencies: Dependencies): Promise<void> {
+  socket.data.userId = await authenticateAccessToken(dependencies, socket.handshake.auth.token);
+  // fetchSockets() sends the handshake through Redis, where a token does not belong.
+  socket.handshake.auth = {};
+  await dependencies.rateLimiter.consume(CONNECTION_RATE_LIMIT, socket.data.userId);
+}
+
 function requireAccessToken(io: LiveServer, dependencies: Dependencies): void {
   io.use((socket, next) => {
-    const accessToken: unknown = socket.handshake.auth.token;
-    // fetchSockets() sends the handshake through Redis, where a token does not belong.
-    socket.handshake.auth = {};
-    authenticateAccessToken(dependencies, accessToken).then(
-      (userId) => {
-        socket.data.userId = userId;
-        next();
-      },
+    authenticateSocket(socket, dependencies).then(
+      () => next(),
       (error: unknown) => {
         const data = toErrorBody(error, dependencies.logger);
         next(Object.assign(new Error(data.error.message), { data }));

@@ -1,12 +1,15 @@
-import { and, eq } from 'drizzle-orm';
-import { follows } from '../../../db/schema/live.js';
 import type { Dependencies } from '../../../dependencies.js';
 import { followRunner } from '../follows.js';
 import { listSentMessages } from '../messages.js';
-import { isAnyUuid, listShareVersions, type ShareVersion } from '../revisions.js';
+import { listShareVersions, type ShareVersion } from '../revisions.js';
 import type { LiveSnapshot } from '../schemas.js';
 import { parseShareCode } from '../share-code.js';
-import { applyPosition, listFollowViews, toEndedSnapshot, type FollowView } from '../snapshots.js';
+import {
+  applyPosition,
+  listFollowerViews,
+  toEndedSnapshot,
+  type FollowView,
+} from '../snapshots.js';
 import { KeyedQueue } from './keyed-queue.js';
 import { MultiMap } from './multi-map.js';
 import type { PositionBuffer } from './position-buffer.js';
@@ -82,11 +85,7 @@ export class WatchSessions {
     const sessions = this.listOutdated(shareId, revision);
     if (sessions.length === 0) return;
 
-    const userIds = sessions.map((session) => session.userId);
-    const views = await listFollowViews(
-      this.dependencies,
-      and(eq(follows.shareId, shareId), isAnyUuid(follows.userId, userIds)),
-    );
+    const views = await listFollowerViews(this.dependencies, shareId);
     const viewsByKey = new Map(views.map((view) => [getFollowKey(view), view]));
     for (const session of sessions)
       this.updateSession(session, viewsByKey.get(getFollowKey(session)));
