@@ -1,3 +1,5 @@
+import { convertDistance } from '../../lib/units';
+import type { RunProgress } from '../tracking';
 import { addNotice } from './notices';
 import { getRaceFraction, isOnClimb, type Situation } from './situation';
 import { spellRoundedDuration } from './speech/quantities';
@@ -7,6 +9,7 @@ const MIN_RACE_FRACTION = 0.2;
 const MIN_DEFICIT_SEC = 60;
 /** The goal is out of reach when the rest would have to be run this much faster than planned. */
 const MAX_RECOVERABLE_RATIO = 0.05;
+const MAX_SLOWDOWN_RATIO = 1.2;
 const MIN_OFFER_DISTANCE_M = 1500;
 const OFFER_DURATION_MS = 5 * 60_000;
 
@@ -19,12 +22,20 @@ function isGoalOutOfReach(situation: Situation): boolean {
   return deficitSec > Math.max(MIN_DEFICIT_SEC, plannedRemainingSec * MAX_RECOVERABLE_RATIO);
 }
 
+/** The finish time at the last kilometer's pace, limited so that one long stop cannot set it. */
+function extrapolateLastSplitSec(progress: RunProgress): number {
+  const maxPaceSecPerKm = (progress.averagePaceSecPerKm ?? 0) * MAX_SLOWDOWN_RATIO;
+  const paceSecPerKm = Math.min(progress.lastSplit.km?.durationSec ?? 0, maxPaceSecPerKm);
+  return progress.timerSec + convertDistance(progress.remainingDistanceM ?? 0, 'km') * paceSecPerKm;
+}
+
 function offerGoal(situation: Situation): CoachState {
   const { nowMs, progress } = situation;
   const coach = { ...situation.coach, isGoalOutOfReach: true };
   const hasRoom = (progress.remainingDistanceM ?? 0) >= MIN_OFFER_DISTANCE_M;
   if (!progress.projection || !hasRoom || coach.hasReportedDistress) return coach;
-  const goalTimeSec = Math.ceil(progress.projection.likelySec / 60) * 60;
+  const reachableSec = Math.max(progress.projection.likelySec, extrapolateLastSplitSec(progress));
+  const goalTimeSec = Math.ceil(reachableSec / 60) * 60;
   if (goalTimeSec <= (progress.goalTimeSec ?? 0)) return situation.coach;
   const goal = spellRoundedDuration(goalTimeSec);
   return addNotice(

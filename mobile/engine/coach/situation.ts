@@ -9,6 +9,7 @@ import type { CoachState } from './state';
 
 /** A runner whose intended speed is below this crosses the 1.9 m/s walking limit all the time. */
 const MIN_RUNNING_INTENT_MPS = 2.2;
+const FATIGUE_MIN_FRACTION = 0.55;
 
 /** Everything that a rule may read. */
 export interface Situation {
@@ -48,6 +49,11 @@ export function getSpokenCount(coach: CoachState, kind: CalloutKind): number {
 /** The share of the race that is done, from 0 to 1. Null in a Quick Run. */
 export function getRaceFraction({ course, progress }: Situation): number | null {
   return course && progress.distanceM / course.distanceM;
+}
+
+/** From here on, slowing is fatigue rather than inattention. */
+export function isLateInRace(situation: Situation): boolean {
+  return (getRaceFraction(situation) ?? 0) > FATIGUE_MIN_FRACTION;
 }
 
 export function isOnClimb(progress: RunProgress): boolean {

@@ -1,4 +1,5 @@
 import type { TrackingTransition } from '../tracking';
+import type { CalloutKind } from './callout';
 import { addNotice, addNoticeOnce, removeNotices } from './notices';
 import { composeFinish } from './rules/finish';
 import { composeSplit } from './rules/split';
@@ -6,8 +7,8 @@ import type { Candidate, Situation } from './situation';
 import { spellMarker, spellRoundedDuration } from './speech/quantities';
 import type { CoachState } from './state';
 
-/** City runners stop at every light, and need not hear about each one. */
-const AUTO_PAUSE_NOTICE_INTERVAL_MS = 10 * 60_000;
+/** A city runner need not hear about every red light and underpass. */
+const ROUTINE_NOTICE_INTERVAL_MS = 10 * 60_000;
 
 const OFF_COURSE_NOTICE: Candidate = {
   kind: 'safety',
@@ -37,9 +38,15 @@ function startCoaching({ coach, course, nowMs }: Situation, fact: string): Coach
   );
 }
 
-function announcePause({ coach, course, nowMs }: Situation, isAutomatic: boolean): CoachState {
-  const sinceLastNoticeMs = nowMs - (coach.spokenAtMs.pause ?? -Infinity);
-  if (isAutomatic && sinceLastNoticeMs < AUTO_PAUSE_NOTICE_INTERVAL_MS) return coach;
+/** Nothing is reported before the first step, while the runner is still putting the phone away. */
+function isRoutineNoticeDue({ coach, nowMs, progress }: Situation, kind: CalloutKind): boolean {
+  const sinceLastNoticeMs = nowMs - (coach.spokenAtMs[kind] ?? -Infinity);
+  return progress.averagePaceSecPerKm !== null && sinceLastNoticeMs >= ROUTINE_NOTICE_INTERVAL_MS;
+}
+
+function announcePause(situation: Situation, isAutomatic: boolean): CoachState {
+  const { coach, course, nowMs } = situation;
+  if (isAutomatic && !isRoutineNoticeDue(situation, 'pause')) return coach;
   const fact = course ? 'Paused. The race clock keeps running.' : 'Paused.';
   return addNotice(
     removeNotices(coach, 'resume'),
@@ -82,7 +89,9 @@ export function applyTransition(situation: Situation, transition: TrackingTransi
         ? addNotice(coach, composeSplit(transition.split, situation), nowMs)
         : coach;
     case 'signalLost':
-      return addNotice(coach, SIGNAL_NOTICE, nowMs);
+      return isRoutineNoticeDue(situation, 'signal')
+        ? addNotice(coach, SIGNAL_NOTICE, nowMs)
+        : coach;
     case 'signalRestored':
       return removeNotices(coach, 'signal');
     case 'offCourse':

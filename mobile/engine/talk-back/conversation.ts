@@ -5,6 +5,7 @@ import type { RemarkKey } from '../coach/phrases/types';
 import type { Candidate, Situation } from '../coach/situation';
 import { formatSentence } from '../coach/speech/sentences';
 import type { CoachState } from '../coach/state';
+import { BODY_PART } from './distress';
 import { createPhrasePattern, normalizeTranscript } from './normalize';
 import { parseIntent } from './parseIntent';
 import { parseStatement } from './statements';
@@ -21,6 +22,12 @@ const UNMUTE_PATTERN = createPhrasePattern(
 const DISCOMFORT_PATTERN = createPhrasePattern(
   'cramp\\w*|stitch|blisters?|chaf\\w+|hurt|sore|ach(es?|ing)',
 );
+
+/** A remark about the body that the parser did not understand is never answered with a joke. */
+const BODILY_PATTERN = createPhrasePattern(`(i|im) (\\w+ )?feel|my ${BODY_PART}`);
+const CAUTION_REPLY: Reply = {
+  fact: 'Go gently. If you feel unwell, stop and find medical staff.',
+};
 
 const NOTE_TOPICS: [keyof CourseNotes, RegExp][] = [
   ['wind', createPhrasePattern('(head|tail)?windy?')],
@@ -92,14 +99,13 @@ export function replyToConversation(transcript: string, situation: Situation): R
   if (text === '') return { fact: "I didn't catch that. Ask me about pace, water or hills." };
   const reply = replyToCommand(text, situation) ?? replyFromCourseNotes(text, situation);
   if (reply) return reply;
-  if (situation.coach.hasReportedDistress) {
-    return { fact: 'Go gently. If you still feel unwell, stop and find medical staff.' };
-  }
+  if (situation.coach.hasReportedDistress) return CAUTION_REPLY;
   const statedFact = parseStatement(text);
   if (statedFact) return acknowledgeStatement(statedFact, situation.coach);
   if (DISCOMFORT_PATTERN.test(text)) {
     return { fact: "Ease off and shorten your stride. If it's sharp or getting worse, stop." };
   }
-  const remarkKey = MOODS.find(([, pattern]) => pattern.test(text))?.[0] ?? 'replyUnknown';
-  return { fact: '', remarkKey };
+  const remarkKey = MOODS.find(([, pattern]) => pattern.test(text))?.[0];
+  if (!remarkKey && BODILY_PATTERN.test(text)) return CAUTION_REPLY;
+  return { fact: '', remarkKey: remarkKey ?? 'replyUnknown' };
 }

@@ -40,7 +40,9 @@ export function answerNextHill(situation: Situation): string {
   if (!course) return "I don't know the hills ahead on a Quick Run.";
   if (currentHill) {
     const distance = spellDistance(currentHill.endDistM - progress.courseDistanceM, units);
-    const following = nextHill ? describeHillAhead(nextHill.hill, situation) : "It's the last hill";
+    const following = nextHill
+      ? describeHillAhead(nextHill.hill, situation)
+      : "It's the last hill on my map";
     return joinSentences(`${distance} to the top`, following);
   }
   if (nextHill) {
@@ -49,7 +51,7 @@ export function answerNextHill(situation: Situation): string {
     return joinSentences(describeHillAhead(hill, situation), `It's ${slope}`);
   }
   return course.elevation.length > 0
-    ? 'No more hills before the finish.'
+    ? 'No more hills on my map.'
     : "I don't know of any hills ahead. I have no elevation for this course.";
 }
 

@@ -3,6 +3,9 @@ import { createPhrasePattern } from './normalize';
 /** Parts whose pain is never ordinary fatigue. */
 const VULNERABLE_PART =
   '(heart|head|jaw|neck|throat|arms?|shoulders?|ribs?|back|spine|stomach|belly|abdomen|gut|kidneys?|hips?|groin|knees?|kneecap|shins?|ankles?|achilles|heels?|foot|tendon|bone|wrist|hamstring|hammy|calf|it band|eyes?)';
+export const BODY_PART = `(${VULNERABLE_PART}|hands?|fingers|face|lips|tongue|ears?|skin|lungs?|body|brain|speech|words|hearing|sight|eyesight|pee|urine)`;
+const ABNORMAL =
+  '(wrong|weird|funny|strange|odd|off|(not|isnt|arent|wont|dont|doesnt|stopped) (\\w+ )?(work\\w*|right|mov\\w+|focus\\w*)|ringing|buzzing|muffled|jumbled|garbled|fuzzy|foggy|blue|purple|brown|limp|clos(ing|ed))';
 const SEVERE =
   '(sharp|stabbing|shooting|severe(ly)?|crushing|unbearabl[ey]|excruciating|intense|terribl[ey]|horribl[ey]|serious(ly)?|bad(ly)?|worst|extreme(ly)?|all over|everywhere|whole body)';
 const PERSON =
@@ -20,9 +23,9 @@ const HARMLESS_PATTERN = new RegExp(
     'pass\\w* out (\\w+ )?(water|gels?|cups?|gatorade|drinks?|food|snacks|bananas?|oranges?|medals?)',
     '(dying|die|kill) for (a|some|water)',
     'cant see (the|a|any|my (watch|pace|time|screen|phone|heart rate))',
-    'help me (with|find|pace|keep|stay|get|hit|hold|finish|through|up|out with|figure)|(thanks|thank you) ... help|(no|big|great) help',
+    'help me (with|find|pace|keep|stay|get|hit|hold|finish|through|up|out with|figure)|(thank\\w*|appreciate) ... help|(no|big|great|your) help',
     '(the|until|to) first aid (station|stop)',
-    'confused (about|by)|blood sweat',
+    'confused (about|by)|blood sweat|(bathroom|restroom|toilet|potty|poop|pee) emergency',
   ).source,
   'g',
 );
@@ -39,23 +42,25 @@ const SYMPTOM_PATTERNS = [
     'chests?|chess (pain|hurt|is|feel|tight\\w*)|my chess|sternum|cardiac|angina|palpitat\\w+|arrh?ythmi\\w+|a ?fib',
     'heart ... (attack|skip\\w*|flutter\\w*|irregular\\w*|erratic\\w*|weird\\w*|funny|strange\\w*|racing|pounding|hammering|jump\\w+|explod\\w+|burst\\w*|stop\\w*|wont|problems?|trouble|out of|wrong|uneven\\w*|miss\\w+|flip\\w*|crazy|thump\\w+)',
     '(irregular|racing|pounding|weird|uneven|erratic) heart|skip\\w* (a )?beats?',
+    '^(my )?heart (?!rate|check|at|reading|monitor|zone|number)\\w+ \\w+',
   ),
   // Breathing and allergy
   createPhrasePattern(
     '(cant|hard|trouble|struggl\\w+|difficult\\w*|barely|hardly|short\\w*|hurt|pain|not|isnt|stopped|problems?|fighting) ... breath(e|ing)',
     'breathing ... (wrong|weird|funny|bad|hurt|difficult|problems?|trouble|shallow|off)',
-    '(cant|no|not|need|enough) ... (air|oxygen)|gasping|chok(e|ing)|suffocat\\w+|hyperventilat\\w+|wh?eez\\w+',
+    '(cant|no|not|need|enough) ... (air|oxygen)|gasping|chok(e|ing)|suffocat\\w+|hyperventilat\\w+|panic\\w*|anxiety attack|through a straw|coughing|wh?eez\\w+',
     'asthma\\w*|inhaler|allerg\\w+|anaphyla\\w+|epi ?pen|hives|stung|bee sting|bitten|(dog|snake) ... bite?|bit (me|by)',
     'swell(ing|ed)|swollen|throat ... (clos\\w+|tight\\w*)|cant swallow',
   ),
   // Consciousness, nerves and senses
   createPhrasePattern(
     'dizzy|faint|lightheaded|woozy|giddy|vertigo|wobbly|unsteady|stagger\\w*|stumbling|swaying|spinning|(off|my|no) balance',
-    '(pass|past|black|blank|whit)\\w* out|blackout|collaps\\w+|keel\\w*|(un)?conscious\\w*|unresponsive|not respon\\w+',
+    '(pass|past|black|blank|whit)\\w* out|blackout|collaps\\w+|keel\\w*|(un)?conscious\\w*|(going to|might|could) (drop|go down|topple|tip over)( dead)?$|unresponsive|not respon\\w+',
     'seizures?|seizing|convuls\\w+|\\w*stroke|concuss\\w+|slurr?\\w*|droop\\w*|paraly\\w+',
     'numb(ness)?|tingl\\w+|pins and needles|cant feel|confus(ed|ion)|disorient\\w+|deliri\\w+|hallucinat\\w+|out of it',
     'vision|blurr\\w+|blind|see(ing)? (\\w+ )?(stars|spots|double|dots|things|flashes)|cant (see|think|speak|talk|focus|remember)',
-    '(everythings?|things|its all|world|eyes|head) ... (black|dark|gr[ae]y|white|fuzzy|foggy|hazy|swimming|tilting|light)',
+    '(everythings?|things|its all|worlds?|eyes|heads?) ... (black|dark|dim|fading|gr[ae]y|white|fuzzy|foggy|hazy|swimming|light|sideways|far away|closing in)',
+    '(ground|road|world)s? ... (moving|tilting|tipping)|drunk|spac(ey|ed out)|groggy|dazed|loopy|drowsy|incoherent',
     'headache|migraine|head ... (pounding|splitting|explod\\w+)|dont (know|remember) (who i|my name|whats happening)',
   ),
   // Heat, cold, stomach and blood sugar
@@ -69,24 +74,44 @@ const SYMPTOM_PATTERNS = [
   // Injury
   createPhrasePattern(
     'pain|agony|injur\\w+|sprain\\w*|fractur\\w+|dislocat\\w+|ruptur\\w+|limping|fell|fallen|tripped|wiped out|face ?plant\\w*',
-    '(took|had) a (\\w+ )?(fall|spill|tumble)|(to|might|keep) fall\\w*|(hit|struck|clipped) by|got hit|(hit|banged|smacked|cut) my',
+    '(took|had) a (\\w+ )?(fall|spill|tumble)|(to|might|keep) fall\\w*|slipped(?! (behind|off|back))|knocked (over|down|out)|(hit|struck|clipped) by|got hit|(hit|banged|smacked|cut|scraped|gashed|busted) my (head|face|chin|knees?|hands?|arm|leg|elbow)',
     `(twist|roll|turn|pull|tweak|strain|blew|broke|tore|torn|snapp|popp)\\w* (out )?(my|a|an|the) (\\w+ )?(${VULNERABLE_PART}|leg|muscle|quad|toe)`,
     '(twisted|rolled|pulled|torn|broken) (ankle|knee|hamstring|muscle|calf|leg|foot|arm|bone)',
-    `(${VULNERABLE_PART}|legs?|somethings?|its) ... (pop(ped)?|snap(ped)?|tore|torn|broken?|buckl\\w+|g[ai]v(e|ing) (out|way)|locked)`,
+    `(${VULNERABLE_PART}|legs?|somethings?|its) ... (pop(ped)?|snap(ped)?|tore|torn|broken?|buckl\\w+|g[ai]v(e|ing) (out|way)|locked|went$|blew|pulled|twisted|rolled)`,
     '(pulled|tore|broke) something|(heard|feel) (a|something) (\\w+ )?(pop|snap|crack|tear)',
     `${VULNERABLE_PART}s? ... (hurt|killing|throbbing|stabbing|pressure|squeez\\w+)|(jaw|arm|heart|head) ... ach\\w+|left arm`,
     `hurt my\\w*|(im|got|is|been) (\\w+ )?hurt|hurt (to|when)|(hurt|cramp\\w*) ... ${SEVERE}|${SEVERE} ... (hurt|cramp\\w*)`,
-    '(cant|barely|hardly) (even )?(walk|stand|move|get up|lift|stay (up\\w*|awake|on my feet)|(put|bear) ... weight)',
+    '(cant|barely|hardly) (even )?(walk|stand|move|get up|lift|(run|go) (in a )?straight|keep ... (down|open|upright)|stay (up\\w*|awake|on my feet)|(put|bear) ... weight)',
   ),
   // Feeling unwell without a name for it, or seeing another runner in trouble
   createPhrasePattern(
-    'somethings? ... (wrong|not right|isnt right|off)|wrong with me',
+    `${BODY_PART}s? ... ${ABNORMAL}|hot and cold|cold and (sweaty|hot)|losing (my )?(feel|sight|hearing|control)`,
+    'somethings? ... (wrong|not right|isnt right|off)|wrong with me|happening to me|im (\\w+ )?(scared|frightened)(?! (of|ill|i wont))',
     '(dont|not|doesnt) (\\w+ )?feel (\\w+ ){0,2}(good|well|right|ok|okay|great|normal|hot)|im not (doing )?(so |too )?(ok|okay|well|alright|all right|good)',
     'feel (\\w+ ){0,2}(ill|weird|strange|funny|off|odd|wrong|weak|awful|terrible|horrible|bad)',
     '(think|might|may|like) ... (dying|die)|in (\\w+ )?(trouble|distress)|(need|have|got) to (lie|lay|sit) down',
     `${PERSON} (is |went |has gone )?(down|on the ground|not moving)|${PERSON} ... hurt|im going down$`,
   ),
 ];
+
+const BODILY_PATTERN = createPhrasePattern(
+  `(?<!(in|on|off|got|have|over) )my (left |right |whole )?${BODY_PART}s? \\w+`,
+  'feel like (im going to|i might|i could|something)',
+);
+const ORDINARY_SENSATION_PATTERN = createPhrasePattern(
+  'fine|good|great|ok|okay|better|strong|tired|heavy|sore|stiff|tight|tense|cramp\\w*|stitch|burn\\w*|on fire',
+  'cold|freezing|wet|sweaty|itch\\w*|blister\\w*|chaf\\w+|growl\\w+|rumbl\\w+|empty|full|says|telling|wants?|in it',
+  'fly|win|run|go forever|crush|make it|finish|p ?r|cry|quit|bonk|walk|sing|dance|eat',
+);
+
+/** For a transcript with no other meaning: a report about the body that is not plain fatigue. */
+export function isUnexplainedSymptom(normalizedText: string): boolean {
+  return (
+    BODILY_PATTERN.test(normalizedText) &&
+    normalizedText.search(HARMLESS_PATTERN) < 0 &&
+    !ORDINARY_SENSATION_PATTERN.test(normalizedText)
+  );
+}
 
 /** Errs towards true: a false alarm costs some jokes, and a miss could cost far more. */
 export function isDistress(normalizedText: string): boolean {

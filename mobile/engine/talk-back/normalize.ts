@@ -23,6 +23,7 @@ const VARIANTS_BY_WORD: Record<string, string[]> = {
   eta: ['e t a', 'etta'],
   mile: ['miles', 'mi', 'myles', 'mileage'],
   kilometer: ['kilometers', 'kilometre', 'kilometres', 'km', 'kms', 'k', 'ks', 'kays', 'klicks'],
+  far: ['fars'],
   farther: ['further'],
   elapsed: ['lapsed', 'elapse', 'a lapsed'],
   porta: ['port a', 'port o', 'porto', 'porter', 'porte', 'portal'],
@@ -73,9 +74,9 @@ export function normalizeTranscript(transcript: string): string {
 
 /**
  * Matches any of the `phrases` as whole words of a normalized transcript. Each is a regular
- * expression in which ` ... ` stands for up to four words.
+ * expression in which ` ... ` stands for up to five words. A plural or a contracted "is" matches too.
  */
 export function createPhrasePattern(...phrases: string[]): RegExp {
-  const source = phrases.join('|').replaceAll(' ... ', '(?: \\w+){0,4} ');
-  return new RegExp(`\\b(?:${source})\\b`);
+  const source = phrases.join('|').replaceAll(' ... ', '(?: \\w+){0,5} ');
+  return new RegExp(`\\b(?:${source})s?\\b`);
 }

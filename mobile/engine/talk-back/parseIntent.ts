@@ -1,6 +1,6 @@
 import { getSum } from '../../lib/math';
-import { isDistress } from './distress';
-import { EVIDENCE_BY_INTENT } from './evidence';
+import { isDistress, isUnexplainedSymptom } from './distress';
+import { EVIDENCE_BY_INTENT, KEYWORDS_BY_INTENT } from './evidence';
 import type { Intent } from './intents';
 import { createPhrasePattern, normalizeTranscript } from './normalize';
 import { correctSpelling } from './spelling';
@@ -8,11 +8,12 @@ import { correctSpelling } from './spelling';
 const OPINION_PATTERN = createPhrasePattern(
   '(i|we) (\\w+ )?(hate|love|like|dislike|dread|enjoy|cant stand)|killing me|killed me|sucks?|sucked',
   '(this|that|these|those) \\w+ (is|was|are|were) (\\w+ )?(brutal|awful|hard|tough|evil|easy|fun|great|nothing|insane|rough|killer|worst|joke)',
-  'giv(e|ing) me a heart attack|(crushed|nailed|smashed|stupid) (\\w+ )?hills?|hills are',
+  'giv(e|ing) me a heart attack|(crushed|nailed|smashed|stupid) (\\w+ )?hills?|hills are|^(that was|this is|what) (a|one|some)|dressed (as|like)|costume',
   'run(ning)? (this |today |it )?(for|in memory of|in honor of) (my|mom|dad)|(great|good|fun|hard) time|time of my life',
 );
 const REQUEST_PATTERN = createPhrasePattern(
-  'hows?|whens?|wheres?|whats?|which|any|next|another|need|want|tell|am i|is (it|there|this)|are (we|there)|to know|shut|mute|quiet|stop|got to',
+  'hows?|whens?|wheres?|whats?(?! a )|which|any|next|another|need|want|tell|^give|check|to know|got to',
+  'am i|^is|is (it|there|this)|are (we|there)|(can|could|will|do|does|did|should|have) (i|we|you|it)|^go|shut|mute|quiet|stop',
 );
 
 function findBestIntent(text: string): Intent | null {
@@ -27,7 +28,13 @@ function findBestIntent(text: string): Intent | null {
   return best.intent;
 }
 
+function guessIntent(text: string): Intent {
+  if (isUnexplainedSymptom(text)) return 'distress';
+  if (!REQUEST_PATTERN.test(text)) return 'other';
+  return KEYWORDS_BY_INTENT.find(([, pattern]) => pattern.test(text))?.[0] ?? 'other';
+}
+
 export function parseIntent(transcript: string): Intent {
   const text = normalizeTranscript(transcript);
-  return findBestIntent(text) ?? findBestIntent(correctSpelling(text)) ?? 'other';
+  return findBestIntent(text) ?? findBestIntent(correctSpelling(text)) ?? guessIntent(text);
 }

@@ -5,7 +5,7 @@ import { createMilestoneCues, type Milestone } from './milestones';
 import { findSlowdowns, type Slowdown } from './slowdowns';
 import { findStretches, type Stretch } from './stretches';
 
-const TURN_WINDOW: CueWindow = { fromM: -110, untilM: -5 };
+const TURN_WINDOW: CueWindow = { fromM: -120, untilM: -5 };
 const AID_WINDOW: CueWindow = { fromM: -400, untilM: -10 };
 const HILL_WINDOW: CueWindow = { fromM: -800, untilM: -10 };
 const CLIMB_WINDOW: CueWindow = { fromM: 0, untilM: 120 };

@@ -1,9 +1,12 @@
+import { METERS_PER_UNIT } from '../../../lib/units';
+import { findIndexAfter } from '../../course/lookup';
 import { countPhraseUse, getNextBanter, getPhraseCount } from '../phrases/rotation';
 import type { Banter } from '../phrases/types';
 import { getPlanStanding } from '../planStanding';
 import {
   getRaceFraction,
   getSpokenCount,
+  isLateInRace,
   isWalkBreak,
   type Candidate,
   type Situation,
@@ -21,8 +24,11 @@ const BANTER_INTERVALS_MS: Record<CoachSettings['calloutFrequency'], number> = {
 const EARLY_MAX_FRACTION = 0.25;
 const LATE_MIN_FRACTION = 0.7;
 const CLOSING_MIN_FRACTION = 0.95;
-const FADING_MIN_FRACTION = 0.55;
+/** Banter waits if a split or a course callout is due within this distance. */
+const CLEARANCE_M = 45;
 const GENERAL_LINES_PER_RACE_LINE = 3;
+/** Quick Runs are frequent and their own pool is small, so it is drawn on sparingly. */
+const LINES_PER_QUICK_RUN_LINE = 4;
 
 function getStagePool(raceFraction: number | null): Pool {
   if (raceFraction === null) return 'quickRun';
@@ -38,7 +44,7 @@ function listSituationalPools(situation: Situation): Pool[] {
   const isAhead = getPlanStanding(situation) === 'ahead' && !isSlow;
   const pools: (Pool | false)[] = [
     progress.currentHill !== null && 'climbing',
-    isSlow && raceFraction > FADING_MIN_FRACTION && 'fading',
+    isSlow && isLateInRace(situation) && 'fading',
     isAhead && raceFraction > EARLY_MAX_FRACTION && 'ahead',
     isQuietStretch(situation) && 'quiet',
   ];
@@ -57,15 +63,23 @@ function listPools(situation: Situation): Pool[] {
     getPhraseCount(coach, 'race') * GENERAL_LINES_PER_RACE_LINE < getPhraseCount(coach, 'general');
   const racePools: Pool[] = isRaceLineDue ? ['race', 'general'] : ['general', 'race'];
   const generalPools: Pool[] = stagePool === 'quickRun' ? ['general'] : racePools;
-  return getSpokenCount(coach, 'banter') % 2 === 0
+  const period = stagePool === 'quickRun' ? LINES_PER_QUICK_RUN_LINE : 2;
+  return getSpokenCount(coach, 'banter') % period === 0
     ? [...specificPools, ...generalPools]
     : [...generalPools, ...specificPools];
+}
+
+function isCalloutImminent({ cues, progress, units }: Situation): boolean {
+  const { courseDistanceM, distanceM } = progress;
+  const triggerDistM = cues.triggers[findIndexAfter(cues.triggers, courseDistanceM)]?.distM;
+  const toSplitM = METERS_PER_UNIT[units] - (distanceM % METERS_PER_UNIT[units]);
+  return Math.min(toSplitM, (triggerDistM ?? Infinity) - courseDistanceM) < CLEARANCE_M;
 }
 
 /** Proposes nothing once the fitting lines are used up: silence is better than a repeat. */
 export function proposeBanter(situation: Situation): Candidate | null {
   const { coach, progress } = situation;
-  if (progress.motion === 'stopped') return null;
+  if (progress.motion === 'stopped' || isCalloutImminent(situation)) return null;
   for (const pool of listPools(situation)) {
     const line = getNextBanter(coach, pool);
     if (!line) continue;

@@ -2,8 +2,10 @@ import type { Course } from '../../../api/types.gen';
 import { getSpokenCount, type Candidate, type Situation } from '../situation';
 import { spellCount } from '../speech/numbers';
 import { spellDistance, spellMarker, spellPace, spellRoundedDuration } from '../speech/quantities';
-import { joinSentences } from '../speech/sentences';
+import { fitsInLine, formatSentence, joinSentences } from '../speech/sentences';
 import { isAidExpected } from './aid';
+
+const BRIEFED_TOPICS = ['crowds', 'wind', 'shade'] as const;
 
 function describeGoal({ progress, units }: Situation): string {
   const { goalTimeSec, targetPaceSecPerKm } = progress;
@@ -39,6 +41,12 @@ function describeAid(course: Course, { cues, units }: Situation): string {
   );
 }
 
+function describeConditions({ notes }: Course): string[] {
+  return BRIEFED_TOPICS.filter((topic) => notes[topic])
+    .map((topic) => formatSentence(`${topic}: ${notes[topic]}`))
+    .filter(fitsInLine);
+}
+
 /** One part a minute, for as long as the runner waits in the corral. */
 export function proposeBriefing(situation: Situation): Candidate | null {
   const { coach, course, units } = situation;
@@ -49,6 +57,7 @@ export function proposeBriefing(situation: Situation): Candidate | null {
     describeHills(course, situation),
     describeAid(course, situation),
     describeGoal(situation),
+    ...describeConditions(course),
   ][partIndex];
   if (!fact) return null;
   return { kind: 'briefing', fact, remarkKey: partIndex === 0 ? 'briefing' : undefined };

@@ -62,7 +62,7 @@ export function proposeCrest(situation: Situation): Candidate | null {
   const isLast = hills.length > 1 && cue.subject === hills.at(-1)?.subject;
   return {
     kind: 'hill_crest',
-    fact: isLast ? 'Top of the last hill.' : "That's the top.",
+    fact: isLast ? 'Top of the last hill on my map.' : "That's the top.",
     remarkKey: 'crest',
     announcedDistM: cue.distM,
   };

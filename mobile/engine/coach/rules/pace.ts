@@ -10,6 +10,8 @@ const MAX_REMINDER_INTERVAL_MS = 32 * 60_000;
 const FAST_START_MAX_FRACTION = 0.15;
 /** From here on there is nothing left to save energy for. */
 const FINISHING_KICK_MIN_FRACTION = 0.9;
+/** In the pack after the start line, a runner cannot choose to go faster. */
+const CROWDED_START_DISTANCE_M = 500;
 const COMFORTABLE_MARGIN_SEC = 60;
 
 function getReminderIntervalMs(coach: CoachState, kind: 'pace_slow' | 'pace_fast'): number {
@@ -27,7 +29,7 @@ export function describePaceDrift({ progress, units }: Situation, paceSecPerKm: 
 
 function proposeSlowPace(situation: Situation, paceSecPerKm: number): Candidate | null {
   const { coach, progress } = situation;
-  if (coach.isGoalOutOfReach) return null;
+  if (progress.distanceM < CROWDED_START_DISTANCE_M) return null;
   const marginSec = progress.secondsAhead ?? 0;
   const hasMargin = marginSec >= COMFORTABLE_MARGIN_SEC;
   return {
@@ -73,6 +75,7 @@ const PROPOSERS_BY_TREND = {
 };
 
 export function proposePace(situation: Situation): Candidate | null {
+  if (situation.coach.isGoalOutOfReach) return null;
   const trend = getSustainedTrend(situation);
   const { paceSecPerKm } = situation.progress;
   return trend && paceSecPerKm ? PROPOSERS_BY_TREND[trend](situation, paceSecPerKm) : null;

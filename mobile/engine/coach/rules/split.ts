@@ -1,24 +1,30 @@
 import type { CompletedSplit } from '../../tracking';
+import { classifyPace } from '../paceTrend';
 import type { RemarkKey } from '../phrases/types';
 import { describeMargin, getPlanStanding } from '../planStanding';
-import type { Candidate, Situation } from '../situation';
+import { isLateInRace, type Candidate, type Situation } from '../situation';
 import { spellInteger } from '../speech/numbers';
 import { spellRoundedDuration, spellSplitTime, UNIT_NOUNS } from '../speech/quantities';
 import { joinSentences } from '../speech/sentences';
 
 const SPLITS_PER_REMARK = 2;
-const STANDING_REMARKS = {
-  ahead: 'splitAhead',
-  behind: 'splitBehind',
-  onPlan: 'splitOnPlan',
-} as const;
+
+/** Praise or criticism only when the split itself agrees with the overall standing. */
+function selectPlanRemark(split: CompletedSplit, situation: Situation): RemarkKey | null {
+  if (split.plannedDurationSec === null) return null;
+  const standing = getPlanStanding(situation);
+  const trend = classifyPace(split.durationSec, split.plannedDurationSec);
+  if (standing === 'onPlan' && trend === 'pace_steady') return 'splitOnPlan';
+  if (standing === 'ahead' && trend !== 'pace_slow') return 'splitAhead';
+  const isFading = trend === 'pace_slow' && isLateInRace(situation);
+  return standing === 'behind' && trend !== 'pace_fast' && !isFading ? 'splitBehind' : null;
+}
 
 /** Every second split has a remark, and every second remark is about the plan. */
 function selectRemark(split: CompletedSplit, situation: Situation): RemarkKey | undefined {
   if (split.index % SPLITS_PER_REMARK === 0) return undefined;
-  const standing = getPlanStanding(situation);
-  const remarkIndex = Math.floor(split.index / SPLITS_PER_REMARK);
-  return standing && remarkIndex % 2 === 1 ? STANDING_REMARKS[standing] : 'split';
+  const isAboutPlan = Math.floor(split.index / SPLITS_PER_REMARK) % 2 === 1;
+  return (isAboutPlan && selectPlanRemark(split, situation)) || 'split';
 }
 
 export function composeSplit(split: CompletedSplit, situation: Situation): Candidate {

@@ -34,7 +34,7 @@ export const remarks: Remarks = {
     'Wide costs distance.',
     "Heading changes. Effort doesn't.",
   ],
-  lastTurn: ["Then it's a straight line.", 'No steering after that.'],
+  lastTurn: ['Take the inside line.', 'Navigation is nearly complete.'],
   aid: [
     'Cost: seconds. Return: minutes.',
     'Later tables have shorter queues.',

@@ -93,7 +93,7 @@ export const raceBanter: RaceBanter = {
   ],
   closing: [
     'Nearly there. Be here for it.',
-    "Whatever's left, you can let it out now.",
+    "Whatever you've been saving, you can spend it now.",
     'Lift your eyes. This part is a gift.',
     "You'll miss this a little. Isn't that strange?",
     'Let it pour.',

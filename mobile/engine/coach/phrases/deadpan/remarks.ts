@@ -88,7 +88,7 @@ export const remarks: Remarks = {
     'Handled with some decorum.',
   ],
   supporter: [
-    'Do try to look alive.',
+    "Do try to look as if it's going well.",
     'A nod should suffice.',
     "They've come specially. Appear pleased.",
   ],
@@ -184,10 +184,7 @@ export const remarks: Remarks = {
     'Close your eyes and think of toast.',
     'The chef sends his apologies.',
   ],
-  rememberedHabit: [
-    "I don't like to bring it up. Yet here we are.",
-    "One hopes it isn't a tradition.",
-  ],
+  rememberedHabit: ['I do hate to bring it up.', "One hopes it isn't a tradition."],
   rememberedTime: ["And yet you've returned.", 'I kept the cutting.'],
   dedication: ['A very good reason. On you go.', "I expect they'd be rather proud."],
   history: [
@@ -215,7 +212,7 @@ export const remarks: Remarks = {
   crowdThin: ['At last.', 'One can hear oneself regret.', 'I shall supply the atmosphere.'],
   surface: ['Do remain upright.', "They've changed the carpet."],
   shade: ['Gloom. How like home.', 'Most considerate.'],
-  sun: ['A hat would have been the thing.', 'Mad dogs, Englishmen and you.'],
+  sun: ['A hat would have been the thing.', 'One misses a good drizzle.'],
   wind: ['It may be a touch fresh.', 'Shelter behind someone, discreetly.'],
   heartRate: [
     'Still going, then.',

@@ -73,7 +73,7 @@ export const generalBanter: GeneralBanter = {
     "Strong isn't a feeling! It's what you're doing right now!",
     'Relax your face! Make it look easy! Confuse everyone!',
     'Even your shadow is trying to keep up!',
-    'Somebody check the ground for scorch marks!',
+    'This ground is going to tell its grandkids about you!',
     "You're building someone out here! I like them already!",
     'My volume has a limit! My faith does not!',
     'Whatever you eat next is going to taste like a parade!',
@@ -90,7 +90,7 @@ export const generalBanter: GeneralBanter = {
     "You're in first place! I checked!",
     'Look both ways at crossings! I need you around!',
     'Go as far as you like! I brought enthusiasm for all of it!',
-    'This was optional! You absolute maniac! I love it!',
+    'This was optional! You absolute marvel! I love it!',
     "Today's prize is the rest of the day feeling great!",
   ],
   recovering: [

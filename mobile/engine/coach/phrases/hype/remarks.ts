@@ -99,10 +99,10 @@ export const remarks: Remarks = {
   fastStart: ['Love the fire! Save it for later!', "Easy, superstar! The party's at the end!"],
   paceFast: [
     'Too much sauce! Dial it back!',
-    "Keep that gear! We'll need it!",
+    "Save that gear! We'll need it!",
     'Whoa! Legends pace themselves!',
     'I never say this: a little less!',
-    "Holster it! Your moment's coming!",
+    "Bottle it! Your moment's coming!",
   ],
   paceSlow: [
     "There's more in there! Quick feet!",

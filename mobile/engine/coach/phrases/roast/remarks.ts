@@ -18,7 +18,7 @@ export const remarks: Remarks = {
     'Only took you forty minutes to get ready.',
   ],
   finishGoalMet: ['You actually did it. I had jokes prepared.', 'Ugh, fine. That was magnificent.'],
-  finishRace: ["I'm not crying. Your phone is sweaty.", 'You finished. Go be insufferable.'],
+  finishRace: ["I'm not crying. Your phone is sweaty.", "Go be insufferable. You've earned it."],
   finishEarly: ['No jokes. Good call. Get warm.', "Hey. Starting took guts. We'll be back."],
   finishQuickRun: [
     "Go on, post it. I know you're dying to.",
@@ -245,7 +245,7 @@ export const remarks: Remarks = {
   ],
   replyMuted: ['Wow. Okay.', "I'll judge silently."],
   debriefGoalMet: [
-    "You hit the goal and wrecked my whole set. I've never been so happy to bomb.",
+    "You hit the goal and wrecked my whole set. I've never been so happy to have nothing to say.",
     "You said you'd do it, and then you did. Who does that? Go on, tell everyone. Twice.",
   ],
   debriefGoalMissed: [

@@ -108,7 +108,7 @@ export const raceBanter: RaceBanter = {
   ],
   fading: [
     'The pace has slipped. The form will not.',
-    'Plans change under fire. Effort stays.',
+    'Plans change in the field. Effort stays.',
     'Give me what you have. I am not asking for more.',
     'Regroup. Cadence first. The rest follows.',
   ],

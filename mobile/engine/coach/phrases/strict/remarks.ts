@@ -197,7 +197,7 @@ export const remarks: Remarks = {
     'Standards do not change.',
   ],
   surface: ['Mind your footing.', 'Adjust and continue.'],
-  shade: ['Use it to cool down.', 'Take cover while you have it.'],
+  shade: ['Use it to cool down.', 'Make use of it while it lasts.'],
   sun: ["If it's hot, ease the effort.", 'Manage your temperature.'],
   wind: ['If it blows, get behind a group.', 'Hold effort, not pace.'],
   heartRate: [
