@@ -7,7 +7,10 @@ import { type Candidate, findBestCandidate } from './candidates';
 import type { RoutePoint } from './lookup';
 
 const WINDOW_MARGIN_M = 60;
-const MAX_WINDOW_MARGIN_M = 2000;
+/** A match farther than this from the GPS distance is another part of the race on the same street. */
+const MAX_WINDOW_MARGIN_M = 1500;
+/** The same limit before the first match, where no detour can explain a difference. */
+const MAX_FIRST_WINDOW_MARGIN_M = 500;
 /** Meters of margin per unconfirmed meter: after an early turnaround the error grows this fast. */
 const WINDOW_GROWTH_RATE = 3;
 const MAX_GAP_SPEED_MPS = 7;
@@ -15,10 +18,11 @@ const MAX_OFFSET_M = 55;
 const OFFSET_PER_NOISE_M = 5;
 /** The cosine of 60 degrees. */
 const MIN_ALIGNMENT = 0.5;
-/** A difference between the estimate and the route is removed over about this distance. */
-const CORRECTION_DISTANCE_M = 20;
+/** A difference between the estimate and the route is removed in about this time. */
+const CORRECTION_TIME_SEC = 6;
 const OFF_COURSE_DISTANCE_M = 150;
 const REJOIN_DISTANCE_M = 80;
+const MAX_ON_ROUTE_CONTRARY_M = 75;
 
 export const courseMatchSchema = z.object({
   /** The estimated position along the course. */
@@ -26,9 +30,10 @@ export const courseMatchSchema = z.object({
   /** The search window reaches this far behind and ahead of `distM`. */
   behindM: z.number(),
   aheadM: z.number(),
-  status: z.enum(['onRoute', 'unconfirmed', 'reacquiring', 'offCourse']),
+  status: z.enum(['confirmed', 'unconfirmed', 'reacquiring', 'offCourse']),
   /** Distance covered against `status`: away from the route or, when off course, along it. */
   contraryM: z.number(),
+  hasMatched: z.boolean(),
 });
 export type CourseMatch = z.infer<typeof courseMatchSchema>;
 
@@ -36,8 +41,9 @@ export interface MatchInput {
   position: LatLon;
   heading: Vector | null;
   noiseM: number;
-  /** GPS distance since the previous fix. */
+  /** GPS distance and time since the previous fix. */
   stepM: number;
+  stepSec: number;
   /** The likely distance since the previous fix, which exceeds `stepM` after a signal gap. */
   expectedStepM: number;
 }
@@ -49,7 +55,14 @@ export function createCourseMatch(distM: number): CourseMatch {
     aheadM: WINDOW_MARGIN_M,
     status: 'unconfirmed',
     contraryM: 0,
+    hasMatched: false,
   };
+}
+
+/** Stays true around a corner and over a few stray fixes, where the status is `unconfirmed`. */
+export function isOnRoute({ status, hasMatched, contraryM }: CourseMatch): boolean {
+  if (status === 'confirmed') return true;
+  return status === 'unconfirmed' && hasMatched && contraryM < MAX_ON_ROUTE_CONTRARY_M;
 }
 
 /** Extends the window to every point that a runner can reach in `gapSec`. */
@@ -75,55 +88,62 @@ export function matchCoursePosition(
     maxDistM: match.distM + input.stepM + match.aheadM,
     maxOffsetM: MAX_OFFSET_M + OFFSET_PER_NOISE_M * input.noiseM,
   });
-  const { stepM } = input;
-  if (match.status === 'offCourse') return updateOffCourse(match, candidate, stepM);
-  if (!candidate) return updateUnmatched(match, stepM);
-  if (isAligned(candidate)) return confirmCandidate(match, candidate, stepM);
+  if (match.status === 'offCourse') return updateOffCourse(match, candidate, input);
+  if (!candidate) return updateUnmatched(match, input.stepM);
+  if (isAligned(candidate)) return confirmCandidate(match, candidate, input);
   if (candidate.alignment === null || match.status === 'reacquiring') {
-    return followCandidate(match, candidate, stepM);
+    return followCandidate(match, candidate, input);
   }
+  const advanced = advanceByGps(match, input.stepM);
   const isReversing = candidate.alignment <= -MIN_ALIGNMENT;
-  return advanceByGps(match, isReversing ? -stepM : stepM);
+  return isReversing ? { ...advanced, distM: candidate.distM } : advanced;
 }
 
 function isAligned({ alignment }: Candidate): boolean {
   return alignment !== null && alignment >= MIN_ALIGNMENT;
 }
 
-function getCorrectedDistM(match: CourseMatch, candidate: Candidate, stepM: number): number {
+function getCorrectedDistM(match: CourseMatch, candidate: Candidate, input: MatchInput): number {
   if (match.status === 'reacquiring' || match.status === 'offCourse') return candidate.distM;
-  const gain = Math.min(stepM / CORRECTION_DISTANCE_M, 1);
-  return interpolate(match.distM + stepM, candidate.distM, gain);
+  const gain = Math.min(input.stepSec / CORRECTION_TIME_SEC, 1);
+  return interpolate(match.distM + input.stepM, candidate.distM, gain);
 }
 
 /** Narrows the window to the estimate and the candidate. */
-function confirmCandidate(match: CourseMatch, candidate: Candidate, stepM: number): CourseMatch {
-  const distM = getCorrectedDistM(match, candidate, stepM);
+function confirmCandidate(
+  match: CourseMatch,
+  candidate: Candidate,
+  input: MatchInput,
+): CourseMatch {
+  const distM = getCorrectedDistM(match, candidate, input);
   return {
     distM,
     behindM: WINDOW_MARGIN_M + Math.max(distM - candidate.distM, 0),
     aheadM: WINDOW_MARGIN_M + Math.max(candidate.distM - distM, 0),
-    status: 'onRoute',
+    status: 'confirmed',
     contraryM: 0,
+    hasMatched: true,
   };
 }
 
 /** Without a heading the candidate may lie on the wrong leg, so a gap's window stays open. */
-function followCandidate(match: CourseMatch, candidate: Candidate, stepM: number): CourseMatch {
-  const distM = getCorrectedDistM(match, candidate, stepM);
+function followCandidate(match: CourseMatch, candidate: Candidate, input: MatchInput): CourseMatch {
+  const distM = getCorrectedDistM(match, candidate, input);
   if (match.status !== 'reacquiring') return { ...match, distM };
   return { ...match, distM, behindM: match.behindM + Math.max(distM - match.distM, 0) };
 }
 
 function advanceByGps(match: CourseMatch, stepM: number): CourseMatch {
+  const maxMarginM = match.hasMatched ? MAX_WINDOW_MARGIN_M : MAX_FIRST_WINDOW_MARGIN_M;
+  const growthM = Math.abs(stepM) * WINDOW_GROWTH_RATE;
   const growMargin = (marginM: number): number =>
-    marginM >= MAX_WINDOW_MARGIN_M ? marginM : marginM + Math.abs(stepM) * WINDOW_GROWTH_RATE;
+    Math.max(marginM, Math.min(marginM + growthM, maxMarginM));
   return {
     ...match,
     distM: Math.max(match.distM + stepM, 0),
     behindM: growMargin(match.behindM),
     aheadM: growMargin(match.aheadM),
-    status: match.status === 'onRoute' ? 'unconfirmed' : match.status,
+    status: match.status === 'confirmed' ? 'unconfirmed' : match.status,
   };
 }
 
@@ -138,10 +158,11 @@ function updateUnmatched(match: CourseMatch, stepM: number): CourseMatch {
 function updateOffCourse(
   match: CourseMatch,
   candidate: Candidate | null,
-  stepM: number,
+  input: MatchInput,
 ): CourseMatch {
-  if (!candidate || !isAligned(candidate)) return { ...advanceByGps(match, stepM), contraryM: 0 };
-  const contraryM = match.contraryM + stepM;
-  if (contraryM < REJOIN_DISTANCE_M) return { ...advanceByGps(match, stepM), contraryM };
-  return confirmCandidate(match, candidate, stepM);
+  const advanced = advanceByGps(match, input.stepM);
+  if (!candidate || !isAligned(candidate)) return { ...advanced, contraryM: 0 };
+  const contraryM = match.contraryM + input.stepM;
+  if (contraryM < REJOIN_DISTANCE_M) return { ...advanced, contraryM };
+  return confirmCandidate(match, candidate, input);
 }

@@ -8,9 +8,11 @@ import { isActive, type TrackingState } from './state';
 import { getHeading } from './track';
 import type { TrackingDraft } from './types';
 
-/** While it converges to the course position, the distance advances at these multiples of GPS. */
+/** The distance converges to the course position, at no less than this share of the runner's speed. */
 const MIN_CONVERGENCE_RATE = 0.5;
-const MAX_CONVERGENCE_RATE = 2;
+const MAX_CATCH_UP_SPEED_MPS = 4;
+/** A route file or a fix among tall buildings can be a block off; that is not a changed course. */
+const OFF_COURSE_NOTICE_M = 300;
 /** A runner who tapped Start this far behind the line is not yet off course. */
 const MAX_START_APPROACH_M = 1000;
 
@@ -18,8 +20,8 @@ export interface Step {
   fix: Fix;
   /** The odometer's change; negative when a stop removes drift. */
   distanceM: number;
-  /** The duration of the signal gap that this fix ends, or 0. */
-  gapSec: number;
+  durationSec: number;
+  endsSignalGap: boolean;
 }
 
 export function advanceDistance(draft: TrackingDraft, step: Step): void {
@@ -27,17 +29,17 @@ export function advanceDistance(draft: TrackingDraft, step: Step): void {
   const { route } = draft.context;
   if (state.setup.mode === 'quick' && state.pause?.cause === 'manual') return;
 
-  if (route && step.gapSec > 0) state.match = widenMatchWindow(state.match, step.gapSec);
+  if (route && step.endsSignalGap) state.match = widenMatchWindow(state.match, step.durationSec);
   if (route && !state.movement.stopCenter) {
     advanceOnRoute(state, step, route);
-    updateOffCourse(draft);
+    updateOffCourse(draft, step.distanceM);
   } else {
     shiftDistance(state, step.distanceM);
   }
 }
 
 export function canCorrectDistance(state: TrackingState, { course, route }: RunContext): boolean {
-  return course !== null && route === null && isActive(state);
+  return course !== null && (route === null || state.isOffCourse) && isActive(state);
 }
 
 /** The kilometer or mile marker nearest to `distanceM`; null where that is the start. */
@@ -65,12 +67,14 @@ function advanceOnRoute(state: TrackingState, step: Step, route: readonly RouteP
   const { match: previous, lastTotals } = state;
   const { track } = state.movement;
   const averageSpeedMps = lastTotals.distanceM / Math.max(lastTotals.timerSec, 1);
+  const gapEstimateM = step.endsSignalGap ? averageSpeedMps * step.durationSec : 0;
   const input = {
     position: step.fix,
     heading: getHeading(track),
     noiseM: track.noiseM,
     stepM: step.distanceM,
-    expectedStepM: Math.max(step.distanceM, averageSpeedMps * step.gapSec),
+    stepSec: step.durationSec,
+    expectedStepM: Math.max(step.distanceM, gapEstimateM),
   };
   state.match = matchCoursePosition(previous, input, route);
   if (state.pause?.cause === 'manual') return;
@@ -81,15 +85,14 @@ function advanceOnRoute(state: TrackingState, step: Step, route: readonly RouteP
     return;
   }
   const minStepM = clamp(distM - previous.distM, 0, step.distanceM) * MIN_CONVERGENCE_RATE;
-  const maxStepM = step.distanceM * MAX_CONVERGENCE_RATE;
+  const maxStepM = step.distanceM + MAX_CATCH_UP_SPEED_MPS * step.durationSec;
   state.distanceM += clamp(distM - state.distanceM, minStepM, maxStepM);
 }
 
-function updateOffCourse({ state, transitions }: TrackingDraft): void {
-  state.hasMatchedRoute ||= state.match.status === 'onRoute';
-  const isOffCourse =
-    state.match.status === 'offCourse' &&
-    (state.hasMatchedRoute || state.distanceM > MAX_START_APPROACH_M);
+function updateOffCourse({ state, transitions }: TrackingDraft, stepM: number): void {
+  const { status, hasMatched } = state.match;
+  state.offCourseM = status === 'offCourse' ? state.offCourseM + stepM : 0;
+  const isOffCourse = state.offCourseM > (hasMatched ? OFF_COURSE_NOTICE_M : MAX_START_APPROACH_M);
   if (isOffCourse === state.isOffCourse) return;
   state.isOffCourse = isOffCourse;
   transitions.push({ type: isOffCourse ? 'offCourse' : 'backOnCourse' });

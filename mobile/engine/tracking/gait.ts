@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { STOP_SPEED_MPS } from './stops';
+
 export const MAX_WALKING_SPEED_MPS = 1.9;
 /** A change between walking and running counts once it has lasted this long. */
 const DEBOUNCE_MS = 6000;
@@ -29,8 +31,9 @@ export function stopGait(gait: Gait, sinceMs: number): Gait {
   return { ...gait, motion: 'stopped', sinceMs, changingSinceMs: null };
 }
 
-/** Classifies a runner who is not stopped. */
+/** Tells walking from running. A stop counts only after its grace period; see `stopGait`. */
 export function updateGait(gait: Gait, speedMps: number, timestampMs: number): Gait {
+  if (speedMps < STOP_SPEED_MPS) return gait;
   const motion = speedMps <= MAX_WALKING_SPEED_MPS ? 'walking' : 'running';
   if (motion === gait.motion) {
     return gait.changingSinceMs === null ? gait : { ...gait, changingSinceMs: null };

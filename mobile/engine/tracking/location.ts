@@ -33,18 +33,23 @@ export function applyLocation(draft: TrackingDraft, sample: LocationSample): voi
   if (state.status === 'corral') return;
 
   const step = previousFix && !isReanchored ? createLocalProjection(previousFix)(fix) : null;
-  applyStep(draft, fix, step, intervalMs > SIGNAL_TIMEOUT_MS ? intervalMs / MS_PER_SEC : 0);
+  applyStep(draft, fix, step, intervalMs);
   applyFinishLine(draft, fix);
   recordSample(draft, fix);
 }
 
-function applyStep(draft: TrackingDraft, fix: Fix, step: Vector | null, gapSec: number): void {
+function applyStep(draft: TrackingDraft, fix: Fix, step: Vector | null, intervalMs: number): void {
   const { state } = draft;
   const previous = state.movement;
   state.movement = updateMovement(previous, fix, step);
   const distanceM = state.movement.odometer.distanceM - previous.odometer.distanceM;
   updatePause(draft, distanceM);
-  advanceDistance(draft, { fix, distanceM, gapSec });
+  advanceDistance(draft, {
+    fix,
+    distanceM,
+    durationSec: intervalMs / MS_PER_SEC,
+    endsSignalGap: intervalMs > SIGNAL_TIMEOUT_MS,
+  });
 }
 
 function updatePause(draft: TrackingDraft, stepM: number): void {

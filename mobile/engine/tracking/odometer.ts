@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { getPlanarDistanceM, projectOntoSegment, type Vector } from '../../lib/geo';
 import { vectorSchema } from './track';
 
-const MIN_TOLERANCE_M = 2;
-const TOLERANCE_PER_NOISE_M = 12;
+const MIN_TOLERANCE_M = 4;
+const TOLERANCE_PER_NOISE_M = 18;
 const MAX_SEGMENT_POINT_COUNT = 16;
 
 /**

@@ -3,6 +3,7 @@ import { getDistanceM } from '../../lib/geo';
 import { getDurationSec, getPaceSecPerKm } from '../../lib/units';
 import { getGradeSegment } from '../course/grades';
 import { findIndexAfter } from '../course/lookup';
+import { isOnRoute } from '../course/matching';
 import { getPlannedPaceSecPerKm, getPlannedTimeSec, getTargetPaceSecPerKm } from '../pacing/plan';
 import { projectFinish } from '../pacing/projection';
 import { getElapsedTimeSec, getMovingTimeSec, getTimerSec } from './clock';
@@ -39,7 +40,7 @@ export function getRunProgress(
   const hills = course?.hills ?? [];
   const nextHill = hills.find((hill) => hill.startDistM > match.distM);
   const start = state.status === 'corral' ? course?.points[0] : undefined;
-  const isOnRoute = match.status === 'onRoute' && signal !== 'lost';
+  const isMatched = isOnRoute(match) && signal !== 'lost';
 
   return {
     state: state.status,
@@ -72,7 +73,7 @@ export function getRunProgress(
     projection: course && projectFinish(course.distanceM, distanceM, measuredSec),
 
     courseDistanceM: match.distM,
-    isOnRoute,
+    isOnRoute: isMatched,
     isOffCourse: state.isOffCourse,
     canCorrectDistance: canCorrectDistance(state, context),
     distanceToStartM: start && lastFix ? getDistanceM(lastFix, start) : null,
@@ -83,7 +84,7 @@ export function getRunProgress(
     nextHill: nextHill ? { hill: nextHill, distanceM: nextHill.startDistM - match.distM } : null,
     nextAid: findNextPoi(context.aidStations, match.distM),
     nextToilet: findNextPoi(context.toilets, match.distM),
-    nextTurn: isOnRoute ? findNextPoi(context.turns, match.distM) : null,
+    nextTurn: isMatched ? findNextPoi(context.turns, match.distM) : null,
   };
 }
 

@@ -46,7 +46,7 @@ export function applyFinishLine(draft: TrackingDraft, fix: Fix): void {
 
   const finish = course.points[course.points.length - 1];
   if (!finish || state.match.status === 'reacquiring') return;
-  const isOnRoute = state.match.status === 'onRoute';
+  const isOnRoute = state.match.status === 'confirmed';
   const remainingM = isOnRoute ? course.distanceM - state.match.distM : getDistanceM(fix, finish);
   if (remainingM > (isOnRoute ? FINISH_TOLERANCE_M : FINISH_RADIUS_M)) return;
 
@@ -64,13 +64,13 @@ function hasLeftStart(state: TrackingState, fix: Fix, startLine: StartLine): boo
   const { distanceM, match } = state;
   if (distanceM < MAX_RESTART_PROGRESS_M) return false;
   return (
-    (match.status === 'onRoute' && match.distM >= MAX_RESTART_PROGRESS_M) ||
+    (match.status === 'confirmed' && match.distM >= MAX_RESTART_PROGRESS_M) ||
     getDistanceM(fix, startLine.position) >= MAX_RESTART_PROGRESS_M ||
     distanceM >= MAX_WARM_UP_DISTANCE_M
   );
 }
 
 function isRestart({ match, startedAtMs }: TrackingState, crossing: StartCrossing): boolean {
-  const isPassingAgain = match.status === 'onRoute' && match.distM > MAX_RESTART_DIST_M;
+  const isPassingAgain = match.status === 'confirmed' && match.distM > MAX_RESTART_DIST_M;
   return !isPassingAgain && crossing.timestampMs - (startedAtMs ?? 0) >= MIN_RESTART_INTERVAL_MS;
 }

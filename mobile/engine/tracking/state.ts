@@ -41,7 +41,8 @@ export const trackingStateSchema = z.object({
   distanceM: z.number(),
   /** Without a route, `match.distM` advances by GPS distance. */
   match: courseMatchSchema,
-  hasMatchedRoute: z.boolean(),
+  /** GPS distance since the match was lost. */
+  offCourseM: z.number(),
   isOffCourse: z.boolean(),
   startApproach: startApproachSchema.nullable(),
   /** Once true, crossing the start line no longer restarts the clock. */
@@ -73,7 +74,7 @@ export function createTrackingState(setup: RunSetup): TrackingState {
     heartRate: null,
     distanceM: 0,
     match: createCourseMatch(0),
-    hasMatchedRoute: false,
+    offCourseM: 0,
     isOffCourse: false,
     startApproach: null,
     hasLeftStart: false,

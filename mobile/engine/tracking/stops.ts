@@ -1,27 +1,28 @@
 import { getPlanarDistanceM, type Vector } from '../../lib/geo';
 import { interpolate } from '../../lib/math';
 import { getDurationSec } from '../../lib/units';
-import { getSpeedMps, GRACE_PERIOD_MS, type Track, type TrackPoint } from './track';
+import { getGracePeriodMs, getSpeedMps, type Track, type TrackPoint } from './track';
 
 export const STOP_SPEED_MPS = 0.5;
 /** Above `STOP_SPEED_MPS`, so that a speed near that limit does not toggle the pause. */
 const DEPARTURE_SPEED_MPS = 0.7;
 const DEPARTURE_RADIUS_M = 10;
 const DEPARTURE_RADIUS_PER_NOISE_M = 10;
-/** The displacement that noise alone can add to a few seconds of track. */
-const DRIFT_PER_NOISE_M = 2;
-const CENTER_SMOOTHING = 0.05;
+/** How far noise alone moves a standing fix. */
+const DRIFT_PER_NOISE_M = 4;
+const CENTER_SMOOTHING = 0.01;
 const MAX_STATIONARY_GAP_M = 30;
 
 /** Whether the speed stayed below the stop speed for longer than the grace period. */
 export function isStationary({ points, noiseM }: Track): boolean {
   const oldest = points[0]!;
   const newest = points[points.length - 1]!;
-  if (newest.timestampMs - oldest.timestampMs <= GRACE_PERIOD_MS) return false;
+  if (newest.timestampMs - oldest.timestampMs <= getGracePeriodMs(noiseM)) return false;
 
+  const driftM = DRIFT_PER_NOISE_M * noiseM;
   const isWithinReach = (point: TrackPoint, untilMs: number): boolean =>
     getPlanarDistanceM(oldest, point) <
-    STOP_SPEED_MPS * getDurationSec(oldest.timestampMs, untilMs) + DRIFT_PER_NOISE_M * noiseM;
+    Math.max(STOP_SPEED_MPS * getDurationSec(oldest.timestampMs, untilMs), driftM);
   // Checking the first step alone keeps the last strides out of the grace period.
   const second = points[1]!;
   return (

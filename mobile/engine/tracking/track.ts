@@ -4,13 +4,15 @@ import { getDirection, getPlanarDistanceM, projectOntoSegment, type Vector } fro
 import { interpolate } from '../../lib/math';
 import { getDurationSec } from '../../lib/units';
 
-export const GRACE_PERIOD_MS = 10_000;
+const GRACE_PERIOD_MS = 10_000;
+const GRACE_PERIOD_PER_NOISE_MS = 4000;
+const MAX_GRACE_PERIOD_MS = 25_000;
 /** A longer interval between fixes is a signal gap. */
 export const SIGNAL_TIMEOUT_MS = 20_000;
 const INITIAL_NOISE_M = 0.3;
 const NOISE_SMOOTHING = 0.1;
 const HEADING_BASELINE_M = 10;
-const HEADING_BASELINE_PER_NOISE_M = 5;
+const HEADING_BASELINE_PER_NOISE_M = 10;
 
 export const vectorSchema = z.object({ x: z.number(), y: z.number() });
 
@@ -29,13 +31,16 @@ export function createTrack(): Track {
   return { points: [], noiseM: INITIAL_NOISE_M };
 }
 
+/** With more noise it takes longer to tell standing from moving. */
+export function getGracePeriodMs(noiseM: number): number {
+  return Math.min(GRACE_PERIOD_MS + GRACE_PERIOD_PER_NOISE_MS * noiseM, MAX_GRACE_PERIOD_MS);
+}
+
 export function appendTrackPoint(track: Track, point: TrackPoint): Track {
   const points = track.points.concat(point);
-  while (points.length > 2 && point.timestampMs - points[1]!.timestampMs > GRACE_PERIOD_MS) {
-    points.shift();
-  }
-  const jitterM = measureJitterM(points);
-  const noiseM = interpolate(track.noiseM, jitterM ?? track.noiseM, NOISE_SMOOTHING);
+  const noiseM = interpolate(track.noiseM, measureJitterM(points) ?? track.noiseM, NOISE_SMOOTHING);
+  const windowStartMs = point.timestampMs - getGracePeriodMs(noiseM);
+  while (points.length > 2 && points[1]!.timestampMs < windowStartMs) points.shift();
   return { points, noiseM };
 }
 

@@ -114,10 +114,10 @@ export interface RunProgress {
 
   /** Comparable with a course's `distM`. `distanceM` converges to it after a detour. */
   courseDistanceM: number;
-  /** The latest fix matched the route. False without a route. */
+  /** The runner is following the route. False without a route. */
   isOnRoute: boolean;
   isOffCourse: boolean;
-  /** True in a race without a route, where `markerCorrection` applies. */
+  /** True in a race without a route or off course, where `markerCorrection` applies. */
   canCorrectDistance: boolean;
   /** Null outside the corral. */
   distanceToStartM: number | null;
