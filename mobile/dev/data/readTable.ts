@@ -60,7 +60,7 @@ export function createRowError(table: Table, row: TableRow, cause: string): Erro
   return new Error(`${table.path}, line ${row.lineNumber}: ${cause}`);
 }
 
-function readText(path: string): string {
+export function readText(path: string): string {
   const stats = statSync(path, { throwIfNoEntry: false });
   if (!stats?.isFile()) throw new Error(`${path}: no such file`);
   if (stats.size > MAX_FILE_SIZE_BYTES) {

@@ -7,10 +7,11 @@ import { type Candidate, findBestCandidate } from './candidates';
 import type { RoutePoint } from './lookup';
 
 const WINDOW_MARGIN_M = 60;
-/** A match farther than this from the GPS distance is another part of the race on the same street. */
-const MAX_WINDOW_MARGIN_M = 1500;
+/** A larger difference between the route and the GPS distance means that the course is reordered. */
+const MAX_CORRECTION_M = 1500;
 /** The same limit before the first match, where no detour can explain a difference. */
-const MAX_FIRST_WINDOW_MARGIN_M = 500;
+const MAX_FIRST_CORRECTION_M = 500;
+const MAX_OFF_COURSE_MARGIN_M = 3000;
 /** Meters of margin per unconfirmed meter: after an early turnaround the error grows this fast. */
 const WINDOW_GROWTH_RATE = 3;
 const MAX_GAP_SPEED_MPS = 7;
@@ -22,6 +23,7 @@ const MIN_ALIGNMENT = 0.5;
 const CORRECTION_TIME_SEC = 6;
 const OFF_COURSE_DISTANCE_M = 150;
 const REJOIN_DISTANCE_M = 80;
+const SHIFTED_REJOIN_DISTANCE_M = 1000;
 const MAX_ON_ROUTE_CONTRARY_M = 75;
 
 export const courseMatchSchema = z.object({
@@ -34,6 +36,8 @@ export const courseMatchSchema = z.object({
   /** Distance covered against `status`: away from the route or, when off course, along it. */
   contraryM: z.number(),
   hasMatched: z.boolean(),
+  /** On a reordered course, `distM` minus the race distance. Otherwise 0. */
+  shiftM: z.number(),
 });
 export type CourseMatch = z.infer<typeof courseMatchSchema>;
 
@@ -56,11 +60,17 @@ export function createCourseMatch(distM: number): CourseMatch {
     status: 'unconfirmed',
     contraryM: 0,
     hasMatched: false,
+    shiftM: 0,
   };
 }
 
-/** Stays true around a corner and over a few stray fixes, where the status is `unconfirmed`. */
-export function isOnRoute({ status, hasMatched, contraryM }: CourseMatch): boolean {
+export function getRaceDistanceM({ distM, shiftM }: CourseMatch): number {
+  return Math.max(distM - shiftM, 0);
+}
+
+/** Whether the route's next turn can be trusted. A corner or a few stray fixes do not change it. */
+export function isOnRoute({ status, hasMatched, contraryM, shiftM }: CourseMatch): boolean {
+  if (shiftM !== 0) return false;
   if (status === 'confirmed') return true;
   return status === 'unconfirmed' && hasMatched && contraryM < MAX_ON_ROUTE_CONTRARY_M;
 }
@@ -123,6 +133,7 @@ function confirmCandidate(
     status: 'confirmed',
     contraryM: 0,
     hasMatched: true,
+    shiftM: match.shiftM,
   };
 }
 
@@ -133,8 +144,13 @@ function followCandidate(match: CourseMatch, candidate: Candidate, input: MatchI
   return { ...match, distM, behindM: match.behindM + Math.max(distM - match.distM, 0) };
 }
 
+function getMaxCorrectionM({ hasMatched }: CourseMatch): number {
+  return hasMatched ? MAX_CORRECTION_M : MAX_FIRST_CORRECTION_M;
+}
+
 function advanceByGps(match: CourseMatch, stepM: number): CourseMatch {
-  const maxMarginM = match.hasMatched ? MAX_WINDOW_MARGIN_M : MAX_FIRST_WINDOW_MARGIN_M;
+  const maxMarginM =
+    match.status === 'offCourse' ? MAX_OFF_COURSE_MARGIN_M : getMaxCorrectionM(match);
   const growthM = Math.abs(stepM) * WINDOW_GROWTH_RATE;
   const growMargin = (marginM: number): number =>
     Math.max(marginM, Math.min(marginM + growthM, maxMarginM));
@@ -152,7 +168,13 @@ function updateUnmatched(match: CourseMatch, stepM: number): CourseMatch {
   // One inaccurate fix at a tunnel exit must not count as the tunnel's whole length.
   const contraryM = match.contraryM + Math.min(stepM, MAX_OFFSET_M);
   if (contraryM < OFF_COURSE_DISTANCE_M) return { ...advanced, contraryM };
-  return { ...advanced, status: 'offCourse', contraryM: 0 };
+  return {
+    ...advanced,
+    distM: getRaceDistanceM(advanced),
+    shiftM: 0,
+    status: 'offCourse',
+    contraryM: 0,
+  };
 }
 
 function updateOffCourse(
@@ -163,6 +185,9 @@ function updateOffCourse(
   const advanced = advanceByGps(match, input.stepM);
   if (!candidate || !isAligned(candidate)) return { ...advanced, contraryM: 0 };
   const contraryM = match.contraryM + input.stepM;
-  if (contraryM < REJOIN_DISTANCE_M) return { ...advanced, contraryM };
-  return confirmCandidate(match, candidate, input);
+  const shiftM = candidate.distM - advanced.distM;
+  const isShifted = Math.abs(shiftM) > getMaxCorrectionM(match);
+  const requiredM = isShifted ? SHIFTED_REJOIN_DISTANCE_M : REJOIN_DISTANCE_M;
+  if (contraryM < requiredM) return { ...advanced, contraryM };
+  return { ...confirmCandidate(match, candidate, input), shiftM: isShifted ? shiftM : 0 };
 }

@@ -1,6 +1,6 @@
 import type { BadgeCode } from '../../api/types.gen';
 import { getMean } from '../../lib/math';
-import { getDurationSec, METERS_PER_KM } from '../../lib/units';
+import { getDurationSec, HALF_MARATHON_M, MARATHON_M, METERS_PER_KM } from '../../lib/units';
 import { MAX_WALKING_SPEED_MPS, type RunSample } from '../tracking';
 import { isRunComplete } from '../tracking/lifecycle';
 import { dropWarmUp, getFinalTotals, getTimerSecAt, type RecordedRun } from './recordedRun';
@@ -21,8 +21,8 @@ const BADGE_RULES: Record<BadgeCode, (run: RecordedRun) => boolean> = {
   hardest_climb: hasRunHardestClimb,
   goal_met: hasMetGoal,
   finished_10k: (run) => hasRaceDistance(run, 10_000),
-  finished_half: (run) => hasRaceDistance(run, 21_097.5),
-  finished_marathon: (run) => hasRaceDistance(run, 42_195),
+  finished_half: (run) => hasRaceDistance(run, HALF_MARATHON_M),
+  finished_marathon: (run) => hasRaceDistance(run, MARATHON_M),
   even_pacing: isEvenlyPaced,
 };
 

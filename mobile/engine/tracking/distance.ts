@@ -1,7 +1,7 @@
 import { clamp } from '../../lib/math';
 import { METERS_PER_UNIT, type Units } from '../../lib/units';
 import type { RoutePoint } from '../course/lookup';
-import { matchCoursePosition, widenMatchWindow } from '../course/matching';
+import { getRaceDistanceM, matchCoursePosition, widenMatchWindow } from '../course/matching';
 import type { RunContext } from './context';
 import type { Fix } from './sampleFilter';
 import { isActive, type TrackingState } from './state';
@@ -79,12 +79,13 @@ function advanceOnRoute(state: TrackingState, step: Step, route: readonly RouteP
   state.match = matchCoursePosition(previous, input, route);
   if (state.pause?.cause === 'manual') return;
 
-  const { distM } = state.match;
+  const distM = getRaceDistanceM(state.match);
   if (previous.status === 'reacquiring') {
     state.distanceM = distM;
     return;
   }
-  const minStepM = clamp(distM - previous.distM, 0, step.distanceM) * MIN_CONVERGENCE_RATE;
+  const minStepM =
+    clamp(distM - getRaceDistanceM(previous), 0, step.distanceM) * MIN_CONVERGENCE_RATE;
   const maxStepM = step.distanceM + MAX_CATCH_UP_SPEED_MPS * step.durationSec;
   state.distanceM += clamp(distM - state.distanceM, minStepM, maxStepM);
 }

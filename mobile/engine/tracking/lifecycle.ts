@@ -1,4 +1,4 @@
-import { createCourseMatch } from '../course/matching';
+import { createCourseMatch, getRaceDistanceM } from '../course/matching';
 import type { StartCrossing } from '../course/startLine';
 import { getLastSignalMs, getPausedMs } from './clock';
 import type { RunContext } from './context';
@@ -39,11 +39,7 @@ export function pauseRun(draft: TrackingDraft, cause: PauseCause, timestampMs: n
 
 export function resumeRun(draft: TrackingDraft, cause: PauseCause, timestampMs: number): void {
   const { state } = draft;
-  if (cause === 'manual') {
-    state.movement = endStop(state.movement, timestampMs);
-    // A race is still measured along the course, whatever was covered during the pause.
-    state.distanceM = Math.max(state.distanceM, state.match.distM);
-  }
+  if (cause === 'manual') state.movement = endStop(state.movement, timestampMs);
   closePause(state, timestampMs);
   state.status = 'running';
   draft.transitions.push({ type: 'resumed', cause });
@@ -55,8 +51,7 @@ export function finishRun(
   timestampMs: number,
 ): void {
   const { state, context } = draft;
-  if (state.pause?.cause === 'manual')
-    state.distanceM = Math.max(state.distanceM, state.match.distM);
+
   endRun(state, 'finished', Math.max(timestampMs, getLastSignalMs(state)));
   draft.transitions.push({ type: 'finished', cause, isComplete: isRunComplete(state, context) });
 }
@@ -67,7 +62,8 @@ export function abandonRun(draft: TrackingDraft): void {
 }
 
 export function isRunComplete(state: TrackingState, { course }: RunContext): boolean {
-  return !course || state.distanceM >= COMPLETE_RACE_FRACTION * course.distanceM;
+  const progressM = Math.max(state.distanceM, state.match.distM);
+  return !course || progressM >= COMPLETE_RACE_FRACTION * course.distanceM;
 }
 
 function endRun(state: TrackingState, status: 'finished' | 'abandoned', endedAtMs: number): void {
@@ -77,6 +73,10 @@ function endRun(state: TrackingState, status: 'finished' | 'abandoned', endedAtM
 }
 
 function closePause(state: TrackingState, timestampMs: number): void {
+  // A race is measured along the course, so ground covered in a manual pause counts.
+  if (state.pause?.cause === 'manual') {
+    state.distanceM = Math.max(state.distanceM, getRaceDistanceM(state.match));
+  }
   state.pausedMs = getPausedMs(state, timestampMs);
   state.pause = null;
 }

@@ -1,3 +1,4 @@
+import { MS_PER_HOUR } from '../../lib/units';
 import { getLastSignalMs } from './clock';
 import type { RunContext } from './context';
 import { correctDistance } from './distance';
@@ -9,7 +10,7 @@ import { isActive, type TrackingState } from './state';
 import { SIGNAL_TIMEOUT_MS } from './track';
 import type { TrackingDraft, TrackingEvent, TrackingResult } from './types';
 
-const ABANDON_TIMEOUT_MS = 6 * 60 * 60 * 1000;
+const ABANDON_TIMEOUT_MS = 6 * MS_PER_HOUR;
 
 /** Pure: `state` is not modified. An event that does not apply to the run's status is ignored. */
 export function reduceTracking(
