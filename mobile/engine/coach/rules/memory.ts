@@ -1,5 +1,5 @@
 import { convertPace } from '../../../lib/units';
-import type { Fact } from '../memory/facts';
+import { findFact, type Fact } from '../memory/facts';
 import { getRaceFraction, isOnClimb, type Candidate, type Situation } from '../situation';
 import { spellDuration, spellPace, spellRoundedDuration } from '../speech/quantities';
 
@@ -52,7 +52,9 @@ function recallFact(fact: Fact, situation: Situation): Recollection | null {
         remarkKey: 'rememberedTime',
       };
     case 'best':
-      return { fact: `Your best at this distance is ${spellDuration(fact.timeSec)}.` };
+      return findFact(situation.coach.rememberedFacts, 'course')?.timeSec === fact.timeSec
+        ? null
+        : { fact: `Your best at this distance is ${spellDuration(fact.timeSec)}.` };
     case 'dedication':
       return { fact: `You told me you run for ${fact.dedicatee}.`, remarkKey: 'dedication' };
     default:

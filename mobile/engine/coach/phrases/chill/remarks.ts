@@ -231,7 +231,7 @@ export const remarks: Remarks = {
     "It all came together. Don't rush on to the next thing; this one deserves an evening.",
   ],
   debriefGoalMissed: [
-    "The day had its own idea of the time, and you stayed with it to the end. That's worth more than it feels like now.",
+    "The day had its own idea of the time, and you stayed with it. That's worth a lot.",
     'Not the number you pictured, and still a whole race, run by you. Be kind to your legs tonight.',
   ],
   debriefRace: [

@@ -236,7 +236,7 @@ export const remarks: Remarks = {
   replyNoted: ["Got it! I'm never forgetting that!", 'Noted! In capital letters!'],
   replyMuted: ['Cheering on the inside!', 'Silently screaming for you!'],
   debriefGoalMet: [
-    'You said the number out loud and then you went and got it. I will be telling this story for years!',
+    'You named the number and then you went and got it. I will be telling this story for years!',
     'Goal set, goal met. Wear the medal to breakfast. Wear it to work!',
   ],
   debriefGoalMissed: [

@@ -249,7 +249,7 @@ export const remarks: Remarks = {
     "You said you'd do it, and then you did. Who does that? Go on, tell everyone. Twice.",
   ],
   debriefGoalMissed: [
-    'So the goal got away. You still finished, and you got more minutes for your entry fee. Proud of you. Tell no one.',
+    'So the goal got away. More minutes for your entry fee, really. Proud of you. Tell no one.',
     'The time was fiction, but the finish is real. Eat something, then we plot revenge.',
   ],
   debriefRace: [

@@ -1,0 +1,107 @@
+import { coachRun, getElapsedSec, getGapsSec, runUntil } from '../../../test/coachRun';
+import { buildCourse } from '../../../test/fixtures/courses';
+import { COACH_IDS, COACHES } from '../roster';
+import { estimateDurationMs, fitsInLine, MAX_LINE_WORD_COUNT } from '../speech/sentences';
+import { PHRASE_SETS } from './index';
+
+const MARATHON_M = 42_195;
+const marathon = buildCourse({ distanceM: MARATHON_M });
+const allPhrases = Object.values(PHRASE_SETS).flatMap(({ remarks, banter }) =>
+  [...Object.values(remarks), ...Object.values(banter)].flat(),
+);
+
+function findRepeats(lines: string[]) {
+  return lines.filter((line, index) => lines.indexOf(line) !== index);
+}
+
+function buildMarathon(hourCount: number) {
+  const phases = [runUntil(MARATHON_M + 20, (hourCount * 3_600_000) / MARATHON_M)];
+  return { course: marathon, calloutFrequency: 'high', phases } as const;
+}
+
+describe('phrase sets', () => {
+  it('share no banter between coaches', () => {
+    const lines = Object.values(PHRASE_SETS).flatMap(({ banter }) => Object.values(banter).flat());
+
+    expect(findRepeats(lines)).toEqual([]);
+  });
+
+  it('fit every phrase in a line', () => {
+    expect(allPhrases.filter((phrase) => !fitsInLine(phrase))).toEqual([]);
+  });
+
+  it('write numbers as words', () => {
+    expect(allPhrases.filter((phrase) => /\d/.test(phrase))).toEqual([]);
+  });
+
+  it('mention no body size, age or identity', () => {
+    const pattern =
+      /\b(fat|skinny|chubby|overweight|diet|your (weight|age)|girl|boy|m[ae]n|wom[ae]n|lady|grandma)\b/i;
+
+    expect(allPhrases.filter((phrase) => pattern.test(phrase))).toEqual([]);
+  });
+
+  it('keep races and units out of general banter', () => {
+    const lines = Object.values(PHRASE_SETS).flatMap(({ banter }) => [
+      ...banter.general,
+      ...banter.recovering,
+    ]);
+
+    expect(
+      lines.filter((line) =>
+        /\b(race|bib|finish line|crowd|volunteer|mile|kilometer)s?\b/i.test(line),
+      ),
+    ).toEqual([]);
+  });
+});
+
+describe.each(COACH_IDS)('the %s coach', (coachId) => {
+  it('fills a four-hour marathon on high frequency without repeating banter', () => {
+    const callouts = coachRun({ ...buildMarathon(4), coachId }).getCallouts('banter');
+
+    expect(findRepeats(callouts.map(({ text }) => text))).toEqual([]);
+    expect(Math.max(...getGapsSec(callouts))).toBeLessThan(180);
+    expect(getElapsedSec(callouts.at(-1)!)).toBeGreaterThan(4 * 3600 - 180);
+  });
+
+  it('speaks the longest line in under 8 s', () => {
+    const line = Array(MAX_LINE_WORD_COUNT).fill('word').join(' ');
+
+    expect(estimateDurationMs(line, COACHES[coachId].voice)).toBeLessThan(8000);
+  });
+});
+
+describe('banter', () => {
+  it('goes quiet in a five-hour marathon rather than repeat', () => {
+    expect(findRepeats(coachRun(buildMarathon(5)).getTexts('banter'))).toEqual([]);
+  });
+
+  it("uses only the chosen coach's voice and non-race lines in a Quick Run", () => {
+    const run = coachRun({
+      coachId: 'strict',
+      calloutFrequency: 'high',
+      phases: [runUntil(12_000)],
+    });
+    const { general, quickRun } = PHRASE_SETS.strict.banter;
+
+    expect([...general, ...quickRun]).toEqual(expect.arrayContaining(run.getTexts('banter')));
+    expect(new Set(run.callouts.map(({ voice }) => voice))).toEqual(
+      new Set([COACHES.strict.voice]),
+    );
+  });
+
+  it('differs between runs with different seeds', () => {
+    const [first, second] = [1, 2].map((seed) =>
+      coachRun({ seed, calloutFrequency: 'high' }).getTexts('banter'),
+    );
+
+    expect(first).not.toEqual(second);
+  });
+
+  it('talks about the climb while on one', () => {
+    const course = buildCourse({ hills: [{ startDistM: 100, endDistM: 1400, avgGradePct: 4 }] });
+    const [line] = coachRun({ course, calloutFrequency: 'high' }).getTexts('banter');
+
+    expect(PHRASE_SETS.strict.banter.climbing).toContain(line);
+  });
+});
