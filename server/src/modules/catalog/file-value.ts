@@ -1,6 +1,18 @@
 import { readFile } from 'node:fs/promises';
+import { parse } from 'csv-parse/sync';
 import type { z } from 'zod';
 import { parseInput } from '../../http/validation.js';
+
+/** Accepts the separators, line endings and empty rows that spreadsheets write. */
+export function parseCsv(text: string): string[][] {
+  return parse(text, {
+    delimiter: /[,;\t]/.exec(text)?.[0] ?? ',',
+    record_delimiter: ['\r\n', '\n', '\r'],
+    skip_empty_lines: true,
+    skip_records_with_empty_values: true,
+    trim: true,
+  });
+}
 
 export function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);

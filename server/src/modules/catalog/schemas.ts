@@ -52,9 +52,9 @@ const scheduleSchema = layerSchema.extend({
 });
 
 const landmarkSchema = z
-  .strictObject({ title: textSchema, fact: textSchema, ...pointSchema.shape })
+  .strictObject({ title: textSchema, fact: textSchema.optional(), ...pointSchema.shape })
   .refine(
-    ({ title, fact }) => `${title} ${fact}`.split(' ').length <= MAX_LANDMARK_WORD_COUNT,
+    ({ title, fact = '' }) => `${title} ${fact}`.split(' ').length <= MAX_LANDMARK_WORD_COUNT,
     `title and fact exceed ${MAX_LANDMARK_WORD_COUNT} words`,
   );
 

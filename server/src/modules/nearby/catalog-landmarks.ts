@@ -1,7 +1,7 @@
 import { loadCatalog } from '../catalog/entries.js';
 import type { CatalogLandmark } from '../catalog/schemas.js';
 import { isInBounds, type Bounds } from './boundary.js';
-import { NOTABILITY_BY_TYPE, type Landmark } from './landmark-file.js';
+import { NOTABILITY_BY_TYPE, UNDATED_LISTING_FACT, type Landmark } from './landmark-file.js';
 
 /** Above every register listing, because a written landmark has a fact of its own. */
 const WRITTEN_LANDMARK_NOTABILITY = 5;
@@ -10,7 +10,7 @@ export async function listCatalogLandmarks(bounds: Bounds): Promise<Landmark[]> 
   function convertLayer(items: CatalogLandmark[] | undefined, notability: number): Landmark[] {
     return (items ?? [])
       .filter((item) => isInBounds(item, bounds))
-      .map(({ title, fact, lat, lon }) => ({
+      .map(({ title, fact = UNDATED_LISTING_FACT, lat, lon }) => ({
         id: `catalog:${lat},${lon}`,
         title,
         fact,

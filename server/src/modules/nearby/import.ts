@@ -44,7 +44,7 @@ function importPlaceFile(db: Database, file: PlaceFile, bytes: Buffer): Promise<
     await transaction.delete(file.table);
     await transaction.insert(file.table).select(selectRows(file.table, rows));
     await transaction.execute(sql`analyze ${file.table}`);
-    return `${rows.length} rows`;
+    return `${rows.length} imported`;
   });
 }
 

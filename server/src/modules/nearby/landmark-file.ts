@@ -1,13 +1,13 @@
-import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
 import { createTextSchema, type LatLon } from '../../http/fields.js';
-import { parseFileValue } from '../catalog/file-value.js';
+import { parseCsv, parseFileValue } from '../catalog/file-value.js';
 import { classifyListing, formatListingTitle, type ListingType } from './register-names.js';
 import { latTextSchema, lonTextSchema } from './schemas.js';
 
 export const LANDMARK_FILE_NAME = 'poi/landmarks.csv';
 
 export const NOTABILITY_BY_TYPE: Record<ListingType, number> = { private: 0, minor: 1, public: 2 };
+export const UNDATED_LISTING_FACT = 'It is on the National Register of Historic Places.';
 const NATIONAL_LANDMARK_NOTABILITY_BONUS = 2;
 const REGISTER_FOUNDING_YEAR = 1966;
 const MAX_NAME_LENGTH = 300;
@@ -46,7 +46,7 @@ function getDesignationYear({ listed_date, landmark_designated }: Listing): numb
 function describeListing(listedYear: number | null, designationYear: number | null): string {
   if (designationYear) return `It was named a National Historic Landmark in ${designationYear}.`;
   if (listedYear) return `It joined the National Register of Historic Places in ${listedYear}.`;
-  return 'It is on the National Register of Historic Places.';
+  return UNDATED_LISTING_FACT;
 }
 
 function convertListing(listing: Listing): Landmark {
@@ -65,14 +65,15 @@ function convertListing(listing: Listing): Landmark {
 
 /** Parses a CSV export of the National Register of Historic Places. */
 export function parseLandmarkFile(text: string): Landmark[] {
-  const records = parse(text, {
-    columns: (names: string[]) => names.map((name) => name.toLowerCase().replaceAll(' ', '_')),
-    skip_empty_lines: true,
-    skip_records_with_empty_values: true,
-    trim: true,
+  const [header = [], ...rows] = parseCsv(text);
+  const columns = header.map((name) => name.toLowerCase().replaceAll(' ', '_'));
+  const missingColumns = Object.keys(listingSchema.shape).filter((name) => !columns.includes(name));
+  if (missingColumns.length > 0) {
+    throw new Error(`the first row lacks the column names ${missingColumns.join(', ')}`);
+  }
+  if (rows.length === 0) throw new Error('the file has no data rows');
+  return rows.map((row, rowIndex) => {
+    const record = Object.fromEntries(columns.map((name, index) => [name, row[index]]));
+    return convertListing(parseFileValue(listingSchema, record, `data row ${rowIndex + 1}`));
   });
-  if (records.length === 0) throw new Error('the file has no data rows');
-  return records.map((record, index) =>
-    convertListing(parseFileValue(listingSchema, record, `data row ${index + 1}`)),
-  );
 }

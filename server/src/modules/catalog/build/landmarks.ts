@@ -2,7 +2,7 @@ import { findPasses, getDistanceM, type Pass } from '../../courses/polyline.js';
 import type { Route } from '../../courses/route.js';
 import { findMinBy, roundTo, sortByDistance } from '../../courses/series.js';
 import { getBounds, isInBounds } from '../../nearby/boundary.js';
-import type { Landmark } from '../../nearby/landmark-file.js';
+import { NOTABILITY_BY_TYPE, type Landmark } from '../../nearby/landmark-file.js';
 import { classifyListing } from '../../nearby/register-names.js';
 import type { CatalogEntry, CatalogLandmark } from '../schemas.js';
 
@@ -53,9 +53,10 @@ function listCandidates(register: Landmark[], route: Route): CatalogLandmark[] {
       return pass && pass.distM < route.distanceM ? { ...landmark, ...pass } : [];
     })
     .sort((a, b) => b.notability - a.notability || a.offsetM - b.offsetM)
-    .map(({ title, fact, lat, lon, distM }) => ({
+    .map(({ title, fact, notability, lat, lon, distM }) => ({
       title,
-      fact,
+      // A designation raises notability and is worth saying; a listing year at every mile is not.
+      fact: notability > NOTABILITY_BY_TYPE[classifyListing(title)] ? fact : undefined,
       lat: roundTo(lat, COORDINATE_DECIMAL_COUNT),
       lon: roundTo(lon, COORDINATE_DECIMAL_COUNT),
       distM,

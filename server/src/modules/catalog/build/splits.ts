@@ -1,8 +1,7 @@
 import path from 'node:path';
-import { parse } from 'csv-parse/sync';
 import { getMedian } from '../../courses/median.js';
 import { findMinBy, getClamped } from '../../courses/series.js';
-import { readTextFile } from '../file-value.js';
+import { parseCsv, readTextFile } from '../file-value.js';
 import type { CatalogEntry } from '../schemas.js';
 import type { Geodata } from './geodata.js';
 
@@ -31,9 +30,7 @@ function getMedianPaces(cohort: number[][], checkpointsM: number[]): number[] {
 
 /** Each row holds a finisher's cumulative seconds; the header holds the checkpoints in meters. */
 export function summarizeSplits(text: string): SplitSummary {
-  const [header = [], ...rows] = parse(text, { skip_empty_lines: true }).map((row) =>
-    row.map(Number),
-  );
+  const [header = [], ...rows] = parseCsv(text).map((row) => row.map(Number));
   if (header.length === 0 || !isIncreasing(header)) {
     throw new Error('the header must list increasing checkpoint distances in meters');
   }
