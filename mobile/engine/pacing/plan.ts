@@ -5,7 +5,7 @@ import { getPaceSecPerKm } from '../../lib/units';
 import { getClimbTotals, type GradeSegment } from '../course/grades';
 
 /** 10 s/km for each 1% of grade: 1% over 1 km is 10 m of gain. */
-const CLIMB_SEC_PER_GAIN_M = 1;
+export const CLIMB_SEC_PER_GAIN_M = 1;
 /** On a course that is nearly all climb, the rest cannot recover the whole allowance. */
 const MAX_RECOVERY_FRACTION = 0.2;
 /** A negative split starts this much slower than target pace and ends this much faster. */

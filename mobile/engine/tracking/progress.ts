@@ -4,8 +4,9 @@ import { getDurationSec, getPaceSecPerKm } from '../../lib/units';
 import { getGradeSegment } from '../course/grades';
 import { findIndexAfter } from '../course/lookup';
 import { isOnRoute } from '../course/matching';
+import { getPastTimeSec } from '../pacing/percentTimes';
 import { getPlannedPaceSecPerKm, getPlannedTimeSec, getTargetPaceSecPerKm } from '../pacing/plan';
-import { projectFinish } from '../pacing/projection';
+import { type FinishProjection, projectFinish } from '../pacing/projection';
 import { getElapsedTimeSec, getMovingTimeSec, getTimerSec } from './clock';
 import type { RunContext } from './context';
 import { canCorrectDistance } from './distance';
@@ -70,7 +71,7 @@ export function getRunProgress(
     targetPaceSecPerKm: plan && getTargetPaceSecPerKm(plan),
     plannedPaceSecPerKm: plan && getPlannedPaceSecPerKm(plan, match.distM),
     secondsAhead: plan && getPlannedTimeSec(plan, distanceM) - measuredSec,
-    projection: course && projectFinish(course.distanceM, distanceM, measuredSec),
+    projection: getProjection(state, context, measuredSec),
 
     courseDistanceM: match.distM,
     isOnRoute: isMatched,
@@ -101,6 +102,19 @@ function getSignalQuality({ filter, movement }: TrackingState, nowMs: number): S
 function getCurrentPaceSecPerKm(state: TrackingState): number | null {
   const speedMps = state.status === 'running' ? getCurrentSpeedMps(state.movement) : null;
   return speedMps === null || speedMps < STOP_SPEED_MPS ? null : getPaceSecPerKm(speedMps, 1);
+}
+
+function getProjection(
+  { distanceM, percentTimesSec }: TrackingState,
+  { course, grades }: RunContext,
+  timerSec: number,
+): FinishProjection | null {
+  if (!course) return null;
+  const current = { distanceM, timerSec };
+  return projectFinish(course, grades, {
+    distanceM,
+    getElapsedSec: (distM) => getPastTimeSec(percentTimesSec, current, course.distanceM, distM),
+  });
 }
 
 function findNextPoi(pois: readonly Poi[], distM: number): UpcomingPoi | null {
