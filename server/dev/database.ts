@@ -6,7 +6,7 @@ const LOCAL_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/milecall
 
 export const devDatabaseUrl = process.env.DATABASE_URL || LOCAL_DATABASE_URL;
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   drop(): Promise<void>;
 }

@@ -12,7 +12,7 @@ import type { StopFunction } from './modules/module.js';
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const IDLE_CONNECTION_POLL_MS = 50;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Refuses new connections and waits for the requests in progress. */
   close: StopFunction;
@@ -50,7 +50,10 @@ export async function createServer(dependencies: Dependencies): Promise<RunningS
   return {
     port: (httpServer.address() as AddressInfo).port,
     async close() {
-      await Promise.all([closeHttpServer(httpServer), ...stopFunctions.map(async (stop) => stop?.())]);
+      await Promise.all([
+        closeHttpServer(httpServer),
+        ...stopFunctions.map(async (stop) => stop?.()),
+      ]);
     },
   };
 }

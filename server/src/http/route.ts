@@ -8,7 +8,7 @@ import type { RateLimit } from '../rate-limiter.js';
  * - `user`: any signed-in user; the handler reads shared data or the caller's own.
  * - `owner`: the request names one user's resource; the handler answers 404 to everyone else.
  */
-export type AccessPolicy = 'public' | 'user' | 'owner';
+type AccessPolicy = 'public' | 'user' | 'owner';
 
 /** A JSON schema; or the handler returns a page (`html`) or a URL (`redirect`); or 204. */
 type ResponseKind = z.ZodType | 'html' | 'redirect' | undefined;
@@ -31,7 +31,7 @@ type Result<Kind> = Kind extends z.ZodType
     ? string
     : void;
 
-export interface RouteRequest<UserId = unknown, Params = unknown, Query = unknown, Body = unknown> {
+interface RouteRequest<UserId = unknown, Params = unknown, Query = unknown, Body = unknown> {
   userId: UserId;
   params: Params;
   query: Query;

@@ -44,10 +44,10 @@ describe('error responses', () => {
 
 describe('rate limits', () => {
   it('limits one user without affecting another at the same address', async () => {
-    const eagerUser = await server.signUp();
+    const limitedUser = await server.signUp();
     for (let index = 0; index < 10; index += 1)
-      await eagerUser.api.get('/account/export').expect(200);
-    expect((await eagerUser.api.get('/account/export')).body.error).toEqual({
+      await limitedUser.api.get('/account/export').expect(200);
+    expect((await limitedUser.api.get('/account/export')).body.error).toEqual({
       code: 'rate_limited',
       message: 'Too many exports; the maximum is 10 in 3600 s',
     });

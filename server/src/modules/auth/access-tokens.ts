@@ -1,6 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
 import type { Config } from '../../config.js';
+import { cachePreparedQuery } from '../../db/prepared-query.js';
 import { sessions } from '../../db/schema/auth.js';
 import type { Dependencies } from '../../dependencies.js';
 import { HttpError } from '../../http/errors.js';
@@ -8,6 +9,14 @@ import { deriveKey } from './secrets.js';
 
 export const ACCESS_TOKEN_TTL_SEC = 15 * 60;
 const ALGORITHM = 'HS256';
+
+const getSessionQuery = cachePreparedQuery((db) =>
+  db
+    .select({ userId: sessions.userId })
+    .from(sessions)
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .prepare('find_session_user'),
+);
 
 function createUnauthorizedError(): HttpError {
   return new HttpError(401, 'unauthorized', 'The access token is missing, invalid or expired');
@@ -47,10 +56,7 @@ export async function authenticateAccessToken(
 ): Promise<string> {
   if (typeof accessToken !== 'string') throw createUnauthorizedError();
   const sessionId = await readSessionId(config, accessToken);
-  const [session] = await db
-    .select({ userId: sessions.userId })
-    .from(sessions)
-    .where(eq(sessions.id, sessionId));
+  const [session] = await getSessionQuery(db).execute({ sessionId });
   if (!session) throw createUnauthorizedError();
   return session.userId;
 }
