@@ -32,7 +32,7 @@ export function createAccountServices(
   onSessionExpired: () => void,
 ): AccountServices {
   const { networkStore, platform, publicApi } = core;
-  const { appState, recognizer, storage, tokenStorage } = platform;
+  const { appState, storage, tokenStorage } = platform;
   const documents = createDocumentStore(storage, `accounts/${userId}/`);
   const tokens = createTokenManager({ userId, publicApi, tokenStorage, onSessionExpired });
   const api = authorizeApiClient(publicApi, tokens);
@@ -78,7 +78,7 @@ export function createAccountServices(
     runController,
     runStore,
     visibleRunStore,
-    talkBack: createTalkBack({ ...core, recognizer, runController }),
+    talkBack: createTalkBack({ ...core, runController }),
     tokens,
     openAccount,
     closeAccount,

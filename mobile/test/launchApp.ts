@@ -49,7 +49,7 @@ export async function launchApp(options: LaunchOptions = {}): Promise<TestApp> {
     ...options.simulatorState,
   });
   const getAccount = services.accountStore.getState;
-  registerCleanup(() => getAccount().closeAccount());
+  registerCleanup(() => void getAccount().closeAccount());
 
   await services.restored;
   if (signsIn) await services.auth.signIn(TEST_LOGIN);

@@ -1,5 +1,5 @@
-import type { AccountUpdate, Units, User } from '../../api/types.gen';
-import { userResource } from '../../services/resources/user';
+import type { AccountUpdate, CoachId, Units, User } from '../../api/types.gen';
+import { DEFAULT_COACH_ID, userResource } from '../../services/resources/user';
 import { useAccountServices, useServices } from '../useServices';
 import { useResource } from './useResource';
 
@@ -11,6 +11,10 @@ export function useUser(): User | undefined {
 export function useUnits(): Units {
   const { locale } = useServices().platform;
   return useUser()?.units ?? locale.getDistanceUnits();
+}
+
+export function useCoachId(): CoachId {
+  return useUser()?.coachId ?? DEFAULT_COACH_ID;
 }
 
 export function useUpdateAccount(): (update: AccountUpdate) => void {

@@ -1,7 +1,10 @@
 import { getAccount } from '../../api/sdk.gen';
-import type { User } from '../../api/types.gen';
+import type { CoachId, User } from '../../api/types.gen';
 import { zUser } from '../../api/zod.gen';
 import type { Resource } from './resourceCache';
+
+/** For the rare launch that has no cached account. */
+export const DEFAULT_COACH_ID: CoachId = 'hype';
 
 export const userResource: Resource<User> = {
   queryKey: ['user'],

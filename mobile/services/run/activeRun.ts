@@ -84,11 +84,12 @@ export function createActiveRun(
     );
   }
 
-  async function saveRun(): Promise<void> {
-    lastSave = { timestampMs: platform.clock.getTimeMs(), done: recorder.saveRun() };
-    await scheduler
-      .applyTimeout(lastSave.done, SAVE_TIMEOUT_MS)
+  function saveRun(): Promise<void> {
+    const done = scheduler
+      .applyTimeout(recorder.saveRun(), SAVE_TIMEOUT_MS)
       .catch(logFailure('Saving the run'));
+    lastSave = { timestampMs: platform.clock.getTimeMs(), done };
+    return done;
   }
 
   async function speakCallout(callout: Callout): Promise<void> {

@@ -38,6 +38,7 @@ export function enqueueSamples(run: LoadedRun, syncQueue: SyncQueue): Promise<bo
 export function createRunRecorder(run: LoadedRun, syncQueue: SyncQueue, clock: Clock): RunRecorder {
   const { header, record, context } = run;
   const runSerially = createSerialExecutor();
+  let { queuedSampleCount, reportKey } = run;
 
   async function enqueueStateChange(tracking: TrackingState): Promise<void> {
     const reportKey = getReportKey(tracking);
@@ -59,7 +60,8 @@ export function createRunRecorder(run: LoadedRun, syncQueue: SyncQueue, clock: C
       const isBatchDue = sampleCount - run.queuedSampleCount >= MIN_BATCH_SAMPLE_COUNT;
       if (isBatchDue) await Promise.all(enqueueSamples(run, syncQueue));
     }
-    const { queuedSampleCount, reportKey } = run;
+    // An upload that is queued only in memory must be queued again after a kill.
+    if (await syncQueue.saveQueue()) ({ queuedSampleCount, reportKey } = run);
     await record.writeCheckpoint({ header, state, sampleCount, queuedSampleCount, reportKey });
   }
 

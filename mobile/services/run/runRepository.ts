@@ -5,7 +5,7 @@ import type { RunSetup } from '../../engine/tracking';
 import type { CourseCache } from '../resources/courseCache';
 import { memoryResource } from '../resources/memory';
 import { getRaceDetailResource } from '../resources/races';
-import { userResource } from '../resources/user';
+import { DEFAULT_COACH_ID, userResource } from '../resources/user';
 import type { Scheduler } from '../scheduler';
 import { finalizeRun, type FinalizeDependencies } from './finalizeRun';
 import { createInitialState, loadRun, type LoadedRun } from './loadRun';
@@ -52,7 +52,7 @@ export function createRunRepository(dependencies: RepositoryDependencies): RunRe
       syncQueue.store.getState().pendingWrites,
     );
     return {
-      coachId: user?.coachId ?? 'hype',
+      coachId: user?.coachId ?? DEFAULT_COACH_ID,
       units: user?.units ?? platform.locale.getDistanceUnits(),
       calloutFrequency: user?.calloutFrequency ?? 'normal',
     };

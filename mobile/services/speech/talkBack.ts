@@ -1,5 +1,5 @@
 import { RECOGNITION_HINTS } from '../../engine';
-import type { SpeechRecognizer } from '../../platform/speech';
+import type { Platform } from '../../platform';
 import type { SpeechStore } from '../../stores/speechStore';
 import { logFailure } from '../logFailure';
 import type { RunController } from '../run/runController';
@@ -16,7 +16,7 @@ export interface TalkBack {
 }
 
 interface Dependencies {
-  recognizer: SpeechRecognizer;
+  platform: Pick<Platform, 'haptics' | 'recognizer'>;
   runController: Pick<RunController, 'dispatchEvent'>;
   scheduler: Scheduler;
   speechQueue: SpeechQueue;
@@ -24,7 +24,8 @@ interface Dependencies {
 }
 
 export function createTalkBack(dependencies: Dependencies): TalkBack {
-  const { recognizer, runController, scheduler, speechQueue, speechStore } = dependencies;
+  const { platform, runController, scheduler, speechQueue, speechStore } = dependencies;
+  const { haptics, recognizer } = platform;
   let isRecording = false;
 
   const isListening = (): boolean => speechStore.getState().talkBackStatus === 'listening';
@@ -39,6 +40,7 @@ export function createTalkBack(dependencies: Dependencies): TalkBack {
   async function recordTranscript(): Promise<string> {
     const cancelDeadline = scheduler.setDeadline(MAX_RECORDING_DURATION_MS, stopListening);
     isRecording = true;
+    haptics.playPattern('medium');
     try {
       return await scheduler.applyTimeout(
         recognizer.recognizeSpeech(RECOGNITION_HINTS),
@@ -50,6 +52,7 @@ export function createTalkBack(dependencies: Dependencies): TalkBack {
       return '';
     } finally {
       isRecording = false;
+      haptics.playPattern('light');
       cancelDeadline();
     }
   }

@@ -21,6 +21,8 @@ export interface Outbox {
   restoreEntries(): Promise<void>;
   /** Takes effect at once, and resolves with whether every entry is in storage. */
   addWrite(write: Write): Promise<boolean>;
+  /** Repeats failed writes, and resolves with whether every entry is in storage. */
+  saveEntries(): Promise<boolean>;
   /** Has no effect if a later write was merged into `entry` meanwhile. */
   removeEntry(entry: OutboxEntry): Promise<void>;
 }
@@ -88,6 +90,8 @@ export function createOutbox(
       setEntries(getEntriesWith(write));
       return runSerially(persistEntries);
     },
+
+    saveEntries: () => runSerially(persistEntries),
 
     async removeEntry(removedEntry) {
       setEntries(entries.filter((entry) => entry !== removedEntry));

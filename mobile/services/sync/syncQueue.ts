@@ -18,6 +18,8 @@ export interface SyncQueue {
   store: StoreApi<SyncState<Write>>;
   /** Resolves with whether `write` is in storage. It is sent either way. */
   enqueueWrite(write: Write): Promise<boolean>;
+  /** Resolves with whether every pending write is in storage. */
+  saveQueue(): Promise<boolean>;
   /** Attempts the pending writes now, ignoring their backoff. Never rejects. */
   flushQueue(): Promise<void>;
   dismissNotice(notice: string): Promise<void>;
@@ -97,6 +99,7 @@ export function createSyncQueue(dependencies: Dependencies): SyncQueue {
   return {
     store,
     enqueueWrite,
+    saveQueue: outbox.saveEntries,
 
     async flushQueue() {
       backoff.resetAllDelays();
