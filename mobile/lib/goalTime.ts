@@ -1,13 +1,11 @@
-import { METERS_PER_KM, getPaceSecPerKm } from './units';
+import { getPaceSecPerKm, METERS_PER_KM, SEC_PER_HOUR, SEC_PER_MINUTE } from './units';
 
-const MINUTE_SEC = 60;
-const HOUR_SEC = 3600;
-const UNIT_DURATIONS_SEC: Record<string, number> = { h: HOUR_SEC, m: MINUTE_SEC, s: 1 };
+const UNIT_DURATIONS_SEC: Record<string, number> = { h: SEC_PER_HOUR, m: SEC_PER_MINUTE, s: 1 };
 
 const TYPICAL_PACE_SEC_PER_KM = 360;
 const MIN_PLAUSIBLE_PACE_SEC_PER_KM = 170;
 const MAX_PLAUSIBLE_PACE_SEC_PER_KM = 750;
-const DEFAULT_GOAL_ROUNDING_SEC = 5 * MINUTE_SEC;
+const DEFAULT_GOAL_ROUNDING_SEC = 5 * SEC_PER_MINUTE;
 
 /** One amount of "3h45" or "3 hours 45 minutes". Only the last amount may omit its unit. */
 const AMOUNT_PATTERN =
@@ -20,9 +18,9 @@ function parseAmounts(text: string): number[] {
   if (remainder !== '') return [];
 
   let totalSec = 0;
-  let previousUnitSec = HOUR_SEC * MINUTE_SEC;
+  let previousUnitSec = SEC_PER_HOUR * SEC_PER_MINUTE;
   for (const [, amount = '', ...unitLetters] of text.matchAll(AMOUNT_PATTERN)) {
-    const unitSec = UNIT_DURATIONS_SEC[unitLetters.join('')] ?? previousUnitSec / MINUTE_SEC;
+    const unitSec = UNIT_DURATIONS_SEC[unitLetters.join('')] ?? previousUnitSec / SEC_PER_MINUTE;
     if (unitSec >= previousUnitSec || unitSec < 1) return [];
     totalSec += Number(amount.replace(',', '.')) * unitSec;
     previousUnitSec = unitSec;
@@ -31,15 +29,15 @@ function parseAmounts(text: string): number[] {
 }
 
 function parseClock(text: string): number[] {
-  if (/^\d{1,2}$/.test(text)) return [Number(text) * HOUR_SEC, Number(text) * MINUTE_SEC];
+  if (/^\d{1,2}$/.test(text)) return [Number(text) * SEC_PER_HOUR, Number(text) * SEC_PER_MINUTE];
 
   const match = CLOCK_PATTERN.exec(text) ?? UNSEPARATED_CLOCK_PATTERN.exec(text);
   if (!match) return [];
   const [, first, second, third] = match;
-  const leadingValue = Number(first) * MINUTE_SEC + Number(second);
+  const leadingValue = Number(first) * SEC_PER_MINUTE + Number(second);
   return third === undefined
-    ? [leadingValue * MINUTE_SEC, leadingValue]
-    : [leadingValue * MINUTE_SEC + Number(third)];
+    ? [leadingValue * SEC_PER_MINUTE, leadingValue]
+    : [leadingValue * SEC_PER_MINUTE + Number(third)];
 }
 
 function getTypicalTimeSec(distanceM: number): number {

@@ -34,7 +34,7 @@ function PaceFigure(): ReactElement | null {
         numberOfLines={1}
         adjustsFontSizeToFit
       >
-        {pace.value ?? '-:--'}
+        {pace.value ?? '0:00'}
       </Text>
     </View>
   );

@@ -65,5 +65,5 @@ export function TalkBackButton(): ReactElement | null {
 
 const styles = StyleSheet.create({
   column: { flex: 1, alignItems: 'center' },
-  caption: { position: 'absolute', top: '100%', marginTop: spacing.sm },
+  caption: { position: 'absolute', top: '100%', marginTop: spacing.md },
 });

@@ -1,5 +1,6 @@
 import type { RunProgress } from '../../../engine/tracking';
 import { formatDuration, joinDetails } from '../../../lib/format';
+import { SEC_PER_MINUTE } from '../../../lib/units';
 import { colors } from '../../../theme';
 import type { IconName } from '../../ui';
 
@@ -13,7 +14,7 @@ export interface RunStatus {
 }
 
 function formatMargin(marginSec: number): string {
-  return marginSec < 60 ? `${marginSec} s` : formatDuration(marginSec);
+  return marginSec < SEC_PER_MINUTE ? `${marginSec} s` : formatDuration(marginSec);
 }
 
 function getPlanStatus(secondsAhead: number, elapsedTimeSec: number): RunStatus {

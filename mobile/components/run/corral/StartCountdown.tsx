@@ -4,11 +4,11 @@ import { useProfileRace } from '../../../hooks/data/useProfileRaces';
 import { useNow } from '../../../hooks/useNow';
 import { formatDuration, formatTimeOfDay } from '../../../lib/format';
 import { applyWaveTime } from '../../../lib/races';
-import { getDurationSec, MS_PER_SEC } from '../../../lib/units';
+import { getDurationSec, MS_PER_SEC, SEC_PER_HOUR } from '../../../lib/units';
 import { Text } from '../../ui';
 
 /** A start further away than this is on another day, and the runner is rehearsing. */
-const MAX_COUNTDOWN_SEC = 6 * 3600;
+const MAX_COUNTDOWN_SEC = 6 * SEC_PER_HOUR;
 
 export function StartCountdown({ raceId }: { raceId: string | null }): ReactElement {
   const nowMs = useNow(MS_PER_SEC);

@@ -55,7 +55,7 @@ export function GoalEditor({ goalTimeSec, distanceM, onChange }: GoalEditorProps
       )}
       <Text color={colors.textSecondary} align="center">
         {goalTimeSec === null
-          ? 'With no goal, you hear your pace and nobody judges it.'
+          ? 'With no goal, nobody judges your pace.'
           : `${formatPace(getPaceSecPerKm(distanceM, goalTimeSec), units)} on average, adjusted for hills`}
       </Text>
       <GoalSheet

@@ -3,14 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import type { RunWalk } from '../../../api/types.gen';
 import type { RacePlan } from '../../../hooks/run/useRacePlan';
 import { formatDuration } from '../../../lib/format';
+import { PACING_STRATEGY_NAMES } from '../../../lib/races';
 import { spacing } from '../../../theme';
 import { Chip, SegmentedControl } from '../../ui';
 import { BibSheet } from './BibSheet';
 import { RunWalkSheet } from './RunWalkSheet';
 
 const PACING_OPTIONS = [
-  { value: 'even', label: 'Even effort' },
-  { value: 'negative', label: 'Negative split' },
+  { value: 'even', label: PACING_STRATEGY_NAMES.even },
+  { value: 'negative', label: PACING_STRATEGY_NAMES.negative },
 ] as const;
 
 interface PlanOptionsProps {

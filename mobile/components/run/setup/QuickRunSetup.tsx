@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { COACHES } from '../../../engine/coach/roster';
-import { useUser } from '../../../hooks/data/useAccount';
+import { useCoachId } from '../../../hooks/data/useAccount';
 import { useRunController } from '../../../hooks/run/useRun';
 import type { RootNavigation } from '../../../navigation/routes';
 import { sizes } from '../../../theme';
@@ -13,7 +13,7 @@ import { StartButton } from './StartButton';
 export function QuickRunSetup(): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const runController = useRunController();
-  const coachId = useUser()?.coachId ?? 'hype';
+  const coachId = useCoachId();
   const coach = COACHES[coachId];
 
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { COACHES } from '../../../engine/coach/roster';
-import { useUser } from '../../../hooks/data/useAccount';
+import { useCoachId } from '../../../hooks/data/useAccount';
 import { useReadyCheck } from '../../../hooks/run/useReadyCheck';
 import { useServices } from '../../../hooks/useServices';
 import { colors, iconSizes } from '../../../theme';
@@ -16,7 +16,7 @@ const STATUS_COLORS: Partial<Record<ReadyCheckRow['status'], string>> = {
 export function ReadyCheck(): ReactElement {
   const { readiness, fixItem } = useReadyCheck();
   const { speechQueue } = useServices();
-  const { soundTestLine, voice } = COACHES[useUser()?.coachId ?? 'hype'];
+  const { soundTestLine, voice } = COACHES[useCoachId()];
 
   function playSoundTest(): void {
     void speechQueue.speakUtterance({ text: soundTestLine, voice, interrupts: true });

@@ -80,7 +80,7 @@ function checkSpeech({ microphone, recognition }: Readiness): CheckResult {
 function checkHeadphones({ hasHeadphones }: Readiness): CheckResult {
   if (hasHeadphones) return { status: 'ready', detail: 'Connected' };
   const fix = { label: 'Connect', item: 'headphones' } as const;
-  return { status: 'caution', detail: 'Not connected, so the speaker is used', fix };
+  return { status: 'caution', detail: 'Not connected', fix };
 }
 
 function checkBattery({ battery }: Readiness): CheckResult {

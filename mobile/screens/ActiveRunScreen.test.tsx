@@ -1,0 +1,140 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import * as statModule from '../components/ui/Stat';
+import { buildCourse, buildOutlineCourse } from '../test/fixtures/courses';
+import { renderApp } from '../test/renderApp';
+import { getProgress, launchIntoQuickRun, launchWithRace, startRace } from '../test/startRun';
+
+const GOAL_TIME_SEC = 3200;
+
+const COURSE = buildCourse({
+  pois: [{ kind: 'water', distM: 2000 }],
+  hills: [{ startDistM: 3000, endDistM: 3600, avgGradePct: 5 }],
+});
+
+async function renderRace(distM, course = COURSE) {
+  const launchedApp = await launchWithRace(course);
+  await startRace(launchedApp, GOAL_TIME_SEC);
+  await launchedApp.getAccount().runController.dispatchEvent({ type: 'start' });
+  await launchedApp.simulator.advanceToDistance(distM);
+  return renderApp(launchedApp);
+}
+
+async function renderQuickRun(conditions = {}) {
+  return renderApp(await launchIntoQuickRun({ conditions }));
+}
+
+describe('ActiveRunScreen', () => {
+  it('shows the distance to the next water', async () => {
+    await renderRace(500);
+
+    expect(await screen.findByLabelText('Water 1.5 km')).toBeOnTheScreen();
+  });
+
+  it('shows the distance to the next hill', async () => {
+    await renderRace(500);
+
+    expect(await screen.findByLabelText(/hill 2.5 km/)).toBeOnTheScreen();
+  });
+
+  it('shows that a runner at the target pace is on plan', async () => {
+    await renderRace(500);
+
+    expect(await screen.findByText(/^On plan/)).toBeOnTheScreen();
+  });
+
+  it('shows signal loss as a state of its own', async () => {
+    const app = await renderRace(500);
+
+    app.simulator.setControls({ gps: 'lost' });
+    await app.advanceSeconds(60);
+
+    expect(await screen.findByText(/^Signal lost/)).toBeOnTheScreen();
+  });
+
+  it('changes the goal in mid-race', async () => {
+    const app = await renderRace(500);
+
+    fireEvent.press(await screen.findByLabelText('Run options'));
+    fireEvent.press(await screen.findByText('Change goal'));
+    fireEvent.changeText(await screen.findByLabelText('Finish time'), '58:00');
+    fireEvent.press(screen.getByText('Set goal'));
+    await app.advanceSeconds(1);
+
+    expect(getProgress(app).goalTimeSec).toBe(3480);
+  });
+
+  it('corrects the distance at a marker in a race without a route', async () => {
+    await renderRace(1060, buildOutlineCourse());
+
+    fireEvent.press(await screen.findByText(/^I’m at .* 1$/));
+
+    expect(await screen.findByLabelText('Km 1.00')).toBeOnTheScreen();
+  });
+
+  it('keeps the screen awake', async () => {
+    const app = await renderQuickRun();
+    await screen.findByLabelText('Pause');
+
+    expect(app.platform.device.getState().keepAwakeLockCount).toBe(1);
+  });
+
+  it('ignores a short press on the finish button', async () => {
+    const app = await renderQuickRun();
+    fireEvent.press(await screen.findByLabelText('Pause'));
+
+    fireEvent.press(await screen.findByLabelText('Hold to finish'));
+    await app.advanceSeconds(1);
+
+    expect(getProgress(app).state).toBe('paused');
+  });
+
+  it('finishes a paused run after a long press', async () => {
+    const app = await renderQuickRun();
+    await app.advanceSeconds(60);
+    fireEvent.press(await screen.findByLabelText('Pause'));
+
+    fireEvent(await screen.findByLabelText('Hold to finish'), 'longPress');
+    await app.advanceSeconds(5);
+
+    expect(app.server.data.runs).toMatchObject([{ state: 'finished' }]);
+  });
+
+  it('replaces the controls while the screen is locked', async () => {
+    await renderQuickRun();
+
+    fireEvent.press(await screen.findByLabelText('Lock the screen'));
+
+    expect(screen.queryByLabelText('Pause')).toBeNull();
+    expect(screen.getByLabelText('Hold to unlock')).toBeOnTheScreen();
+  });
+
+  it('hides the microphone when its permission is denied', async () => {
+    await renderQuickRun({ microphonePermission: 'denied' });
+    await screen.findByLabelText('Pause');
+
+    expect(screen.queryByLabelText(/ask/i)).toBeNull();
+  });
+
+  it('answers a question button when on-device recognition is unsupported', async () => {
+    const app = await renderQuickRun({ recognitionSupport: 'unsupported' });
+
+    fireEvent.press(await screen.findByLabelText('Ask Blaze'));
+    fireEvent.press(await screen.findByLabelText('I need help'));
+    await app.advanceSeconds(1);
+
+    expect(app.getSpokenTexts().at(-1)).toMatch(/stop/i);
+  });
+
+  it('re-renders only the figures that changed', async () => {
+    const renderStat = jest.spyOn(statModule, 'Stat');
+    const app = await renderRace(500);
+    await screen.findByLabelText('Water 1.5 km');
+    renderStat.mockClear();
+
+    await app.advanceSeconds(1);
+
+    const renderedLabels = renderStat.mock.calls.map(([props]) => props.label);
+    expect(renderedLabels).toContain('Time');
+    expect(renderedLabels).not.toContain('Water');
+  });
+});
