@@ -13,6 +13,10 @@ export class KeyedQueue {
     }
   }
 
+  isIdle(key: string): boolean {
+    return !this.tailsByKey.has(key);
+  }
+
   async waitUntilIdle(): Promise<void> {
     await Promise.allSettled(this.tailsByKey.values());
   }

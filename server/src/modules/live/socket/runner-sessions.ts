@@ -84,7 +84,7 @@ export class RunnerSessions {
     if (!isVisible || (lastSample && sample.t < lastSample.t)) return;
 
     session.lastSample = sample;
-    const position = { code: share.code, receivedAtMs: now.getTime(), ...sample };
+    const position = Object.assign(sample, { code: share.code, receivedAtMs: now.getTime() });
     socket.to(getRunRoom(share.code)).emit('position', position);
     this.positions.add(runId, position, !lastSample || lastSample.isStopped !== sample.isStopped);
   }
