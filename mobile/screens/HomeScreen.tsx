@@ -17,8 +17,7 @@ import {
   SectionHeader,
   Skeleton,
 } from '../components/ui';
-import { COACH_IDS } from '../engine/coach/roster';
-import { useUnits, useUser } from '../hooks/data/useAccount';
+import { useCoachId, useUnits } from '../hooks/data/useAccount';
 import { useProfileRaces } from '../hooks/data/useProfileRaces';
 import { useRuns } from '../hooks/data/useRuns';
 import { useNow } from '../hooks/useNow';
@@ -35,7 +34,7 @@ function getTitle(nextRace: Race | undefined, nowMs: number): string {
 }
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
-  const coachId = useUser()?.coachId ?? COACH_IDS[0];
+  const coachId = useCoachId();
   const units = useUnits();
   const profileRaces = useProfileRaces();
   const runs = useRuns();
@@ -51,7 +50,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
           <CoachChip coachId={coachId} onPress={() => navigation.navigate('CoachPicker')} />
         }
       />
-      <OfflineBanner message="You're offline. Your coach and saved courses still work." />
+      <OfflineBanner message="You're offline. You can still run with your coach." />
       {profileRaces.isPending && <Skeleton height={RACE_CARD_HEIGHT} radius={radii.card} />}
       {profileRaces.isError && (
         <Banner

@@ -17,7 +17,7 @@ import {
 import { SvgMap } from './SvgMap';
 
 const DEFAULT_PADDING = createUniformPadding(spacing.xxl);
-const OUTLINE_LABEL_CLEARANCE = 24;
+const OUTLINE_LABEL_CLEARANCE = 28;
 
 interface CourseMapProps {
   course?: Course | null;
@@ -85,10 +85,7 @@ export function CourseMap({
         <StatusPill
           label="Outline, not the exact route"
           icon="analytics-outline"
-          style={[
-            styles.outlineLabel,
-            { bottom: Math.max(spacing.xs, bottom - OUTLINE_LABEL_CLEARANCE) },
-          ]}
+          style={[styles.outlineLabel, { bottom: Math.max(0, bottom - spacing.md) }]}
         />
       )}
     </View>

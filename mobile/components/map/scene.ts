@@ -8,7 +8,7 @@ const MARKER_STYLES = {
   start: { color: colors.success, borderColor: colors.background, radiusPx: 7, hasGlow: false },
   finish: { color: colors.text, borderColor: colors.background, radiusPx: 6, hasGlow: false },
   aid: { color: colors.water, borderColor: colors.background, radiusPx: 4.5, hasGlow: false },
-  denseAid: { color: colors.water, borderColor: colors.background, radiusPx: 2.8, hasGlow: false },
+  denseAid: { color: colors.water, borderColor: colors.water, radiusPx: 2.6, hasGlow: false },
   cursor: { color: colors.primary, borderColor: colors.text, radiusPx: 6, hasGlow: true },
   runner: { color: colors.primary, borderColor: colors.text, radiusPx: 8, hasGlow: true },
   spot: { color: colors.supporter, borderColor: colors.text, radiusPx: 8, hasGlow: true },

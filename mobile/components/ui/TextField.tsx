@@ -53,8 +53,11 @@ export function TextField({
           error={Boolean(errorMessage)}
           keyboardAppearance="dark"
           secureTextEntry={secureTextEntry && !isRevealed}
-          style={styles.input}
-          contentStyle={secureTextEntry && styles.secureContent}
+          style={[styles.input, !inputProps.multiline && styles.singleLine]}
+          contentStyle={[
+            secureTextEntry && styles.secureContent,
+            inputProps.multiline && styles.multilineContent,
+          ]}
           outlineStyle={styles.outline}
           {...inputProps}
         />
@@ -83,7 +86,9 @@ export function TextField({
 const styles = StyleSheet.create({
   field: { gap: 6 },
   inputRow: { justifyContent: 'center' },
-  input: { backgroundColor: colors.surface, height: 52 },
+  input: { backgroundColor: colors.surface },
+  singleLine: { height: 52 },
+  multilineContent: { paddingVertical: spacing.md },
   secureContent: { marginRight: spacing.xxl },
   outline: { borderRadius: radii.md },
   revealButton: { position: 'absolute', right: spacing.xs },

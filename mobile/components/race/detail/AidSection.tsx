@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { AidStatus, Course, Poi } from '../../../api/types.gen';
-import { formatCount, formatDistanceValue, UNIT_NAMES } from '../../../lib/format';
+import { formatCourseMarks } from '../../../lib/courseMarks';
+import { formatCount, UNIT_NAMES } from '../../../lib/format';
 import type { Units } from '../../../lib/units';
 import { colors } from '../../../theme';
 import { Banner, ListRow, SectionHeader } from '../../ui';
@@ -15,8 +16,11 @@ const EDIT_LABELS: Record<AidStatus, string> = {
 
 /** "Miles 2, 4, 6.5". */
 function listMarks(pois: Poi[], units: Units): string {
-  const marks = pois.map(({ distM }) => Number(formatDistanceValue(distM, units)));
-  return `${UNIT_NAMES[units][pois.length === 1 ? 'singular' : 'plural']} ${marks.join(', ')}`;
+  const marks = formatCourseMarks(
+    pois.map(({ distM }) => distM),
+    units,
+  );
+  return `${UNIT_NAMES[units][pois.length === 1 ? 'singular' : 'plural']} ${marks}`;
 }
 
 interface AidSectionProps {

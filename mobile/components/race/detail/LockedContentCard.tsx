@@ -16,8 +16,8 @@ export function LockedContentCard({ detail }: { detail: RaceDetail }): ReactElem
         title="Free when you add this race"
         subtitle={joinDetails(
           turnCount > 0 && formatCount(turnCount, 'turn'),
-          landmarkCount > 0 && formatCount(landmarkCount, 'landmark story', 'landmark stories'),
-          'Offline coaching',
+          landmarkCount > 0 && formatCount(landmarkCount, 'landmark'),
+          'Works offline',
         )}
         hasDivider={false}
       />
