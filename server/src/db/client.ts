@@ -30,11 +30,14 @@ export function createDatabase(client: pg.Pool | pg.PoolClient | pg.Client): Dat
 
 export function createPooledDatabase(pool: pg.Pool): Database {
   const db = createDatabase(pool);
+  const databasesByClient = new WeakMap<pg.PoolClient, Database>();
   // Drizzle never releases a pooled client whose BEGIN fails, so each outage would shrink the pool.
   db.transaction = async (task, config) => {
     const client = await pool.connect();
     try {
-      return await createDatabase(client).transaction(task, config);
+      const clientDb = databasesByClient.get(client) ?? createDatabase(client);
+      databasesByClient.set(client, clientDb);
+      return await clientDb.transaction(task, config);
     } finally {
       client.release();
     }

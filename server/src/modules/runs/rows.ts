@@ -39,7 +39,7 @@ export async function getOwnRun(db: Database, userId: string, runId: string): Pr
   throw new NotFoundError('Run');
 }
 
-/** Runs `task` in a transaction that excludes every other write to the run, a delete included. */
+/** Runs `task` in a transaction that waits for other changes to the run, even a new one. */
 export function withRunLock<Result>(
   db: Database,
   runId: string,

@@ -4,7 +4,7 @@ import type { TrackSample } from './schemas.js';
 
 const COORDINATE_SCALE = 1e7;
 
-type SampleBatchRow = typeof sampleBatches.$inferSelect;
+export type SampleBatchRow = typeof sampleBatches.$inferSelect;
 
 export function encodeSampleBatch(runId: string, samples: TrackSample[]): SampleBatchRow {
   const timestampsMs = samples.map((sample) => Date.parse(sample.t));

@@ -1,39 +1,77 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
-import { runs, sampleBatches } from '../../db/schema/runs.js';
+import { sampleBatches } from '../../db/schema/runs.js';
 import type { Dependencies } from '../../dependencies.js';
-import { HttpError } from '../../http/errors.js';
-import { getOwnRun, withRunLock } from './rows.js';
-import { decodeSampleBatch, encodeSampleBatch } from './sample-batch.js';
+import { HttpError, NotFoundError } from '../../http/errors.js';
+import { getOwnRun } from './rows.js';
+import { decodeSampleBatch, encodeSampleBatch, type SampleBatchRow } from './sample-batch.js';
 import type { TrackSample } from './schemas.js';
 
 // More than 55 hours at one sample a second.
 const MAX_RUN_SAMPLE_COUNT = 200_000;
 
-export function storeSamples(
-  { db, clock }: Dependencies,
+// One prepared statement instead of a transaction, because this is race day's most frequent write.
+const INSERT_BATCH_STATEMENT = {
+  name: 'insert_sample_batch',
+  text: `
+    with own_run as (
+      select id from runs
+      where id = $1 and user_id = $2 and sample_count + $3 <= ${MAX_RUN_SAMPLE_COUNT}
+      for no key update
+    ), new_batch as (
+      insert into sample_batches (run_id, digest, timestamps_ms, scaled_lats, scaled_lons,
+        distances_m, moving_flags, accuracies_m, altitudes_m, speeds_mps, heart_rates)
+      select id, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14 from own_run
+      on conflict do nothing
+      returning run_id
+    )
+    update runs set sample_count = sample_count + $3, last_activity_at = $4
+    where id in (select run_id from new_batch)`,
+};
+
+/** Returns false for a repeated batch, and for a run that is unknown, another user's or full. */
+async function insertBatch(
+  { pool, clock }: Dependencies,
+  userId: string,
+  batch: SampleBatchRow,
+): Promise<boolean> {
+  const runValues = [batch.runId, userId, batch.timestampsMs.length, clock.now()];
+  const values = [
+    ...runValues,
+    batch.digest,
+    batch.timestampsMs,
+    batch.scaledLats,
+    batch.scaledLons,
+    batch.distancesM,
+    batch.movingFlags,
+    batch.accuraciesM,
+    batch.altitudesM,
+    batch.speedsMps,
+    batch.heartRates,
+  ];
+  const result = await pool.query({ ...INSERT_BATCH_STATEMENT, values });
+  return result.rowCount === 1;
+}
+
+export async function storeSamples(
+  dependencies: Dependencies,
   userId: string,
   runId: string,
   samples: TrackSample[],
 ): Promise<void> {
-  return withRunLock(db, runId, async (transaction) => {
-    const run = await getOwnRun(transaction, userId, runId);
-    const result = await transaction
-      .insert(sampleBatches)
-      .values(encodeSampleBatch(runId, samples))
-      .onConflictDoNothing();
-    if (result.rowCount === 0) return;
+  const batch = encodeSampleBatch(runId, samples);
+  if (await insertBatch(dependencies, userId, batch)) return;
 
-    const sampleCount = run.sampleCount + samples.length;
-    if (sampleCount > MAX_RUN_SAMPLE_COUNT) {
-      const message = `The run would have ${sampleCount} samples; the maximum is ${MAX_RUN_SAMPLE_COUNT}`;
-      throw new HttpError(413, 'too_many_samples', message);
-    }
-    await transaction
-      .update(runs)
-      .set({ sampleCount, lastActivityAt: clock.now() })
-      .where(eq(runs.id, runId));
-  });
+  const { db } = dependencies;
+  const run = await getOwnRun(db, userId, runId);
+  const isSameBatch = and(eq(sampleBatches.runId, runId), eq(sampleBatches.digest, batch.digest));
+  if (await db.$count(sampleBatches, isSameBatch)) return;
+
+  const sampleCount = run.sampleCount + samples.length;
+  // Within the limit, the run can only have been uploaded after the insert looked for it.
+  if (sampleCount <= MAX_RUN_SAMPLE_COUNT) throw new NotFoundError('Run');
+  const message = `The run would have ${sampleCount} samples; the maximum is ${MAX_RUN_SAMPLE_COUNT}`;
+  throw new HttpError(413, 'too_many_samples', message);
 }
 
 /** Returns a run's samples in time order, once each even if batches overlap. Checks no access. */
