@@ -4,6 +4,8 @@ export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    // Each file has its own database and server, so files can share loaded modules.
+    isolate: false,
     projects: [
       {
         extends: true,
