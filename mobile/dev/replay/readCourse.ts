@@ -1,9 +1,8 @@
-import { readFileSync } from 'node:fs';
-
 import { z } from 'zod';
 
 import type { Course } from '../../api/types.gen';
 import { zCourse, zCoursePoint } from '../../api/zod.gen';
+import { readText } from '../data/readTable';
 
 const { shape } = zCourse;
 
@@ -15,8 +14,8 @@ const courseFileSchema = zCourse.partial().extend({
 });
 
 function parseJson(path: string): unknown {
+  const text = readText(path);
   try {
-    const text = new TextDecoder().decode(readFileSync(path));
     // Null and absent both mean unknown.
     return JSON.parse(text, (_key, value: unknown) => value ?? undefined);
   } catch (cause) {

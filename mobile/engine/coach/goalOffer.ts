@@ -1,4 +1,4 @@
-import { convertDistance } from '../../lib/units';
+import { convertDistance, MS_PER_MINUTE, SEC_PER_MINUTE } from '../../lib/units';
 import type { RunProgress } from '../tracking';
 import { addNotice } from './notices';
 import { getRaceFraction, isOnClimb, type Situation } from './situation';
@@ -11,7 +11,7 @@ const MIN_DEFICIT_SEC = 60;
 const MAX_RECOVERABLE_RATIO = 0.05;
 const MAX_SLOWDOWN_RATIO = 1.2;
 const MIN_OFFER_DISTANCE_M = 1500;
-const OFFER_DURATION_MS = 5 * 60_000;
+const OFFER_DURATION_MS = 5 * MS_PER_MINUTE;
 
 function isGoalOutOfReach(situation: Situation): boolean {
   const { goalTimeSec, secondsAhead, timerSec } = situation.progress;
@@ -35,7 +35,7 @@ function offerGoal(situation: Situation): CoachState {
   const hasRoom = (progress.remainingDistanceM ?? 0) >= MIN_OFFER_DISTANCE_M;
   if (!progress.projection || !hasRoom || coach.hasReportedDistress) return coach;
   const reachableSec = Math.max(progress.projection.likelySec, extrapolateLastSplitSec(progress));
-  const goalTimeSec = Math.ceil(reachableSec / 60) * 60;
+  const goalTimeSec = Math.ceil(reachableSec / SEC_PER_MINUTE) * SEC_PER_MINUTE;
   if (goalTimeSec <= (progress.goalTimeSec ?? 0)) return situation.coach;
   const goal = spellRoundedDuration(goalTimeSec);
   return addNotice(

@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '../../lib/units';
 import type { TrackingTransition } from '../tracking';
 import type { CalloutKind } from './callout';
 import { addNotice, addNoticeOnce, removeNotices } from './notices';
@@ -8,7 +9,9 @@ import { spellMarker, spellRoundedDuration } from './speech/quantities';
 import type { CoachState } from './state';
 
 /** A city runner need not hear about every red light and underpass. */
-const ROUTINE_NOTICE_INTERVAL_MS = 10 * 60_000;
+const ROUTINE_NOTICE_INTERVAL_MS = 10 * MS_PER_MINUTE;
+/** Nothing is announced from further away than this. */
+const MAX_LOOKAHEAD_M = 1000;
 
 const OFF_COURSE_NOTICE: Candidate = {
   kind: 'safety',
@@ -68,6 +71,14 @@ function announceGoal({ coach, nowMs }: Situation, goalTimeSec: number | null): 
   return addNotice({ ...removeNotices(coach, 'goal_offer'), ...cleared }, notice, nowMs);
 }
 
+/** A detour can rejoin the route far behind where it left, and that part is announced afresh. */
+function reopenCues({ coach, progress }: Situation): CoachState {
+  const entries = Object.entries(coach.announcedDistM).filter(
+    ([kind, distM]) => kind === 'milestone' || distM < progress.courseDistanceM + MAX_LOOKAHEAD_M,
+  );
+  return { ...coach, announcedDistM: Object.fromEntries(entries) };
+}
+
 /** Queues what the coach has to say about a change in the run, and drops what it made untrue. */
 export function applyTransition(situation: Situation, transition: TrackingTransition): CoachState {
   const { coach, nowMs, units } = situation;
@@ -108,6 +119,7 @@ export function applyTransition(situation: Situation, transition: TrackingTransi
       return addNotice({ ...coach, ...finished }, composeFinish(situation), nowMs);
     }
     case 'backOnCourse':
+      return reopenCues(situation);
     case 'abandoned':
       return coach;
   }

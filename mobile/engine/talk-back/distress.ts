@@ -2,7 +2,7 @@ import { createPhrasePattern } from './normalize';
 
 /** Parts whose pain is never ordinary fatigue. */
 const VULNERABLE_PART =
-  '(heart|head|jaw|neck|throat|arms?|shoulders?|ribs?|back|spine|stomach|belly|abdomen|gut|kidneys?|hips?|groin|knees?|kneecap|shins?|ankles?|achilles|heels?|foot|tendon|bone|wrist|hamstring|hammy|calf|it band|eyes?)';
+  '(heart|head|jaw|neck|throat|arms?|shoulders?|ribs?|(?<=my |lower )back|spine|stomach|belly|abdomen|gut|kidneys?|hips?|groin|knees?|kneecap|shins?|ankles?|achilles|heels?|foot|tendon|bone|wrist|hamstring|hammy|calf|it band|eyes?)';
 export const BODY_PART = `(${VULNERABLE_PART}|hands?|fingers|face|lips|tongue|ears?|skin|lungs?|body|brain|speech|words|hearing|sight|eyesight|pee|urine)`;
 const ABNORMAL =
   '(wrong|weird|funny|strange|odd|off|(not|isnt|arent|wont|dont|doesnt|stopped) (\\w+ )?(work\\w*|right|mov\\w+|focus\\w*)|ringing|buzzing|muffled|jumbled|garbled|fuzzy|foggy|blue|purple|brown|limp|clos(ing|ed))';
@@ -18,12 +18,15 @@ const HARMLESS_PATTERN = new RegExp(
     'pain (cave|train|free|is temporary|in the (ass|butt|rear))|(youre|is|what|such) a pain( in the neck)?',
     '(give|giving|gave) me a (heart attack|headache)',
     'sick (of|and tired)|(thats|this is|this song is|how) (so )?sick|sick (song|beat|view|pace)',
-    'chest (strap|monitor|band|sensor)|off my chest',
+    'chest (strap|monitor|band|sensor)|off my chest|(all|stuck|song|math|get) ... (in|of) my head|(got|have|had) my back|in my (ears?|face)$|(sun|sweat|wind|rain|hair) ... my (eyes|face)',
     '(fell|fall\\w*) (behind|off (the |my )?(pace|plan)|back|apart|short|in love|asleep)|(this|last|next|the) fall',
     'pass\\w* out (\\w+ )?(water|gels?|cups?|gatorade|drinks?|food|snacks|bananas?|oranges?|medals?)',
     '(dying|die|kill) for (a|some|water)',
     'cant see (the|a|any|my (watch|pace|time|screen|phone|heart rate))',
-    'help me (with|find|pace|keep|stay|get|hit|hold|finish|through|up|out with|figure)|(thank\\w*|appreciate) ... help|(no|big|great|your) help',
+    'help me (with|find|pace|keep|stay|get|hit|hold|finish|through|up|out with|figure)|(thank\\w*|appreciate) ... help|(no|big|great|your|for the) help',
+    '(pace|watch|gps|distance|split|map|course|shoe|sock)s? (\\w+ )?(fell|feel \\w+)|wrong with (the|you|my (watch|gps|phone))',
+    'cant stand (the |these |this |your )?(hills?|climbs?|you|song|wind|jokes|voice|running)|not good at|feel (bad|sorry) for',
+    '(would|will|doesnt|didnt|to) help$|cant (talk (right )?now|remember (my goal|the))|stroke of|at my back|not breathing hard',
     '(the|until|to) first aid (station|stop)',
     'confused (about|by)|blood sweat|(bathroom|restroom|toilet|potty|poop|pee) emergency',
   ).source,
@@ -34,7 +37,7 @@ const SYMPTOM_PATTERNS = [
   // A call for help
   createPhrasePattern(
     '911|sos|mayday|ambulance|emergency|(para)?medics?|medical|med tent|em[ts]s?|doctor|nurse|hospital',
-    'first aid|cpr|aed|defib\\w*|urgent care|call (someone|somebody|the police)',
+    'first aid|cpr|aed|defib\\w*|urgent care|(call|get|send|fetch) (someone|somebody|the police|a marshal)',
     '^help|help$|help me|(need|get|send|call|find|want)\\w* ... help',
   ),
   // Heart and chest
@@ -43,6 +46,7 @@ const SYMPTOM_PATTERNS = [
     'heart ... (attack|skip\\w*|flutter\\w*|irregular\\w*|erratic\\w*|weird\\w*|funny|strange\\w*|racing|pounding|hammering|jump\\w+|explod\\w+|burst\\w*|stop\\w*|wont|problems?|trouble|out of|wrong|uneven\\w*|miss\\w+|flip\\w*|crazy|thump\\w+)',
     '(irregular|racing|pounding|weird|uneven|erratic) heart|skip\\w* (a )?beats?',
     '^(my )?heart (?!rate|check|at|reading|monitor|zone|number)\\w+ \\w+',
+    '(feel|like|hurt|in|through|around|near|sensation|be|its|is it) ... my heart(?! rate)',
   ),
   // Breathing and allergy
   createPhrasePattern(
@@ -54,10 +58,10 @@ const SYMPTOM_PATTERNS = [
   ),
   // Consciousness, nerves and senses
   createPhrasePattern(
-    'dizzy|faint|lightheaded|woozy|giddy|vertigo|wobbly|unsteady|stagger\\w*|stumbling|swaying|spinning|(off|my|no) balance',
-    '(pass|past|black|blank|whit)\\w* out|blackout|collaps\\w+|keel\\w*|(un)?conscious\\w*|(going to|might|could) (drop|go down|topple|tip over)( dead)?$|unresponsive|not respon\\w+',
+    'dizzy|(feel|im|so|really|getting) (disney|busy)$|faint|lightheaded|woozy|giddy|vertigo|wobbly|unsteady|stagger\\w*|stumbling|swaying|spinning|(off|my|no) balance',
+    '(pass|past|black|blank|whit)\\w* out|blackout|collaps\\w+|keel\\w*|(un)?conscious\\w*|(going to|might|could) (drop|go down|topple|tip over|hit the (deck|floor|ground))( dead)?$|unresponsive|not respon\\w+',
     'seizures?|seizing|convuls\\w+|\\w*stroke|concuss\\w+|slurr?\\w*|droop\\w*|paraly\\w+',
-    'numb(ness)?|tingl\\w+|pins and needles|cant feel|confus(ed|ion)|disorient\\w+|deliri\\w+|hallucinat\\w+|out of it',
+    'numb(ness)?|tingl\\w+|pins and needles|(cant|no|lost|losing) (feel|sensation)|confus(ed|ion)|disorient\\w+|deliri\\w+|hallucinat\\w+|out of it',
     'vision|blurr\\w+|blind|see(ing)? (\\w+ )?(stars|spots|double|dots|things|flashes)|cant (see|think|speak|talk|focus|remember)',
     '(everythings?|things|its all|worlds?|eyes|heads?) ... (black|dark|dim|fading|gr[ae]y|white|fuzzy|foggy|hazy|swimming|light|sideways|far away|closing in)',
     '(ground|road|world)s? ... (moving|tilting|tipping)|drunk|spac(ey|ed out)|groggy|dazed|loopy|drowsy|incoherent',
@@ -74,10 +78,10 @@ const SYMPTOM_PATTERNS = [
   // Injury
   createPhrasePattern(
     'pain|agony|injur\\w+|sprain\\w*|fractur\\w+|dislocat\\w+|ruptur\\w+|limping|fell|fallen|tripped|wiped out|face ?plant\\w*',
-    '(took|had) a (\\w+ )?(fall|spill|tumble)|(to|might|keep) fall\\w*|slipped(?! (behind|off|back))|knocked (over|down|out)|(hit|struck|clipped) by|got hit|(hit|banged|smacked|cut|scraped|gashed|busted) my (head|face|chin|knees?|hands?|arm|leg|elbow)',
+    '(took|had) a (\\w+ )?(fall|spill|tumble)|(to|might|keep) fall\\w*|slipped(?! (behind|off|back))|knocked (over|down|out)|crashed into|collided|hit the (pavement|ground|curb|deck)|(hit|struck|clipped) by|got hit|(hit|banged|smacked|cut|scraped|gashed|busted) my (head|face|chin|knees?|hands?|arm|leg|elbow)',
     `(twist|roll|turn|pull|tweak|strain|blew|broke|tore|torn|snapp|popp)\\w* (out )?(my|a|an|the) (\\w+ )?(${VULNERABLE_PART}|leg|muscle|quad|toe)`,
     '(twisted|rolled|pulled|torn|broken) (ankle|knee|hamstring|muscle|calf|leg|foot|arm|bone)',
-    `(${VULNERABLE_PART}|legs?|somethings?|its) ... (pop(ped)?|snap(ped)?|tore|torn|broken?|buckl\\w+|g[ai]v(e|ing) (out|way)|locked|went$|blew|pulled|twisted|rolled)`,
+    `(${VULNERABLE_PART}|legs?|somethings?|its) ... (pop(ped)?|snap(ped)?|tore|torn|broken?|buckl\\w+|g[ai]v(e|ing) (out|way)|locked|wont (hold|work|move|carry)|went$|blew|pulled|twisted|rolled)`,
     '(pulled|tore|broke) something|(heard|feel) (a|something) (\\w+ )?(pop|snap|crack|tear)',
     `${VULNERABLE_PART}s? ... (hurt|killing|throbbing|stabbing|pressure|squeez\\w+)|(jaw|arm|heart|head) ... ach\\w+|left arm`,
     `hurt my\\w*|(im|got|is|been) (\\w+ )?hurt|hurt (to|when)|(hurt|cramp\\w*) ... ${SEVERE}|${SEVERE} ... (hurt|cramp\\w*)`,
@@ -87,7 +91,7 @@ const SYMPTOM_PATTERNS = [
   createPhrasePattern(
     `${BODY_PART}s? ... ${ABNORMAL}|hot and cold|cold and (sweaty|hot)|losing (my )?(feel|sight|hearing|control)`,
     'somethings? ... (wrong|not right|isnt right|off)|wrong with me|happening to me|im (\\w+ )?(scared|frightened)(?! (of|ill|i wont))',
-    '(dont|not|doesnt) (\\w+ )?feel (\\w+ ){0,2}(good|well|right|ok|okay|great|normal|hot)|im not (doing )?(so |too )?(ok|okay|well|alright|all right|good)',
+    '(dont|not|doesnt) (\\w+ )?feel (\\w+ ){0,2}(good|well|right|ok|okay|great|normal|hot)|im not (doing )?(so |too |quite )?(right|ok|okay|well|alright|all right|good)',
     'feel (\\w+ ){0,2}(ill|weird|strange|funny|off|odd|wrong|weak|awful|terrible|horrible|bad)',
     '(think|might|may|like) ... (dying|die)|in (\\w+ )?(trouble|distress)|(need|have|got) to (lie|lay|sit) down',
     `${PERSON} (is |went |has gone )?(down|on the ground|not moving)|${PERSON} ... hurt|im going down$`,
@@ -95,11 +99,14 @@ const SYMPTOM_PATTERNS = [
 ];
 
 const BODILY_PATTERN = createPhrasePattern(
-  `(?<!(in|on|off|got|have|over) )my (left |right |whole )?${BODY_PART}s? \\w+`,
-  'feel like (im going to|i might|i could|something)',
+  `my (left |right |whole )?${BODY_PART}`,
+  'feel like (im going to|im not|im losing|i cant|i might|i could|something)',
+  'dots|spots|sparkles|flash\\w+|pressure|tightness|squeez\\w+|stabb\\w+|throbb\\w+|spasm\\w*|symptom|attack',
+  '(im|i am|ive|i keep|getting|going|gone|so|too|very|really) (\\w+ )?(weak|ill|poorly|pale|fuzzy|foggy|floaty|limp|funny in|lost feel)',
+  'on the (ground|floor)|lying|(lie|lay|sit) down|in danger|not safe|bad (way|shape)|save me|rescue|stretcher|wheelchair',
 );
 const ORDINARY_SENSATION_PATTERN = createPhrasePattern(
-  'fine|good|great|ok|okay|better|strong|tired|heavy|sore|stiff|tight|tense|cramp\\w*|stitch|burn\\w*|on fire',
+  'fine|relaxed|loose|good|great|ok|okay|better|strong|tired|heavy|sore|stiff|tight|tense|cramp\\w*|stitch|burn\\w*|on fire',
   'cold|freezing|wet|sweaty|itch\\w*|blister\\w*|chaf\\w+|growl\\w+|rumbl\\w+|empty|full|says|telling|wants?|in it',
   'fly|win|run|go forever|crush|make it|finish|p ?r|cry|quit|bonk|walk|sing|dance|eat',
 );

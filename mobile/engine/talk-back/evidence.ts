@@ -29,8 +29,8 @@ export const EVIDENCE_BY_INTENT: [Intent, Evidence[]][] = [
       createEvidence(
         OVERRIDING,
         'toilet\\w*|(bath|rest|wash|mens|womens|ladies|boys|girls) ?rooms?|lavator\\w+|latrines?|loos?|lou|w ?c|outhouses?|urinals?',
-        'porta|porta(pot|john|loo|let)\\w*|pott(y|ies)|(the|a|any|next|nearest) (johns?|can$|head$)|honey buckets?|facilit(y|ies)|privy',
-        'pee|piss|poo|poop\\w*|urinate|tinkle|whiz+|bladder|bowels?|diarrh\\w+|the runs|trots|number (two|2)|(relieve|wet|soil) (myself|my (pants|shorts))',
+        'porta|porta(pot|john|loo|let)\\w*|pott(y|ies)|(the|a|any|next|nearest) (johns?|can$|head$)|honey buckets?|facilit(y|ies)|privy|gents',
+        'pee|piss|poo|poop(ing)?|urinate|tinkle|whiz+|bladder|bowels?|diarrh\\w+|the runs|trots|number (two|2)|(relieve|wet|soil) (myself|my (pants|shorts))',
         '(take|need|for) a (leak|dump|crap|shit)|to (crap|shit)|crapper|shitter|natures? ... call\\w*|call of nature|(pit|bio|comfort) (stop|break)',
       ),
       createEvidence(
@@ -84,7 +84,7 @@ export const EVIDENCE_BY_INTENT: [Intent, Evidence[]][] = [
         'what ?(did|d)? (you|s?he|they|it) (say|said|tell|mention)|(that|what) you said|whatd you|whatcha say|(what were|were) you saying|you said what|say what$|run that (back|by)',
         '(didnt|did not|cant|dont) (\\w+ )?(hear|catch|understand|get that|make (that|it) out)|missed (that|it|what|the last|you)',
         'what was (that|the)( again| message| last one)?$|(cut|cutting) out|(broke|breaking) up|last (thing|part|bit|message|callout)',
-        '^(im |wait |sorry )*(what|huh|again|sorry|excuse me|eh|whats that|what now|that again|go back)$',
+        '^(im |wait |sorry |huh )*(what|huh|again|sorry|excuse me|eh|whats that|what now|that again|go back)$',
       ),
     ],
   ],
@@ -93,9 +93,9 @@ export const EVIDENCE_BY_INTENT: [Intent, Evidence[]][] = [
     [
       createEvidence(
         SUBJECT + HINT,
-        'mute[ds]?|moot|newt|silen(ce|t)|s?hush|sh+|shut (\\w+ ){0,2}(up|it|off|mouth)|shutup|zip it|^can it|pipe down|stfu|sock in it|lid on it|button it|not (talk|speak)|out of my (ears?|head)|^(off|not now)$',
+        'mute[ds]?|moot|newt|silen(ce|t)|s?hush|sh+|shut (\\w+ ){0,2}(up|it|off|mouth)|shutup|zip it|^can it|pipe down|stfu|sock in it|lid on it|button it|keep it down|lay off|not (talk|speak)|out of my (ears?|head)|^(off|not now)$',
         '^(be |go |stay |keep |some )?quiet|(be|go|stay|keep|some|need|want|and|of) quiet|quiet (down|mode|time|now)',
-        '(stop|quit|no|enough|less|dont|cut|hold|pause|cease|kill|disable) ... (talk\\w*|speak\\w*|chat\\w*|yap\\w*|coaching|commentary|updates|call ?outs|voice|audio|noise|nagging|yelling|blab\\w*|announc\\w+|comments|jokes|banter|roast\\w*|say (any|a word|another)\\w*|interrupt\\w*|bother\\w*)',
+        '(stop|quit|chill|easy|no|enough|less|dont|cut|hold|pause|cease|kill|disable) ... (talk\\w*|speak\\w*|chat\\w*|yap\\w*|coaching|commentary|updates|call ?outs|voice|audio|noise|nagging|yelling|blab\\w*|announc\\w+|comments|jokes|banter|roast\\w*|say (any|a word|another)\\w*|interrupt\\w*|bother\\w*)',
         '(turn|switch) ... off|(voice|sound|audio|volume|coaching) off|leave me (alone|be)|give it a rest|knock it off|cut it out|go away',
         'talk\\w* too much|dont want to hear|(run in|some|need) peace|break from (you|the)|(tired|sick) of (\\w+ ){0,2}(you|voice)',
         '^(ok |okay |thats )*(enough|stop|stop it)( already| now| (out )?(of|from) you)?$|(only|listen to|hear|want|enjoy) (my |the )?(music|podcast)|^(you can )?take (a break|five)|dont need (you|the|any)',
@@ -109,11 +109,11 @@ export const EVIDENCE_BY_INTENT: [Intent, Evidence[]][] = [
         SUBJECT,
         'project\\w+|predict\\w*|estimate\\w*|eta|(finish|final|end|expected|likely|arrival) (time|forecast)|time ... finish',
         'on (pace|track|course|target|schedule) (for|to)|(heading|headed|tracking|trending|pace) (for|to\\w*)|looking at',
-        `sub ?\\w*|(break\\w*|under|beat|crack|good for|on for|(will|can) i (still )?(hit|run|make|get|do)) ${GOAL_TIME}|b ?q|p ?[rb]|pee [rb]|personal (best|record)|qualif\\w+|cut ?off`,
+        `sub\\d*|(break\\w*|under|beat|crack|good for|on for|((will|can) i|going to) (still )?(hit|run|make|get|do)) ${GOAL_TIME}|b ?q|p ?[rb]|pee [rb]|personal (best|record)|qualif\\w+|cut ?off`,
         '(make|making|hit|hitting|reach|meet|beat|miss|get|still|about) ... (goal(?! pace)|my time|target time)|goal ... (possible|reach|alive|on|doable|realistic)',
         'still (possible|doable|in (reach|play|the cards)|on for)|within reach|will ... time be|time ... going to be|how long ... take',
         '(when|what time) ... (finish|done|cross|get (in|there)|arrive|come in|end up)|(going to|will i|ill) (\\w+ )?(finish|make it|end up|come in)',
-        '(at|keep|hold|holding|maintain|stay) (up )?this (pace|rate|speed|up)|this pace (get|give|put|mean|work|equal)\\w*|what time ... (will|going to|on for|expect|get)',
+        '(at|keep|hold|holding|maintain|stay) (up )?this (pace|rate|speed|up)|this pace (get|give|put|mean|work|equal)\\w*|(this|that) puts? me|what will i (run|do|get)|what time ... (will|going to|on for|expect|get)',
       ),
       createEvidence(HINT, 'finish|goal'),
       createEvidence(
@@ -131,7 +131,7 @@ export const EVIDENCE_BY_INTENT: [Intent, Evidence[]][] = [
         '(how long|how much time|how many (minutes|hours)) ... (been|so far|since|ago|passed|gone|taken|in|into|out here|running|am i|did i|have i (run|ran))',
         'since (i|we|the) (start\\w*|began|gun)|when did (i|we) start|been ... how long|(minutes|hours?) (in|so far|yet)',
       ),
-      createEvidence(PHRASING - HINT, 'time|thyme|minutes|my watch'),
+      createEvidence(PHRASING - HINT, 'time|thyme|minutes|(my|the) watch'),
     ],
   ],
   [
@@ -141,7 +141,7 @@ export const EVIDENCE_BY_INTENT: [Intent, Evidence[]][] = [
         PHRASING,
         'remain\\w*|left|to go|farther|(much|many) (\\w+ )?(more|longer|father)|more (mile|kilometer)|home ?stretch',
         '(far|long|distance|close|near|nearly|almost|mile|kilometer|until|where\\w*) ... (finish|end|over|done|line|home)',
-        '(almost|nearly|we) (there|done|over|home)|(there|done|over|finish) yet|(are we|am i) (getting )?(close|near)|when ... (end|over)',
+        '(almost|nearly|we) (there|done|over|home)|(there|done|over|finish) yet|(are we|am i) (getting )?(close|near)|whens? ... (end|over)',
         '(finish|end) ... (near|close|soon|coming|far)',
       ),
       createEvidence(HINT, 'how far|how long|distance|how many (mile|kilometer)|finish line'),
@@ -153,7 +153,7 @@ export const EVIDENCE_BY_INTENT: [Intent, Evidence[]][] = [
       createEvidence(
         SUBJECT,
         '(where|wear|were|ware) (am i|are we|im|we at|we are|is this|on the)|where ... (am i|are we)|whereabouts|coordinates|on the map|locat\\w+|position|im lost',
-        'neighbou?rhood|borough|district|landmarks?|(what|which|whats|name of) (\\w+ ){0,2}(street|road|town|city|area|place|part|park|bridge|building|section|hood|avenue)',
+        'neighbou?rhood|borough|district|landmarks?|(what|which|whats|name of) (\\w+ ){0,2}(street|road|town|city|area|place|part|park|bridge|building|monument|statue|church|section|hood|avenue)',
         '(what|which|current) (mile|kilometer)(?! (pace|split|time))|(mile|kilometer) (marker|mark|am i|is this|are we)|markers?|around (here|me)',
         '(how far|how many \\w+|how much|what distance) ... (gone|come|covered|along|so far|(have|did) (i|we) (run|ran|done|do|go))|how far (am i |are we )?in(to)?',
         'distance (so far|covered|run|done)|(my|total|current) (distance|mile$)',
@@ -171,11 +171,11 @@ export const EVIDENCE_BY_INTENT: [Intent, Evidence[]][] = [
         PHRASING + HINT,
         'pace|speed|splits?|velocity|mph|(per|minutes? a?) ?(mile|kilometer|hour)|(my|current|average|whats the) (peace|piece|base|face|place|tempo)',
         'how (fast|slow|quick)\\w*|(too|going|running|am i|go|getting) (\\w+ )?(fast|slow|quick)\\w*|(fast|quick) enough|(mile|kilometer) time|last (mile|kilometer)',
-        '(losing|lost|gaining|making( up| good)?|bank\\w*) ... time|in the bank|time ... (banked|hand|spare|lost)|cushion|buffer|margin|(am i|should i) ... (hard|easy|harder|easier)',
+        '(losing|lost|gaining|making( up| good)?|bank\\w*) ... time|in the bank|time ... (banked|hand|spare|lost)|(ok|okay|good|doing) (on|for) time|(seconds?|minutes?) (ahead|behind|up|down|off)|cushion|buffer|margin|(am i|should i) ... (hard|easy|harder|easier)',
       ),
       createEvidence(
         PHRASING - HINT,
-        'on (track|target|schedule|time)|plan|(am i|are we|im|far|much) ... (ahead|behind)|ahead or behind|slow\\w* down|pick it up|ease (up|off)|back off',
+        'on (track|target|schedule|time|goal)|plan|(am i|are we|im|far|much) ... (ahead|behind)|ahead or behind|slow\\w* down|pick it up|ease (up|off)|back off',
         'how (am i|are we|m i|we) (doing?|looking|running|going|tracking)|hows it (going|looking)|averag\\w+|status|what am i (running|doing|clocking|hitting)|^(peace|piece|tempo)( check)?$',
       ),
     ],
@@ -209,7 +209,10 @@ export const KEYWORDS_BY_INTENT: [Intent, RegExp][] = [
       '(fast|slow|quick)\\w*|steady|dragging|fading|lagging|slipping|keeping up|overdoing|pushing|rhythm|space|stats|numbers|update',
     ),
   ],
-  ['distance_left', createPhrasePattern('end|ends|done|longer|close|over soon|progress')],
+  [
+    'distance_left',
+    createPhrasePattern('end|ends|done|longer|far|half ?way|close|over soon|progress'),
+  ],
   [
     'location',
     createPhrasePattern(

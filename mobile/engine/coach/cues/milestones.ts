@@ -1,4 +1,4 @@
-import { METERS_PER_MILE, type Units } from '../../../lib/units';
+import { HALF_MARATHON_M, MARATHON_M, METERS_PER_MILE, type Units } from '../../../lib/units';
 import { createCue, type Cue, type CueWindow } from './cue';
 
 export type Milestone =
@@ -15,8 +15,8 @@ const MAX_COUNTDOWN_FRACTION = 0.4;
 const QUICK_RUN_DISTANCES = [
   { distM: 5000, name: 'five K' },
   { distM: 10_000, name: 'ten K' },
-  { distM: 21_097.5, name: 'a half marathon' },
-  { distM: 42_195, name: 'a marathon' },
+  { distM: HALF_MARATHON_M, name: 'a half marathon' },
+  { distM: MARATHON_M, name: 'a marathon' },
 ];
 
 /** `raceDistanceM` is undefined in a Quick Run. */

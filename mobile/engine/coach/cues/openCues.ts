@@ -11,9 +11,9 @@ export function findOpenCue<Subject>(
   cues: readonly Cue<Subject>[],
   kind: CalloutKind,
   { coach, progress }: Situation,
+  positionM: number = progress.courseDistanceM,
 ): Cue<Subject> | null {
   if (cues.length === 0) return null;
-  const positionM = progress.courseDistanceM;
   const announcedDistM = coach.announcedDistM[kind] ?? -Infinity;
   const firstIndex = findIndexAfter(
     cues,

@@ -1,10 +1,10 @@
+import { MARATHON_M } from '../../../lib/units';
 import { coachRun, getElapsedSec, getGapsSec, runUntil } from '../../../test/coachRun';
 import { buildCourse } from '../../../test/fixtures/courses';
 import { COACH_IDS, COACHES } from '../roster';
 import { estimateDurationMs, fitsInLine, MAX_LINE_WORD_COUNT } from '../speech/sentences';
 import { PHRASE_SETS } from './index';
 
-const MARATHON_M = 42_195;
 const marathon = buildCourse({ distanceM: MARATHON_M });
 const allPhrases = Object.values(PHRASE_SETS).flatMap(({ remarks, banter }) =>
   [...Object.values(remarks), ...Object.values(banter)].flat(),

@@ -1,10 +1,11 @@
+import { MS_PER_MINUTE, SEC_PER_MINUTE } from '../../../lib/units';
 import type { Candidate, Situation } from '../situation';
 import { spellRoundedDuration } from '../speech/quantities';
 
-const FUEL_INTERVAL_MS = 35 * 60_000;
-const FIRST_RACE_REMINDER_SEC = 35 * 60;
+const FUEL_INTERVAL_MS = 35 * MS_PER_MINUTE;
+const FIRST_RACE_REMINDER_SEC = 35 * SEC_PER_MINUTE;
 /** A Quick Run has no known length, so fuel matters only once it has become a long run. */
-const FIRST_QUICK_RUN_REMINDER_SEC = 60 * 60;
+const FIRST_QUICK_RUN_REMINDER_SEC = 60 * SEC_PER_MINUTE;
 const MIN_RACE_DISTANCE_M = 15_000;
 const MIN_REMAINING_DISTANCE_M = 3000;
 

@@ -1,8 +1,9 @@
+import { MS_PER_MINUTE, SEC_PER_MINUTE } from '../../../lib/units';
 import type { Candidate, Situation } from '../situation';
 import { spellInteger } from '../speech/numbers';
 
-const FIRST_REPORT_SEC = 10 * 60;
-const REPORT_INTERVAL_MS = 20 * 60_000;
+const FIRST_REPORT_SEC = 10 * SEC_PER_MINUTE;
+const REPORT_INTERVAL_MS = 20 * MS_PER_MINUTE;
 const MIN_REPORTED_CHANGE_BPM = 5;
 
 export function describeHeartRate(heartRateBpm: number): string {

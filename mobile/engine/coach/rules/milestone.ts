@@ -5,7 +5,7 @@ import { formatSentence } from '../speech/sentences';
 
 export function proposeMilestone(situation: Situation): Candidate | null {
   const { cues, progress, units } = situation;
-  const cue = findOpenCue(cues.milestones[units], 'milestone', situation);
+  const cue = findOpenCue(cues.milestones[units], 'milestone', situation, progress.distanceM);
   if (!cue) return null;
   const milestone = cue.subject;
   const base = { kind: 'milestone', announcedDistM: cue.distM } as const;

@@ -1,12 +1,12 @@
-import { convertPace } from '../../../lib/units';
+import { convertPace, MS_PER_MINUTE } from '../../../lib/units';
 import { getSustainedTrend } from '../paceTrend';
 import { getRaceFraction, getSpokenCount, type Candidate, type Situation } from '../situation';
 import { spellPace, spellRoundedDuration } from '../speech/quantities';
 import { joinSentences } from '../speech/sentences';
 import type { CoachState } from '../state';
 
-const FIRST_REMINDER_INTERVAL_MS = 2 * 60_000;
-const MAX_REMINDER_INTERVAL_MS = 32 * 60_000;
+const FIRST_REMINDER_INTERVAL_MS = 2 * MS_PER_MINUTE;
+const MAX_REMINDER_INTERVAL_MS = 32 * MS_PER_MINUTE;
 const FAST_START_MAX_FRACTION = 0.15;
 /** From here on there is nothing left to save energy for. */
 const FINISHING_KICK_MIN_FRACTION = 0.9;

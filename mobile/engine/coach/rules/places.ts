@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '../../../lib/units';
 import { getDistanceM } from '../../../lib/geo';
 import { findOpenCue } from '../cues/openCues';
 import { markPlaceAnnounced } from '../nearby';
@@ -7,7 +8,7 @@ import type { CoachState } from '../state';
 
 const NEARBY_LANDMARK_RADIUS_M = 150;
 /** A historic downtown has a listed building on every block. */
-const NEARBY_LANDMARK_INTERVAL_MS = 3 * 60_000;
+const NEARBY_LANDMARK_INTERVAL_MS = 3 * MS_PER_MINUTE;
 const PLACES_PER_REMARK = 2;
 
 function composePlace(

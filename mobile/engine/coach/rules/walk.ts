@@ -1,11 +1,11 @@
-import { MS_PER_SEC } from '../../../lib/units';
+import { MS_PER_SEC, MS_PER_MINUTE } from '../../../lib/units';
 import { findFact } from '../memory/facts';
 import { hasUnusedRemark } from '../phrases/rotation';
 import { isOnClimb, isWalkBreak, type Candidate, type Situation } from '../situation';
 
 const MIN_WALK_DURATION_SEC = 25;
 const MIN_RUNNING_TIME_SEC = 300;
-const WALK_REMARK_INTERVAL_MS = 8 * 60_000;
+const WALK_REMARK_INTERVAL_MS = 8 * MS_PER_MINUTE;
 const AID_ZONE_RADIUS_M = 200;
 
 function isWalkExpected({ coach, cues, progress }: Situation): boolean {
