@@ -74,6 +74,7 @@ describe('a file that is not a route', () => {
     ['a PDF', '%PDF-1.7', /not GPX, KML, KMZ, GeoJSON, TCX or FIT/],
     ['other XML', '<svg></svg>', /not GPX, KML or TCX/],
     ['other JSON', '{"message":"Not Found"}', /no readable map data/],
+    ['a null coordinate', '{"type":"LineString","coordinates":[[null,40]]}', /not a number/],
     ['only waypoints', toGpx([], markers), /no track or route line/],
     ['a network link', '<kml><NetworkLink/></kml>', /links to an online map/],
     ['swapped coordinates', toGeoJson(swappedTrack), /latitude -122/],

@@ -69,7 +69,7 @@ export function AidStationsForm({ race, course }: RaceDetail): ReactElement {
         <OfflineBanner message="You're offline. Reconnect to confirm." />
       )}
       <Button
-        label="Confirm stations"
+        label={water.text.trim() ? 'Confirm stations' : 'Confirm no water'}
         icon="checkmark"
         isLoading={confirmation.isPending}
         onPress={confirmStations}

@@ -8,9 +8,10 @@ import { Chip, TextField } from '../../ui';
 import type { StationFieldState } from './useStationField';
 
 const MAX_TEXT_LENGTH = 800;
+const CHARACTERS_PER_LINE = 36;
 const PLACEHOLDERS = {
-  mi: '2, 4.5, 6 or every 2 miles from mile 2',
-  km: '3, 7.5, 10 or every 5 km',
+  mi: 'Like “2, 4.5, 6” or “every 2 miles”',
+  km: 'Like “3, 7.5, 10” or “every 5 km”',
 };
 
 interface StationFieldProps {
@@ -60,6 +61,7 @@ export function StationField({
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
         multiline
+        numberOfLines={1 + Math.floor(field.text.length / CHARACTERS_PER_LINE)}
       />
       <View style={styles.presets}>
         {presets.map(({ label, text }) => (

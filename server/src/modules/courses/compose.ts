@@ -115,6 +115,7 @@ function mergePois(base: CourseContent, route: Route): RoutePoi[] {
           (poi) => isStation(poi) && isSameStation(poi, station, SAME_STATION_TOLERANCE_M),
         ),
     ),
+    ...(route.observedStations ?? []),
     ...nameTurns(route.pois, base.pois.filter(isTurn), STREET_TOLERANCE_M),
   ];
 }

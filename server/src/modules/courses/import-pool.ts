@@ -32,7 +32,7 @@ export function createImportPool(threadCount: number): ImportPool {
     const signal = AbortSignal.timeout(IMPORT_TIMEOUT_MS);
     const result = await pool.run({ bytes, options }, { signal }).catch((error: unknown) => {
       if (!signal.aborted && getErrorCode(error) !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
-      return { refusal: 'This file has too much detail to read. Export only the course.' };
+      return { refusal: 'This file took too long to read. Try again, or export only the course.' };
     });
     if ('refusal' in result) throw new RouteFileError(result.refusal);
     return result;

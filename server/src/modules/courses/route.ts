@@ -7,6 +7,8 @@ import {
   poiSchema,
 } from './schemas.js';
 
+const routePoisSchema = z.array(poiSchema.omit({ id: true, raceId: true }));
+
 /** What a route file says about a course. This is the stored format of an imported route. */
 export const routeSchema = z.object({
   formatVersion: z.literal(1),
@@ -14,7 +16,9 @@ export const routeSchema = z.object({
   points: z.array(coursePointSchema.pick({ lat: true, lon: true, distM: true })).min(2),
   elevation: courseSchema.shape.elevation,
   hills: z.array(hillSchema.omit({ raceId: true })),
-  pois: z.array(poiSchema.omit({ id: true, raceId: true })),
+  pois: routePoisSchema,
+  /** Stations found in runners' data. They add to the known ones and never replace them. */
+  observedStations: routePoisSchema.optional(),
   origin: courseSourceSchema.omit({ layer: true }).optional(),
 });
 

@@ -5,6 +5,8 @@ import { applyMeanFilter, findMinBy, getClamped, listDistances, sortByDistance }
 const STEP_M = 5;
 const SMOOTHING_RADIUS_M = 10;
 const MIN_TURN_DEG = 50;
+/** A wide intersection spreads a turn out, so less is needed close up if the far legs show it. */
+const MIN_WIDE_TURN_DEG = 40;
 const MIN_U_TURN_DEG = 150;
 /** Headings are measured from innerM to outerM on each side of a corner. */
 const NEAR_LEG = { innerM: 10, outerM: 45 };
@@ -54,6 +56,11 @@ function measureAngleDeg(path: PlanePoint[], index: number, leg: typeof NEAR_LEG
   return (Math.atan2(crossProduct, dotProduct) * 180) / Math.PI;
 }
 
+function isSharpEnough({ angleDeg, farAngleDeg }: Corner): boolean {
+  const minAngleDeg = Math.abs(farAngleDeg) >= MIN_TURN_DEG ? MIN_WIDE_TURN_DEG : MIN_TURN_DEG;
+  return Math.abs(angleDeg) >= minAngleDeg;
+}
+
 function isSustained({ angleDeg, farAngleDeg }: Corner): boolean {
   const minFarDeg = Math.max(MIN_FAR_TURN_DEG, Math.abs(angleDeg) * MIN_FAR_TO_NEAR_RATIO);
   return Math.abs(farAngleDeg) >= minFarDeg;
@@ -71,22 +78,24 @@ function measureChordM(path: PlanePoint[], index: number): number {
   return Math.hypot(to.x - from.x, to.y - from.y);
 }
 
-/** Returns the apexes where the heading changes enough for a turn, sharpest first. */
+/** Returns the peaks of heading change that are large enough for a turn, sharpest first. */
 function findCorners(points: readonly RoutePoint[]): Corner[] {
   const distanceM = getClamped(points, Infinity).distM;
   const distances = listDistances(distanceM, STEP_M);
   const path = smoothPath(points, distances);
-  const chords = path.map((_, index) => measureChordM(path, index));
+  const angles = path.map((_, index) => measureAngleDeg(path, index, NEAR_LEG));
+  const getSizeDeg = (index: number): number => Math.abs(getClamped(angles, index));
   const corners = distances.flatMap((distM, index) => {
-    const chordM = getClamped(chords, index);
-    const isApex = chordM <= Math.min(getClamped(chords, index - 1), getClamped(chords, index + 1));
-    if (!isApex || Math.min(distM, distanceM - distM) < NEAR_LEG.outerM) return [];
-    const angleDeg = measureAngleDeg(path, index, NEAR_LEG);
-    return { distM, chordM, angleDeg, farAngleDeg: measureAngleDeg(path, index, FAR_LEG) };
+    const isPeak = getSizeDeg(index) >= Math.max(getSizeDeg(index - 1), getSizeDeg(index + 1));
+    if (!isPeak || Math.min(distM, distanceM - distM) < NEAR_LEG.outerM) return [];
+    return {
+      distM,
+      chordM: measureChordM(path, index),
+      angleDeg: getClamped(angles, index),
+      farAngleDeg: measureAngleDeg(path, index, FAR_LEG),
+    };
   });
-  return corners
-    .filter(({ angleDeg }) => Math.abs(angleDeg) >= MIN_TURN_DEG)
-    .sort((a, b) => a.chordM - b.chordM);
+  return corners.filter(isSharpEnough).sort((a, b) => a.chordM - b.chordM);
 }
 
 function isSameCorner(sharper: Corner, other: Corner): boolean {

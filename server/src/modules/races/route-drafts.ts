@@ -17,7 +17,7 @@ import { getClamped } from '../courses/series.js';
 import type { Race, RouteDraftQuery, RoutePreview } from './schemas.js';
 import { getRace, loadCourseContent } from './service.js';
 
-const UPLOAD_THREAD_COUNT = 1;
+const UPLOAD_THREAD_COUNT = 2;
 const MAX_QUEUED_UPLOAD_COUNT = 16;
 const MAX_START_OFFSET_M = 50_000;
 /** A route that starts this much closer to the race's finish than to its start is reversed. */

@@ -6,8 +6,9 @@ import type { Line, LinePosition, RouteFileContent } from './types.js';
 /** Segments of one feature that lie further apart are separate lines, not a gap in a recording. */
 const MAX_SEGMENT_GAP_M = 2000;
 
+const coordinateSchema = z.union([z.number(), z.string().trim().min(1).pipe(z.coerce.number())]);
 const positionSchema = z
-  .tuple([z.coerce.number(), z.coerce.number()], z.coerce.number().nullable().catch(null))
+  .tuple([coordinateSchema, coordinateSchema], coordinateSchema.nullable().catch(null))
   .transform(([lon, lat, elevation]): LinePosition => ({ lat, lon, elevation: elevation ?? null }));
 const positionsSchema = z.array(positionSchema);
 
@@ -92,9 +93,12 @@ export function readGeoJsonObject(value: unknown): RouteFileContent {
   try {
     return readObject(value, {});
   } catch (error) {
-    throw new RouteFileError('This file holds no readable map data, such as a GeoJSON line.', {
-      cause: error,
-    });
+    throw new RouteFileError(
+      'This file has no readable map data: it is not GeoJSON, or a coordinate is not a number.',
+      {
+        cause: error,
+      },
+    );
   }
 }
 
