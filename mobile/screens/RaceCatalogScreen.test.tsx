@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { startApiStandIn } from '../test/apiStandIn';
 import { buildRaceDetail } from '../test/fixtures/api';
 import { buildOutlineCourse } from '../test/fixtures/courses';
@@ -68,6 +69,18 @@ describe('RaceCatalogScreen', () => {
     fireEvent(await screen.findByLabelText('Show races in'), 'valueChange', 'KS');
 
     expect(getRaceNames()).toEqual(['Prairie 10K']);
+  });
+
+  it("closes the state sheet on Android's back button", async () => {
+    await renderLoadedCatalog();
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    fireEvent.press(screen.getByText('State'));
+    await screen.findByText('Filter by state');
+    const [, handleBackPress] = addEventListener.mock.lastCall;
+
+    await act(async () => handleBackPress());
+
+    expect(screen.queryByText('Filter by state')).toBeNull();
   });
 
   it('clears a search that matches nothing', async () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { registerCleanup } from '../test/cleanup';
 import { buildProfileRace, buildRaceDetail } from '../test/fixtures/api';
 import { buildCourse, buildOutlineCourse } from '../test/fixtures/courses';
 import { renderApp } from '../test/renderApp';
@@ -133,6 +134,20 @@ describe('RaceDetailScreen', () => {
     fireEvent.press(screen.getByText('Test Race'));
 
     expect(await screen.findByText('Race not found')).toBeOnTheScreen();
+  });
+
+  it('recovers from a render error on Reload', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    registerCleanup(() => consoleError.mockRestore());
+    const { platform } = await renderCatalog();
+    platform.map.MapView = () => {
+      throw new Error('MapView failed to render');
+    };
+    fireEvent.press(screen.getByText('Test Race'));
+
+    fireEvent.press(await screen.findByText('Reload'));
+
+    expect(await screen.findByText('Quick Run')).toBeOnTheScreen();
   });
 
   it('draws the plain map when the tiled map fails to load', async () => {

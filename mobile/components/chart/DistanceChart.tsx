@@ -60,7 +60,6 @@ export function DistanceChart({
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
-        testID="distance-chart"
         role="img"
         accessible={accessibilityLabel !== undefined}
         aria-label={accessibilityLabel}
