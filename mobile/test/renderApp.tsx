@@ -13,8 +13,6 @@ export interface RenderedApp extends TestApp {
 /** Renders the whole app. To inject faults or start a run first, pass the result of `launchApp`. */
 export async function renderApp(source: LaunchOptions | TestApp = {}): Promise<RenderedApp> {
   const app = 'services' in source ? source : await launchApp(source);
-  // Responses from a real server arrive outside act(), and React would warn about each one.
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   render(<App services={app.services} />);
   await act(app.platform.waitUntilIdle);
 

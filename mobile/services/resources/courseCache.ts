@@ -116,12 +116,7 @@ export function createCourseCache(dependencies: Dependencies): CourseCache {
     runTileTask(syncTilePacks).catch(logFailure('Downloading map tiles'));
   }
 
-  resourceCache.queryClient.getQueryCache().subscribe((event) => {
-    const hasNewData = event.type === 'updated' && event.action.type === 'success';
-    if (hasNewData && event.query.queryKey[0] === profileRacesResource.queryKey[0]) {
-      void runCourseTask(syncCourses);
-    }
-  });
+  resourceCache.subscribeToData(profileRacesResource, () => void runCourseTask(syncCourses));
 
   return {
     store,

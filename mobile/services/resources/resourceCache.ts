@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { matchQuery, QueryClient } from '@tanstack/react-query';
 import type { z } from 'zod';
 
 import type { ApiClient } from '../api/apiClient';
@@ -41,6 +41,8 @@ export interface ResourceCache {
   storeData<T>(query: CachedQuery<T>, data: T): Promise<boolean>;
   /** Makes an acknowledged `write` part of the cached value. */
   commitWrite(query: CachedQuery<unknown>, write: Write): Promise<void>;
+  /** Calls `listener` whenever `query` receives data, for the lifetime of the cache. */
+  subscribeToData(query: CachedQuery<unknown>, listener: () => void): void;
   /** Deletes each stored `[name, id]` query whose id is not in `keptIds`. */
   evictStoredData(name: string, keptIds: string[]): Promise<void>;
 }
@@ -132,6 +134,13 @@ export function createResourceCache({ api, documents, userId }: Dependencies): R
     }
   }
 
+  function subscribeToData({ queryKey }: CachedQuery<unknown>, listener: () => void): void {
+    queryClient.getQueryCache().subscribe((event) => {
+      const hasNewData = event.type === 'updated' && event.action.type === 'success';
+      if (hasNewData && matchQuery({ queryKey, exact: true }, event.query)) listener();
+    });
+  }
+
   async function evictStoredData(name: string, keptIds: string[]): Promise<void> {
     const keptKeys = keptIds.map((id) => getDocumentKey([name, id]));
     const storedKeys = await documents.listKeys(getDocumentKey([name, '']));
@@ -148,6 +157,7 @@ export function createResourceCache({ api, documents, userId }: Dependencies): R
       queryClient.fetchQuery({ ...getQueryOptions(resource), staleTime }),
     storeData,
     commitWrite,
+    subscribeToData,
     evictStoredData,
   };
 }

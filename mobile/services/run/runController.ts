@@ -1,10 +1,11 @@
 import type { RunEvent } from '../../engine';
-import { sortSamples, type LocationSample } from '../../engine/tracking';
+import type { LocationSample } from '../../engine/tracking';
 import type { Unsubscribe } from '../../platform/common';
 import { logFailure } from '../logFailure';
 import { createSerialExecutor } from '../serialExecutor';
 import { createActiveRun, type ActiveRun, type ActiveRunDependencies } from './activeRun';
 import type { LoadedRun } from './loadRun';
+import { toLocationEvents } from './locationEvents';
 import { createLocationUpdates } from './locationUpdates';
 import { startMonitors, type MonitorDependencies } from './monitors';
 import { createRunRepository, type RepositoryDependencies, type RunRequest } from './runRepository';
@@ -105,9 +106,7 @@ export function createRunController(dependencies: Dependencies): RunController {
   async function handleSamples(samples: LocationSample[]): Promise<void> {
     if (!activeRun && !locationUpdates.isStopScheduled())
       await runSerially(restoreRunOrStopUpdates);
-    await activeRun?.applyEvents(
-      sortSamples(samples).map((sample) => ({ type: 'location', ...sample })),
-    );
+    await activeRun?.applyEvents(toLocationEvents(samples, platform.clock.getTimeMs()));
   }
 
   async function stopRun(): Promise<void> {

@@ -5,13 +5,33 @@ import { zCourse, zCoursePoint } from '../../api/zod.gen';
 
 const conditionsSchema = zCoursePoint.pick({ surface: true, shadePct: true, windExposure: true });
 
+type PointRow = [
+  lat: number,
+  lon: number,
+  distM: number,
+  eleM: number | null,
+  conditionIndex: number,
+];
+type ElevationRow = [distM: number, eleM: number];
+
+function isPointRow(row: unknown): row is PointRow {
+  return Array.isArray(row) && [row[0], row[1], row[2], row[3] ?? 0, row[4]].every(Number.isFinite);
+}
+
+function isElevationRow(row: unknown): row is ElevationRow {
+  return Array.isArray(row) && Number.isFinite(row[0]) && Number.isFinite(row[1]);
+}
+
+/** With `z.tuple`, validating a marathon's rows would take a quarter of the time of a restore. */
+function createTableSchema<Row>(isRow: (row: unknown) => row is Row): z.ZodType<Row[]> {
+  return z.custom<Row[]>((rows) => Array.isArray(rows) && rows.every(isRow));
+}
+
 const packedFieldsSchema = zCourse.extend({
   /** Each distinct combination once. */
   conditions: z.array(conditionsSchema),
-  /** lat, lon, distM, eleM and an index into `conditions`. */
-  points: z.array(z.tuple([z.number(), z.number(), z.number(), z.number().nullable(), z.number()])),
-  /** distM and eleM. */
-  elevation: z.array(z.tuple([z.number(), z.number()])),
+  points: createTableSchema(isPointRow),
+  elevation: createTableSchema(isElevationRow),
 });
 
 type PackedCourse = z.infer<typeof packedFieldsSchema>;

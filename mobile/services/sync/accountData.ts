@@ -75,8 +75,10 @@ export function createAccountData(
     if (write.kind === 'deleteRun') await heartRateService.cancelBackfill(write.runId);
   }
 
+  /** Also removes the details of a run that was deleted on another phone. */
   async function evictOldRunDetails(): Promise<void> {
-    const runPages = await resourceCache.readData(runListQuery);
+    const { pendingWrites } = syncQueue.store.getState();
+    const runPages = await resourceCache.readData(runListQuery, pendingWrites);
     const newestRuns = runPages ? flattenRunPages(runPages).slice(0, STORED_RUN_DETAIL_COUNT) : [];
     await resourceCache.evictStoredData(
       RUN_DETAIL_QUERY_NAME,
@@ -90,8 +92,9 @@ export function createAccountData(
     await heartRateService.uploadLateReadings();
     await Promise.allSettled(PREFETCHED_RESOURCES.map((each) => resourceCache.fetchData(each)));
     await courseCache.syncCourses();
-    await evictOldRunDetails();
   }
+
+  resourceCache.subscribeToData(runListQuery, () => void evictOldRunDetails());
 
   return { courseCache, heartRateService, resourceCache, runStorage, syncQueue, syncAccount };
 }

@@ -6,7 +6,10 @@ import { useServices } from '../../../hooks/useServices';
 import { ChipRow } from './ControlRows';
 
 /** The accounts that the server's dev entry seeds. */
-const TEST_EMAILS = ['runner@example.com', 'supporter@example.com'];
+const TEST_EMAILS = {
+  'Test Runner': 'runner@example.com',
+  'Test Supporter': 'supporter@example.com',
+};
 const TEST_PASSWORD = 'milecall-dev';
 
 export function TestLogins({ onSignedIn }: { onSignedIn: () => void }): ReactElement {
@@ -19,8 +22,8 @@ export function TestLogins({ onSignedIn }: { onSignedIn: () => void }): ReactEle
   return (
     <>
       <ChipRow label="Sign in as">
-        {TEST_EMAILS.map((email) => (
-          <Chip key={email} icon="person" label={email} onPress={() => signIn.mutate(email)} />
+        {Object.entries(TEST_EMAILS).map(([name, email]) => (
+          <Chip key={email} icon="person" label={name} onPress={() => signIn.mutate(email)} />
         ))}
       </ChipRow>
       {signIn.error && (
