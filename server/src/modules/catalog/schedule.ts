@@ -5,7 +5,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { Race } from '../races/schemas.js';
 import { WEEKDAYS, type DateRule, type Schedule } from './schemas.js';
 
-export type Edition = Pick<Race, 'date' | 'isDateExpected' | 'startsAt' | 'timeZone'>;
+type Edition = Pick<Race, 'date' | 'isDateExpected' | 'startsAt' | 'timeZone'>;
 
 function formatDate(date: Date): string {
   return formatISO(date, { representation: 'date' });
@@ -28,7 +28,7 @@ export function getYear(date: string): number {
   return new Date(date).getUTCFullYear();
 }
 
-export function getStartInstant(date: string, startTime: string, timeZone: string): string {
+function getStartInstant(date: string, startTime: string, timeZone: string): string {
   return new Date(+parseISO(`${date}T${startTime}`, { in: tz(timeZone) })).toISOString();
 }
 

@@ -3,10 +3,8 @@ import type { Database } from '../../db/client.js';
 import { courseCorrections, courseObservations } from '../../db/schema/course-accuracy.js';
 import { getSharedCourse, getSharedRoute } from '../races/public-races.js';
 import { collectObservations, listPendingRaceDays, type RaceDay } from './collection.js';
-import { detectCorrections, type Correction } from './detection.js';
+import { detectCorrections, SAME_CORRECTION_TOLERANCE_M, type Correction } from './detection.js';
 import { MIN_RUN_COUNT } from './observations.js';
-
-const SAME_CORRECTION_TOLERANCE_M = 200;
 
 function isSameCorrection(a: Correction, b: Correction): boolean {
   const gapM = Math.max(a.startDistM, b.startDistM) - Math.min(a.endDistM, b.endDistM);

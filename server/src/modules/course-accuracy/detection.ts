@@ -7,6 +7,8 @@ import { getClamped, sortByDistance, sumValues } from '../courses/series.js';
 import { isStation } from '../courses/waypoints.js';
 import { MIN_RUN_COUNT, OBSERVATION_SPACING_M, type Observation } from './observations.js';
 
+export const SAME_CORRECTION_TOLERANCE_M = 200;
+
 /** Wider than a road, so that runners on the far curb are not an offset. */
 const MIN_OFFSET_M = 20;
 const MIN_OFFSET_LENGTH_M = 150;

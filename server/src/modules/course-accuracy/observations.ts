@@ -1,4 +1,5 @@
-import { findPasses, getPositionAt } from '../courses/polyline.js';
+import type { LatLon } from '../../http/fields.js';
+import { getPositionAt, projectToPlane, type Pass } from '../courses/polyline.js';
 import type { Route, RoutePoint } from '../courses/route.js';
 import {
   findMinBy,
@@ -62,13 +63,40 @@ function snapToGrid(degrees: number): number {
   return roundTo(Math.round(degrees / GRID_STEP_DEG) * GRID_STEP_DEG, 5);
 }
 
-function observeAt(track: TrackPoint[], route: Route, distM: number): Observation | undefined {
-  const passes = findPasses(
-    sliceTrack(track, distM, MAX_DISTANCE_ERROR_M),
-    getPositionAt(route.points, distM),
-    MAX_OFFSET_M,
+/** Finds where the track crosses, in the direction of the race, the route's normal at distM. */
+function findCrossings(track: TrackPoint[], route: Route, distM: number): Pass[] {
+  const getRoutePosition = (deltaM: number): LatLon => getPositionAt(route.points, distM + deltaM);
+  const direction = getClamped(
+    projectToPlane([-TRACK_SPACING_M, TRACK_SPACING_M].map(getRoutePosition)),
+    1,
   );
-  const pass = findMinBy(passes, (candidate) => Math.abs(candidate.distM - distM));
+  const headingRad = Math.atan2(direction.y, direction.x);
+  const [cos, sin] = [Math.cos(headingRad), Math.sin(headingRad)];
+  const points = projectToPlane([getRoutePosition(0), ...track])
+    .slice(1)
+    .map(({ x, y }, index) => ({
+      distM: getClamped(track, index).distM,
+      aheadM: x * cos + y * sin,
+      sideM: y * cos - x * sin,
+    }));
+  return points.flatMap((to, index) => {
+    const from = getClamped(points, index - 1);
+    if (from.aheadM >= 0 || to.aheadM < 0) return [];
+    const fraction = from.aheadM / (from.aheadM - to.aheadM);
+    return {
+      distM: from.distM + (to.distM - from.distM) * fraction,
+      offsetM: Math.abs(from.sideM + (to.sideM - from.sideM) * fraction),
+    };
+  });
+}
+
+function observeAt(track: TrackPoint[], route: Route, distM: number): Observation | undefined {
+  const crossings = findCrossings(sliceTrack(track, distM, MAX_DISTANCE_ERROR_M), route, distM);
+  const pass = findMinBy(
+    crossings.filter(({ offsetM }) => offsetM <= MAX_OFFSET_M),
+    (crossing) =>
+      crossing.offsetM / MAX_OFFSET_M + Math.abs(crossing.distM - distM) / MAX_DISTANCE_ERROR_M,
+  );
   if (!pass) return undefined;
   const steps = listSteps(sliceTrack(track, pass.distM, OBSERVATION_SPACING_M / 2));
   if (steps.some(({ lengthM }) => lengthM > MAX_TRACK_GAP_M)) return undefined;

@@ -2,11 +2,9 @@ import { getPositionAt } from '../courses/polyline.js';
 import type { Route, RoutePoint } from '../courses/route.js';
 import { sortByDistance } from '../courses/series.js';
 import { findTurns } from '../courses/turns.js';
-import { createStation, isSameStation, isStation } from '../courses/waypoints.js';
-import type { Correction } from './detection.js';
+import { createStation, isSameStation } from '../courses/waypoints.js';
+import { SAME_CORRECTION_TOLERANCE_M, type Correction } from './detection.js';
 import { OBSERVATION_SPACING_M } from './observations.js';
-
-const SAME_STATION_TOLERANCE_M = 200;
 
 /** Distances stay as they are, because the course is certified; only positions move. */
 function shiftSegment(route: Route, correction: Correction): Route {
@@ -27,15 +25,20 @@ function shiftSegment(route: Route, correction: Correction): Route {
     (poi) => poi.kind !== 'turn' || !isInSegment(poi, OBSERVATION_SPACING_M),
   );
   const newTurns = findTurns(points).filter((turn) => isInSegment(turn, OBSERVATION_SPACING_M));
-  return { ...route, points, pois: sortByDistance([...keptPois.map(movePoint), ...newTurns]) };
+  return {
+    ...route,
+    points,
+    pois: sortByDistance([...keptPois.map(movePoint), ...newTurns]),
+    observedStations: route.observedStations?.map(movePoint),
+  };
 }
 
 function addStation(route: Route, correction: Correction): Route {
   const station = createStation(route.points, 'water', correction.startDistM);
-  const otherPois = route.pois.filter(
-    (poi) => !(isStation(poi) && isSameStation(poi, station, SAME_STATION_TOLERANCE_M)),
+  const otherStations = (route.observedStations ?? []).filter(
+    (other) => !isSameStation(other, station, SAME_CORRECTION_TOLERANCE_M),
   );
-  return { ...route, pois: sortByDistance([...otherPois, station]) };
+  return { ...route, observedStations: [...otherStations, station] };
 }
 
 export function editRoute(route: Route, correction: Correction): Route {

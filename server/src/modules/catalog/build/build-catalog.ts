@@ -15,7 +15,7 @@ import { buildTerrainLayers } from './terrain.js';
 
 const UNTRUSTWORTHY_ROUTE_PATTERN = /\bCHECK\b|course may have changed/;
 
-export interface BuildReport {
+interface BuildReport {
   writtenCount: number;
   /** One line for each race, with the reason. */
   skipped: string[];
