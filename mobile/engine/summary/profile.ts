@@ -3,6 +3,7 @@ import { getMean, roundTo } from '../../lib/math';
 import { getPaceSecPerKm } from '../../lib/units';
 import { getElevationAt } from '../course/lookup';
 import type { RunSample } from '../tracking';
+import { MAX_GRACE_PERIOD_MS } from '../tracking/track';
 import type { RecordedRun } from './recordedRun';
 
 const MAX_PROFILE_POINT_COUNT = 240;
@@ -59,17 +60,21 @@ function groupByInterval({ state, samples }: RecordedRun, count: number): Interv
     movingM: 0,
     movingSec: 0,
   }));
-  samples.forEach((sample, sampleIndex) => {
+  let nextPauseMs = Infinity;
+  for (let sampleIndex = samples.length - 1; sampleIndex >= 0 && count > 0; sampleIndex--) {
+    const sample = samples[sampleIndex]!;
     const index = Math.floor((sample.distanceM / state.distanceM) * count);
-    const interval = intervals[Math.min(index, count - 1)];
-    if (!interval) return;
+    const interval = intervals[Math.min(index, count - 1)]!;
     interval.samples.push(sample);
+
+    // The samples of the grace period before a pause are marked as moving, but are part of it.
+    if (!sample.moving) nextPauseMs = sample.timestampMs;
     const previous = samples[sampleIndex - 1];
-    if (previous?.moving && sample.moving) {
+    if (previous?.moving && nextPauseMs - sample.timestampMs > MAX_GRACE_PERIOD_MS) {
       interval.movingM += sample.distanceM - previous.distanceM;
       interval.movingSec += sample.timerSec - previous.timerSec;
     }
-  });
+  }
   return intervals;
 }
 

@@ -1,4 +1,4 @@
-import { METERS_PER_UNIT, type Units } from '../../lib/units';
+import { METERS_PER_UNIT, SEC_PER_DAY, type Units } from '../../lib/units';
 import { createStartGoal, getPlannedDurationSec, type Goal, type PacePlan } from '../pacing/plan';
 import type { SplitRules } from '../pacing/splits';
 import { getElapsedTimeSec } from './clock';
@@ -8,6 +8,7 @@ import type { TrackingState } from './state';
 import type { TrackingDraft } from './types';
 
 const MIN_PLAN_DISTANCE_M = 100;
+const MAX_GOAL_TIME_SEC = 7 * SEC_PER_DAY;
 
 export function getPacePlan(
   state: TrackingState,
@@ -46,7 +47,7 @@ export function getSplitRules(state: TrackingState, context: RunContext, units: 
 function isReachable(goal: Goal, raceDistanceM: number): boolean {
   const remainingM = raceDistanceM - goal.startDistM;
   return (
-    Number.isFinite(goal.timeSec) &&
+    goal.timeSec <= MAX_GOAL_TIME_SEC &&
     remainingM >= MIN_PLAN_DISTANCE_M &&
     remainingM <= MAX_SPEED_MPS * (goal.timeSec - goal.startElapsedSec)
   );

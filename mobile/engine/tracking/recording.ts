@@ -11,15 +11,15 @@ import type { TrackingDraft } from './types';
 const STALE_SPLIT_AGE_SEC = 30;
 
 /**
- * Emits the sample to store. Splits come from the same rounded totals that the sample carries,
+ * Emits the sample to store. Splits come from its totals, rounded to tenths as storage keeps them,
  * so the summary finds exactly the splits that were spoken.
  */
 export function recordSample(draft: TrackingDraft, fix: Fix): void {
   const { state } = draft;
   const { course } = draft.context;
   const totals = {
-    distanceM: roundTo(state.distanceM, 2),
-    timerSec: roundTo(getTimerSec(state, fix.timestampMs), 3),
+    distanceM: roundTo(state.distanceM, 1),
+    timerSec: roundTo(getTimerSec(state, fix.timestampMs), 1),
   };
   recordSplits(draft, totals, 'km');
   recordSplits(draft, totals, 'mi');

@@ -60,7 +60,7 @@ function parseFix(sample: LocationSample): Fix | null {
   const isValidPosition = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
   if (!isValidPosition || (sample.accuracyM ?? 0) > MAX_SAMPLE_ACCURACY_M) return null;
   return {
-    timestampMs,
+    timestampMs: Math.round(timestampMs),
     lat,
     lon,
     accuracyM: keepInRange(sample.accuracyM, 0, MAX_SAMPLE_ACCURACY_M),

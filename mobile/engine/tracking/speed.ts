@@ -5,12 +5,13 @@ import { getDurationSec } from '../../lib/units';
 
 const HISTORY_INTERVAL_MS = 5000;
 const MIN_WINDOW_MS = 8000;
-const SHORT_WINDOW_MS = 33_000;
-const LONG_WINDOW_MS = 90_000;
-/** Per meter of noise: a smaller difference between the two windows is noise, a larger is real. */
-const NOISE_DIFFERENCE_MPS = 0.3;
-const REAL_DIFFERENCE_MPS = 0.9;
-const MIN_NOISE_M = 0.15;
+const SHORT_WINDOW_MS = 36_000;
+const LONG_WINDOW_MS = 150_000;
+/** A smaller difference between the two windows is noise; a larger one is a change of pace. */
+const NOISE_DIFFERENCE_MPS = 0.1;
+const REAL_DIFFERENCE_MPS = 0.3;
+/** Above this noise, both differences grow in proportion. */
+const NORMAL_NOISE_M = 1;
 const REPORTED_SPEED_TIME_CONSTANT_SEC = 10;
 const REPORTED_SPEED_TIMEOUT_MS = 5000;
 
@@ -69,7 +70,7 @@ export function estimateSpeedMps(
   );
   const longSpeedMps = getMeanSpeedMps(oldest, current);
   const shortSpeedMps = getMeanSpeedMps(shortStart ?? oldest, current);
-  const difference = Math.abs(shortSpeedMps - longSpeedMps) / Math.max(noiseM, MIN_NOISE_M);
+  const difference = Math.abs(shortSpeedMps - longSpeedMps) / Math.max(noiseM / NORMAL_NOISE_M, 1);
   const weight = getFraction(NOISE_DIFFERENCE_MPS, REAL_DIFFERENCE_MPS, difference);
   return interpolate(longSpeedMps, shortSpeedMps, weight);
 }

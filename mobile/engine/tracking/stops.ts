@@ -19,16 +19,19 @@ export function isStationary({ points, noiseM }: Track): boolean {
   const newest = points[points.length - 1]!;
   if (newest.timestampMs - oldest.timestampMs <= getGracePeriodMs(noiseM)) return false;
 
-  const driftM = DRIFT_PER_NOISE_M * noiseM;
-  const isWithinReach = (point: TrackPoint, untilMs: number): boolean =>
-    getPlanarDistanceM(oldest, point) <
-    Math.max(STOP_SPEED_MPS * getDurationSec(oldest.timestampMs, untilMs), driftM);
-  // Checking the first step alone keeps the last strides out of the grace period.
-  const second = points[1]!;
-  return (
-    isWithinReach(second, second.timestampMs) &&
-    points.every((point) => isWithinReach(point, newest.timestampMs))
-  );
+  const getReachM = (from: TrackPoint, to: TrackPoint): number =>
+    Math.max(
+      STOP_SPEED_MPS * getDurationSec(from.timestampMs, to.timestampMs),
+      DRIFT_PER_NOISE_M * noiseM,
+    );
+  const isSlowStep = (from: TrackPoint, to: TrackPoint): boolean =>
+    getPlanarDistanceM(from, to) < getReachM(from, to);
+  // A stride at either end fits within the radius, but is not part of the stop.
+  if (!isSlowStep(oldest, points[1]!) || !isSlowStep(points[points.length - 2]!, newest))
+    return false;
+
+  const radiusM = getReachM(oldest, newest);
+  return points.every((point) => getPlanarDistanceM(oldest, point) < radiusM);
 }
 
 /** Whether a signal gap ended where it began. */

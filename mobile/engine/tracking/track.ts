@@ -6,7 +6,7 @@ import { getDurationSec } from '../../lib/units';
 
 const GRACE_PERIOD_MS = 10_000;
 const GRACE_PERIOD_PER_NOISE_MS = 4000;
-const MAX_GRACE_PERIOD_MS = 25_000;
+export const MAX_GRACE_PERIOD_MS = 25_000;
 /** A longer interval between fixes is a signal gap. */
 export const SIGNAL_TIMEOUT_MS = 20_000;
 const INITIAL_NOISE_M = 0.3;

@@ -1,0 +1,132 @@
+import { trackRun } from '../../dev/simulation/trackRun';
+import { offsetPosition } from '../../lib/geo';
+import { buildCourse, buildLapCourse, buildOutAndBackCourse } from '../../test/fixtures/courses';
+import {
+  expectNear,
+  getMaxPositionErrorM,
+  getTransitions,
+  simulatePhases,
+  STRAIGHT_COURSE,
+} from '../../test/fixtures/tracking';
+
+/** Runs at 4 m/s through corners given as [east, north] in meters. */
+function simulatePath(...corners: [number, number][]) {
+  const { points, distanceM } = buildCourse({ path: corners.map(([x, y]) => ({ x, y })) });
+  return simulatePhases([{ speedMps: 4, untilDistM: distanceM }], { points, noiseSigmaM: 3 });
+}
+
+describe('course matching', () => {
+  it('puts splits and the finish at the course marks when GPS reads 3% long', () => {
+    const course = buildCourse({
+      path: [
+        { x: 0, y: 0 },
+        { x: 0, y: 3090 },
+      ],
+      distanceM: 3000,
+    });
+    const run = trackRun(simulatePath([0, 0], [0, 3200]), { course });
+
+    expectNear(getTransitions(run, 'split')[0]!.split.durationSec, 1030 / 4, 2);
+    expectNear(run.progress.elapsedTimeSec, 3090 / 4, 2);
+    expect(run.progress.distanceM).toBe(3000);
+  });
+
+  it('stays on course through a 40 m drift', () => {
+    const samples = simulatePath([0, 0], [0, 2000]).map((sample) => ({
+      ...sample,
+      ...offsetPosition(sample, { x: Math.min(sample.trueDistM / 10, 40), y: 0 }),
+    }));
+    const run = trackRun(samples, { course: STRAIGHT_COURSE });
+
+    expect(getTransitions(run, 'offCourse')).toEqual([]);
+    expect(getMaxPositionErrorM(run, samples)).toBeLessThan(15);
+  });
+
+  describe.each([
+    ['laps', buildLapCourse()],
+    ['opposite legs 8 m apart', buildOutAndBackCourse()],
+  ])('on a course with %s', (_, course) => {
+    const { points, distanceM } = course;
+
+    it.each([
+      [3, 25],
+      [20, 100],
+    ])('keeps the right leg in %s m of noise, within %s m', (noiseSigmaM, maxErrorM) => {
+      const samples = simulatePhases([{ speedMps: 4, untilDistM: distanceM }], {
+        points,
+        noiseSigmaM,
+      });
+
+      expect(getMaxPositionErrorM(trackRun(samples, { course }), samples)).toBeLessThan(maxErrorM);
+    });
+
+    it.each([2.5, 4, 5])(
+      'finds the right leg after 10 min without samples at %s m/s',
+      (speedMps) => {
+        const phases = [
+          { speedMps: 4, untilDistM: 800 },
+          { speedMps, durationSec: 600, hasSignal: false },
+          { speedMps, durationSec: 15 },
+        ];
+        const samples = simulatePhases(phases, { points, noiseSigmaM: 3 });
+
+        expectNear(trackRun(samples, { course }).progress.distanceM, samples.at(-1)!.trueDistM, 15);
+      },
+    );
+  });
+
+  it('follows a turnaround that is 150 m earlier than the route', () => {
+    const samples = simulatePath([0, 0], [0, 2346], [8, 2346], [8, 1500]);
+
+    expectNear(trackRun(samples, { course: buildOutAndBackCourse() }).progress.distanceM, 3500, 15);
+  });
+
+  it('does not count going back for a dropped glove', () => {
+    const samples = simulatePath([0, 0], [0, 1500], [0, 1400], [0, 1800]);
+
+    expectNear(trackRun(samples, { course: buildOutAndBackCourse() }).progress.distanceM, 1800, 15);
+  });
+});
+
+describe('a changed course', () => {
+  const course = buildCourse({ pois: [{ kind: 'turn', distM: 9000 }] });
+  const detour = trackRun(
+    simulatePath([0, 0], [0, 1200], [300, 1200], [300, 2000], [0, 2000], [0, 4000]),
+    { course },
+  );
+  const inDetour = detour.history[2200 / 4]!;
+
+  it('is reported once on leaving and once on returning', () => {
+    expect(detour.transitions.filter(({ type }) => type !== 'split')).toEqual([
+      { type: 'offCourse' },
+      { type: 'backOnCourse' },
+    ]);
+  });
+
+  it('is measured by GPS', () => {
+    expectNear(inDetour.distanceM, 2200, 30);
+  });
+
+  it('has no next turn', () => {
+    expect(inDetour).toMatchObject({ isOffCourse: true, isOnRoute: false, nextTurn: null });
+  });
+
+  it('is matched again on return', () => {
+    expect(detour.progress.isOnRoute).toBe(true);
+    expectNear(detour.progress.distanceM, 4000, 15);
+  });
+
+  it('never moves the distance backwards', () => {
+    const distancesM = detour.history.map(({ distanceM }) => distanceM);
+
+    expect(distancesM).toEqual([...distancesM].sort((a, b) => a - b));
+  });
+
+  it('keeps the GPS distance, without turns, on a street that the route reaches 2 km later', () => {
+    const { progress } = trackRun(simulatePath([0, 2000], [0, 5000]), { course });
+
+    expect(progress).toMatchObject({ isOffCourse: false, nextTurn: null });
+    expectNear(progress.distanceM, 3000, 30);
+    expectNear(progress.courseDistanceM, 5000, 15);
+  });
+});

@@ -1,0 +1,41 @@
+import { measureDistanceErrorPct, simulateNoisyRace } from '../../dev/bench/simulatedAccuracy';
+import { trackRun } from '../../dev/simulation/trackRun';
+import { buildCourse, buildLapCourse } from '../../test/fixtures/courses';
+import { expectNear, simulatePhases } from '../../test/fixtures/tracking';
+
+describe('distance without a route', () => {
+  it('does not cut corners', () => {
+    const { points } = buildLapCourse();
+    const run = trackRun(simulatePhases([{ speedMps: 4, untilDistM: 2000 }], { points }));
+
+    expectNear(run.progress.distanceM, 2000, 10);
+  });
+
+  it('measures a turnaround on the spot', () => {
+    const samples = simulatePhases([
+      { speedMps: 3, untilDistM: 300 },
+      { speedMps: -3, untilDistM: 0 },
+    ]);
+
+    expect(trackRun(samples).progress.distanceM).toBeCloseTo(600, 0);
+  });
+
+  it('measures a long bend within 1%', () => {
+    const path = Array.from({ length: 100 }, (_, index) => ({
+      x: 100 * Math.cos(index / 10),
+      y: 100 * Math.sin(index / 10),
+    }));
+    const { points } = buildCourse({ path });
+    const run = trackRun(simulatePhases([{ speedMps: 3, untilDistM: 900 }], { points }));
+
+    expectNear(run.progress.distanceM, 900, 9);
+  });
+
+  it('has less than half the error of summing samples 10 m apart', () => {
+    const { engine, baseline } = measureDistanceErrorPct(
+      simulateNoisyRace(buildCourse().points, 1),
+    );
+
+    expect(engine).toBeLessThan(baseline / 2);
+  });
+});

@@ -1,0 +1,156 @@
+import { trackRun } from '../../dev/simulation/trackRun';
+import { buildCourse, buildLapCourse, buildOutlineCourse } from '../../test/fixtures/courses';
+import {
+  expectNear,
+  getTimestampMs,
+  getTransitions,
+  mergeEvents,
+  simulatePhases,
+} from '../../test/fixtures/tracking';
+
+const course = buildCourse({ distanceM: 3000 });
+const IN_CORRAL = { course, tapsStart: false };
+
+describe('start line', () => {
+  it('gives the distance to the line in the corral', () => {
+    const run = trackRun(simulatePhases([], { startDistM: -120 }), IN_CORRAL);
+
+    expect(run.progress.distanceToStartM).toBeCloseTo(120, 0);
+  });
+
+  it('starts the run at the time of a forward crossing', () => {
+    const run = trackRun(
+      simulatePhases([{ speedMps: 3, durationSec: 40 }], { startDistM: -60 }),
+      IN_CORRAL,
+    );
+
+    expect(run.transitions).toEqual([{ type: 'started', cause: 'startLine' }]);
+    expect(run.progress.startedAtMs).toBe(getTimestampMs(20));
+    expect(run.progress.distanceM).toBeCloseTo(60, 0);
+  });
+
+  it('does not start at a backward crossing', () => {
+    const samples = simulatePhases([{ speedMps: -3, durationSec: 40 }], { startDistM: 60 });
+
+    expect(trackRun(samples, IN_CORRAL).progress.state).toBe('corral');
+  });
+
+  it('does not start from GPS drift on the line', () => {
+    const samples = simulatePhases([{ speedMps: 0, durationSec: 900 }], {
+      startDistM: -1,
+      noiseSigmaM: 3,
+    });
+
+    expect(trackRun(samples, IN_CORRAL).progress.state).toBe('corral');
+  });
+
+  it('does not start on a parallel street', () => {
+    const { points } = buildCourse({
+      path: [
+        { x: 120, y: -100 },
+        { x: 120, y: 500 },
+      ],
+    });
+
+    expect(
+      trackRun(simulatePhases([{ speedMps: 3, durationSec: 90 }], { points }), IN_CORRAL).progress
+        .state,
+    ).toBe('corral');
+  });
+
+  it('restarts the clock after a warm-up across the line', () => {
+    const phases = [
+      { speedMps: 4, untilDistM: 800 },
+      { speedMps: -4, untilDistM: -400 },
+      { speedMps: 0, durationSec: 100 },
+      { speedMps: 4, untilDistM: 200 },
+    ];
+    const run = trackRun(simulatePhases(phases, { startDistM: -40 }), IN_CORRAL);
+
+    expect(getTransitions(run, 'restarted')).toHaveLength(1);
+    expect(run.progress.elapsedTimeSec).toBeCloseTo(50, 0);
+    expect(run.progress.distanceM).toBeCloseTo(200, 0);
+  });
+
+  it('restarts the clock, with no off-course notice, when Start was tapped early', () => {
+    const run = trackRun(simulatePhases([{ speedMps: 2, untilDistM: 100 }], { startDistM: -600 }), {
+      course,
+    });
+
+    expect(run.transitions).toEqual([{ type: 'restarted' }]);
+    expect(run.progress.elapsedTimeSec).toBeCloseTo(50, 0);
+  });
+
+  it('keeps the clock when Start is tapped at the line', () => {
+    expect(
+      trackRun(simulatePhases([{ speedMps: 3, durationSec: 30 }], { startDistM: -3 }), { course })
+        .transitions,
+    ).toEqual([]);
+  });
+
+  it('does not restart after 1 km of progress', () => {
+    const samples = simulatePhases([
+      { speedMps: 5, untilDistM: 1100 },
+      { speedMps: -5, untilDistM: -50 },
+      { speedMps: 5, untilDistM: 100 },
+    ]);
+
+    expect(getTransitions(trackRun(samples, { course }), 'restarted')).toEqual([]);
+  });
+
+  it('does not restart on a route that opens with a short lap', () => {
+    const corners = [
+      [0, 0],
+      [0, 100],
+      [100, 100],
+      [100, -100],
+      [0, -100],
+      [0, 2000],
+    ] as const;
+    const lapCourse = buildCourse({ path: corners.map(([x, y]) => ({ x, y })) });
+    const samples = simulatePhases([{ speedMps: 4, untilDistM: 800 }], {
+      points: lapCourse.points,
+    });
+
+    expect(getTransitions(trackRun(samples, { course: lapCourse }), 'restarted')).toEqual([]);
+  });
+});
+
+describe('finish line', () => {
+  const pastTheFinish = simulatePhases([{ speedMps: 4, untilDistM: 3100 }]);
+
+  it.each([
+    ['route', course],
+    ['outline', buildOutlineCourse({ distanceM: 3000 })],
+  ])('finishes at the line of a course with %s geometry', (_, finishCourse) => {
+    const run = trackRun(pastTheFinish, { course: finishCourse });
+
+    expect(getTransitions(run, 'finished')).toEqual([
+      { type: 'finished', cause: 'finishLine', isComplete: true },
+    ]);
+    expect(run.progress.distanceM).toBe(3000);
+    expectNear(run.progress.elapsedTimeSec, 750, 0.5);
+  });
+
+  it('does not finish when an earlier lap passes the line', () => {
+    const lapCourse = buildLapCourse();
+    const samples = simulatePhases([{ speedMps: 5, untilDistM: 4200 }], {
+      points: lapCourse.points,
+    });
+
+    expect(trackRun(samples, { course: lapCourse }).progress.state).toBe('running');
+  });
+
+  it.each([
+    [2920, false],
+    [2960, true],
+  ])(
+    'sets isComplete for a race ended by hand at %s of 3,000 m to %s',
+    (untilDistM, isComplete) => {
+      const finish = { type: 'finish', timestampMs: getTimestampMs(untilDistM / 4) } as const;
+      const run = trackRun(mergeEvents(pastTheFinish, finish), { course });
+
+      expect(run.progress).toMatchObject({ state: 'finished', isComplete });
+    },
+  );
+});
