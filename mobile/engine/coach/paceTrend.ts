@@ -1,10 +1,12 @@
-import { getDurationSec, getPaceSecPerKm } from '../../lib/units';
+import { getDurationSec, getPaceSecPerKm, METERS_PER_KM } from '../../lib/units';
 import type { RunProgress } from '../tracking';
 import { isOnClimb, isWalkBreak, type Situation } from './situation';
 import type { PaceTrend } from './state';
 
 const DRIFT_TOLERANCE_RATIO = 0.03;
 const MIN_TREND_DURATION_SEC = 60;
+/** GPS error alone can put a minute of running this far off the plan, which is more than 3%. */
+const MIN_MEASURABLE_DRIFT_M = 14;
 
 /** A run/walk runner is never at the planned pace, so only their splits are compared with it. */
 export function canJudgePace(progress: RunProgress): boolean {
@@ -39,7 +41,11 @@ export function getSustainedTrend({ coach, nowMs, progress }: Situation): PaceTr
   if (!trend || !progress.plannedPaceSecPerKm) return null;
   const durationSec = getDurationSec(trend.startedAtMs, nowMs);
   if (durationSec < MIN_TREND_DURATION_SEC) return null;
-  const meanPaceSecPerKm = getPaceSecPerKm(progress.distanceM - trend.startDistanceM, durationSec);
-  const isConfirmed = classifyPace(meanPaceSecPerKm, progress.plannedPaceSecPerKm) === trend.kind;
-  return isConfirmed ? trend.kind : null;
+  const coveredM = progress.distanceM - trend.startDistanceM;
+  const plannedM = (durationSec / progress.plannedPaceSecPerKm) * METERS_PER_KM;
+  const measuredKind =
+    Math.abs(coveredM - plannedM) < MIN_MEASURABLE_DRIFT_M
+      ? 'pace_steady'
+      : classifyPace(getPaceSecPerKm(coveredM, durationSec), progress.plannedPaceSecPerKm);
+  return measuredKind === trend.kind ? trend.kind : null;
 }

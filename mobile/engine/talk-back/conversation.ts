@@ -23,8 +23,10 @@ const DISCOMFORT_PATTERN = createPhrasePattern(
   'cramp\\w*|stitch|blisters?|chaf\\w+|hurt|sore|ach(es?|ing)',
 );
 
-/** A remark about the body that the parser did not understand is never answered with a joke. */
-const BODILY_PATTERN = createPhrasePattern(`(i|im) (\\w+ )?feel|my ${BODY_PART}`);
+/** A remark about the runner's own state that the parser did not understand is never answered with a joke. */
+const BODILY_PATTERN = createPhrasePattern(
+  `(i|im) (\\w+ )?feel|^(im|ive|i (cant|keep|think i))|my ${BODY_PART}`,
+);
 const CAUTION_REPLY: Reply = {
   fact: 'Go gently. If you feel unwell, stop and find medical staff.',
 };
