@@ -19,8 +19,8 @@ export function yieldToEventLoop(): Promise<unknown> {
 export function createFakeNetwork(device: FakeDevice, sendRequest: typeof fetch): FakeNetwork {
   const pendingRequests = new Set<Promise<Response>>();
 
-  async function downloadResponse(...parameters: Parameters<typeof fetch>): Promise<Response> {
-    const response = await sendRequest(...parameters);
+  async function downloadResponse(input: RequestInfo | URL, init?: RequestInit): Promise<Response> {
+    const response = await sendRequest(input, init);
     await response.clone().text();
     return response;
   }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Course, Race, RaceDetail } from '../../api/types.gen';
+import type { Course, Race } from '../../api/types.gen';
 import type { MapRenderer } from '../../platform/map';
 import { createCourseStore, type CourseStore } from '../../stores/courseStore';
 import { logFailure } from '../logFailure';
