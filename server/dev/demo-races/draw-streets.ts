@@ -41,5 +41,8 @@ export function drawStreets({ legs, distanceM, gridBearingDeg }: DemoRace): Stre
       })),
     ),
   ];
-  return addDistances(drawAtScale(distanceM / measureLengthM(drawAtScale(1))));
+  const positions = drawAtScale(distanceM / measureLengthM(drawAtScale(1)));
+  // The projection changes the length slightly, and the last point must be at distanceM.
+  const correction = distanceM / measureLengthM(positions);
+  return addDistances(positions).map((point) => ({ ...point, distM: point.distM * correction }));
 }

@@ -23,7 +23,7 @@ describe('turns', () => {
     ['a left corner', '0,0 0,1000 -1000,1000', ['left']],
     ['a right and a left 80 m apart', '0,0 0,1000 80,1000 80,2000', ['right', 'left']],
     ['two rights around a block', '0,0 0,1000 90,1000 90,0', ['right', 'right']],
-    ['one turn in a wide intersection', '0,0 0,1000 32,1045 972,1387', ['right']],
+    ['one turn in a wide intersection', '0,0 0,1000 17,1030 883,1530', ['right']],
     ['a turnaround', '0,0 0,1000 0,0', ['u-turn']],
     ['two laps of a straight road', '0,0 0,1000 0,0 0,1000 0,0', ['u-turn', 'u-turn', 'u-turn']],
     ['a turnaround across a median', '0,0 0,1000 15,1000 15,0', ['u-turn']],

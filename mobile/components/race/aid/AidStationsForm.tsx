@@ -55,7 +55,9 @@ export function AidStationsForm({ race, course }: RaceDetail): ReactElement {
 
   function confirmStations(): void {
     setIsSubmitted(true);
-    if (water.errorMessage || toilets.errorMessage) return;
+    const errorMessage = water.errorMessage ?? toilets.errorMessage;
+    // On a small phone the field with the error can be off screen.
+    if (errorMessage) return showToast(errorMessage, 'error');
     confirmation.mutate([...water.stations, ...toilets.stations], {
       onSuccess: () => closeScreen('Stations confirmed'),
     });

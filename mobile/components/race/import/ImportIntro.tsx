@@ -40,7 +40,7 @@ export function ImportIntro({ detail, onChooseFile }: ImportIntroProps): ReactEl
       <Card style={styles.formats}>
         <IconDisc name="document-attach" size={56} color={colors.primary} />
         <Text variant="headline" align="center">
-          GPX, KML, KMZ, GeoJSON, TCX or FIT
+          GPX, KML, KMZ, GeoJSON, TCX, FIT
         </Text>
         <Text variant="caption" align="center">
           Download it from the course page of the race, or export it from Strava, Garmin Connect or
