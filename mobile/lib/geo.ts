@@ -15,6 +15,11 @@ export function createLocalProjection(origin: LatLon): (position: LatLon) => Vec
   return ({ lat, lon }) => ({ x: (lon - origin.lon) * kx, y: (lat - origin.lat) * ky });
 }
 
+/** False for NaN too. */
+export function isValidPosition({ lat, lon }: LatLon): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+}
+
 export function getDistanceM(from: LatLon, to: LatLon): number {
   const ruler = new CheapRuler((from.lat + to.lat) / 2, 'meters');
   return ruler.distance([from.lon, from.lat], [to.lon, to.lat]);

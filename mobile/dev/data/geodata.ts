@@ -17,7 +17,7 @@ const routeEntrySchema = z.object({
   raceSlug: z.string(),
   distanceM: z.number(),
 });
-export type RouteEntry = z.infer<typeof routeEntrySchema>;
+type RouteEntry = z.infer<typeof routeEntrySchema>;
 
 const traceEntrySchema = z.object({
   file: z.string(),

@@ -1,9 +1,11 @@
 import { findInterval } from '../../engine/course/lookup';
 import type { RaceHistory } from '../../engine/pacing/slowdown';
 import { interpolate } from '../../lib/math';
-import { readNumber, readTable } from './readTable';
+import { parseNumber, readNumber, readTable, type Table } from './readTable';
 
-const CHECKPOINT_PATTERN = /^\d+([.,]\d{1,2})?$/;
+/** Other columns, such as a bib number, have a name and are ignored. */
+const CHECKPOINT_PATTERN = /^\p{Nd}/u;
+const MIN_CHECKPOINT_M = 100;
 
 export interface Passing {
   distM: number;
@@ -27,12 +29,7 @@ export function readSplits(path: string): RaceSplits {
     description: 'checkpoint distances in meters',
     isHeader: (cells) => cells.filter((cell) => CHECKPOINT_PATTERN.test(cell)).length >= 2,
   });
-  const columns = table.header
-    .flatMap((cell, index) =>
-      CHECKPOINT_PATTERN.test(cell) ? { index, distM: Number(cell.replace(',', '.')) } : [],
-    )
-    .filter(({ distM }) => distM > 0)
-    .sort((a, b) => a.distM - b.distM);
+  const columns = listCheckpointColumns(table);
   const checkpointsM = columns.map(({ distM }) => distM);
   const repeatedM = checkpointsM.find((distM, index) => distM === checkpointsM[index - 1]);
   if (repeatedM) throw new Error(`${path}: the header has checkpoint ${repeatedM} twice`);
@@ -62,6 +59,16 @@ export function getRaceHistory(passings: readonly Passing[], distanceM: number):
       return interpolate(start.elapsedSec, end.elapsedSec, fraction);
     },
   };
+}
+
+function listCheckpointColumns(table: Table): { index: number; distM: number }[] {
+  const columns = table.header.flatMap((cell, index) => {
+    if (!CHECKPOINT_PATTERN.test(cell)) return [];
+    const distM = parseNumber(table, cell);
+    if (distM >= MIN_CHECKPOINT_M) return { index, distM };
+    throw new Error(`${table.path}: the header has "${cell}"; expected meters like 21097.5`);
+  });
+  return columns.sort((a, b) => a.distM - b.distM);
 }
 
 function isIncreasing(passings: readonly Passing[]): boolean {

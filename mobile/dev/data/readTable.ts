@@ -3,7 +3,8 @@ import { readFileSync, statSync } from 'node:fs';
 import { type Info, parse } from 'csv-parse/sync';
 
 const MAX_FILE_SIZE_BYTES = 100_000_000;
-const DELIMITERS = [',', ';', '\t', '|'];
+/** The comma comes last, because it is also a decimal separator. */
+const DELIMITERS = [';', '\t', '|', ','];
 /** A header may follow this many lines of titles or comments. */
 const MAX_PREAMBLE_LINE_COUNT = 20;
 const UNKNOWN_VALUE_PATTERN = /^(|-|na|n\/a|#n\/a|nan|null|none)$/i;
@@ -21,7 +22,7 @@ export interface Table {
   rows: TableRow[];
 }
 
-export interface HeaderRule {
+interface HeaderRule {
   description: string;
   isHeader(cells: string[]): boolean;
 }
@@ -45,13 +46,19 @@ export function readTable(path: string, rule: HeaderRule): Table {
   throw new Error(`${path}: expected a UTF-8 CSV file with a header row of ${rule.description}`);
 }
 
+/** NaN unless `cell` is a plain decimal number. */
+export function parseNumber({ delimiter }: Table, cell: string): number {
+  // Spreadsheets that separate cells with semicolons write decimal commas.
+  const text = (delimiter === ';' ? cell.replace(',', '.') : cell).replace('\u2212', '-');
+  return NUMBER_PATTERN.test(text) ? Number(text) : NaN;
+}
+
 /** Null for an empty cell or an absent column. */
 export function readNumber(table: Table, row: TableRow, columnIndex: number): number | null {
   const cell = row.cells[columnIndex] ?? '';
   if (UNKNOWN_VALUE_PATTERN.test(cell)) return null;
-  // Spreadsheets that separate cells with semicolons write decimal commas.
-  const text = (table.delimiter === ';' ? cell.replace(',', '.') : cell).replace('\u2212', '-');
-  if (NUMBER_PATTERN.test(text)) return Number(text);
+  const value = parseNumber(table, cell);
+  if (Number.isFinite(value)) return value;
   const column = table.header[columnIndex];
   throw createRowError(table, row, `column ${column} is "${cell}"; expected a number like 1234.5`);
 }

@@ -16,7 +16,7 @@ const WINDOW_SIGMA_COUNT = 4;
 /** Above the cost of any distance within the window, so that heading decides between two legs. */
 const OPPOSITE_HEADING_COST = 20;
 
-export interface CandidateQuery {
+interface CandidateQuery {
   position: LatLon;
   /** A unit vector, or null if unknown. */
   heading: Vector | null;

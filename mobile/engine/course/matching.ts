@@ -39,9 +39,9 @@ export const courseMatchSchema = z.object({
   /** On a reordered course, `distM` minus the race distance. Otherwise 0. */
   shiftM: z.number(),
 });
-export type CourseMatch = z.infer<typeof courseMatchSchema>;
+type CourseMatch = z.infer<typeof courseMatchSchema>;
 
-export interface MatchInput {
+interface MatchInput {
   position: LatLon;
   heading: Vector | null;
   noiseM: number;

@@ -15,7 +15,10 @@ const DIRECTION_BASELINE_M = 40;
 const HALF_WIDTH_M = 50;
 /** A fix this far past the line still counts as at the line, because a standing fix drifts. */
 const LINE_TOLERANCE_M = 5;
-const CONFIRMATION_DISTANCE_M = 15;
+const MIN_CONFIRMATION_M = 15;
+/** After a longer stretch without fixes, the time of the crossing is unknown. */
+const MAX_CONFIRMATION_M = 300;
+const MAX_EXTRAPOLATION_MS = 3000;
 
 export interface StartLine {
   position: LatLon;
@@ -53,9 +56,11 @@ export function detectStartCrossing(
       crossing: null,
     };
   }
-  if (!approach || alongM < CONFIRMATION_DISTANCE_M) return { approach, crossing: null };
+  if (!approach || alongM < MIN_CONFIRMATION_M) return { approach, crossing: null };
+  if (alongM > MAX_CONFIRMATION_M) return { approach: null, crossing: null };
 
   const fraction = -approach.alongM / (alongM - approach.alongM);
-  const timestampMs = Math.round(interpolate(approach.timestampMs, fix.timestampMs, fraction));
+  const crossingMs = interpolate(approach.timestampMs, fix.timestampMs, fraction);
+  const timestampMs = Math.round(Math.max(crossingMs, approach.timestampMs - MAX_EXTRAPOLATION_MS));
   return { approach: null, crossing: { timestampMs, distanceM: alongM } };
 }

@@ -2,7 +2,7 @@ import type { RunContext } from '../tracking/context';
 import { getPlannedTimeSec, type PacePlan } from './plan';
 
 /** What a spectator knows of a runner. */
-export interface RunnerStatus {
+interface RunnerStatus {
   distanceM: number;
   elapsedTimeSec: number;
   projectedFinishSec: number | null;

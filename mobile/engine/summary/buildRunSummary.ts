@@ -7,7 +7,7 @@ import { buildRoute } from './route';
 import { buildSplits } from './splits';
 
 /** The measured part of a summary; the coach adds the rest. */
-export type RunMeasurements = Omit<RunSummary, 'coachId' | 'debrief'>;
+type RunMeasurements = Omit<RunSummary, 'coachId' | 'debrief'>;
 
 export function buildRunSummary(
   recorded: RecordedRun & { heartRates?: readonly HeartRateReading[] },

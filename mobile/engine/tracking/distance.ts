@@ -16,7 +16,7 @@ const OFF_COURSE_NOTICE_M = 300;
 /** A runner who tapped Start this far behind the line is not yet off course. */
 const MAX_START_APPROACH_M = 1000;
 
-export interface Step {
+interface Step {
   fix: Fix;
   /** The odometer's change; negative when a stop removes drift. */
   distanceM: number;

@@ -1,12 +1,11 @@
-export type { FinishProjection } from '../pacing/projection';
 export type { CompletedSplit } from '../pacing/splits';
 export { createRunContext, type RunContext } from './context';
 export { getNearestMarkerDistM } from './distance';
-export { MAX_WALKING_SPEED_MPS, type Motion } from './gait';
+export { MAX_WALKING_SPEED_MPS } from './gait';
 export type { HeartRateReading } from './heartRate';
 export { getRunProgress } from './progress';
 export { reduceTracking } from './reduceTracking';
-export { type RunSample, runSampleSchema, sortSamples, toTrackSample } from './samples';
+export { type RunSample, sortSamples, toTrackSample } from './samples';
 export {
   createTrackingState,
   type RunSetup,

@@ -32,7 +32,7 @@ export const movementSchema = z.object({
   speedHistory: speedHistorySchema,
   gait: gaitSchema,
 });
-export type Movement = z.infer<typeof movementSchema>;
+type Movement = z.infer<typeof movementSchema>;
 
 export function createMovement(timestampMs: number): Movement {
   return {

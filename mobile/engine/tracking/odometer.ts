@@ -18,7 +18,7 @@ export const odometerSchema = z.object({
   /** The open segment: the latest corner, then the fixes since. */
   segment: z.array(vectorSchema),
 });
-export type Odometer = z.infer<typeof odometerSchema>;
+type Odometer = z.infer<typeof odometerSchema>;
 
 export function createOdometer(distanceM: number, start: Vector | null): Odometer {
   const segment = start ? [{ x: start.x, y: start.y }] : [];

@@ -17,7 +17,13 @@ import { getCurrentSpeedMps } from './movement';
 import { isActive, type TrackingState } from './state';
 import { STOP_SPEED_MPS } from './stops';
 import { SIGNAL_TIMEOUT_MS } from './track';
-import type { RunProgress, SignalQuality, UpcomingPoi } from './types';
+import type {
+  CourseProgress,
+  PacingProgress,
+  RunProgress,
+  SignalQuality,
+  UpcomingPoi,
+} from './types';
 
 const WEAK_SIGNAL_ACCURACY_M = 20;
 const WEAK_SIGNAL_NOISE_M = 2;
@@ -29,19 +35,13 @@ export function getRunProgress(
   nowMs: number,
 ): RunProgress {
   const { course } = context;
-  const { distanceM, match } = state;
+  const { distanceM } = state;
   const { lastFix } = state.filter;
   const { gait } = state.movement;
   const signal = getSignalQuality(state, nowMs);
   const timerSec = getTimerSec(state, nowMs);
   // The distance dates from the latest fix. Judging it by a later time would count a tunnel as a stop.
   const measuredSec = state.status === 'running' ? state.lastTotals.timerSec : timerSec;
-  const plan = getPacePlan(state, context);
-  const grade = course && getGradeSegment(context.grades, match.distM);
-  const hills = course?.hills ?? [];
-  const nextHill = hills.find((hill) => hill.startDistM > match.distM);
-  const start = state.status === 'corral' ? course?.points[0] : undefined;
-  const isMatched = isOnRoute(match) && signal !== 'lost';
 
   return {
     state: state.status,
@@ -67,12 +67,41 @@ export function getRunProgress(
       distanceM < MIN_AVERAGE_PACE_DISTANCE_M ? null : getPaceSecPerKm(distanceM, measuredSec),
     lastSplit: state.lastSplit,
 
+    ...getPacingProgress(state, context, measuredSec),
+    ...getCourseProgress(state, context, signal),
+  };
+}
+
+function getPacingProgress(
+  state: TrackingState,
+  context: RunContext,
+  measuredSec: number,
+): PacingProgress {
+  const { distanceM, match } = state;
+  const plan = getPacePlan(state, context);
+  return {
     goalTimeSec: plan && plan.goal.timeSec,
     targetPaceSecPerKm: plan && getTargetPaceSecPerKm(plan),
     plannedPaceSecPerKm: plan && getPlannedPaceSecPerKm(plan, match.distM),
     secondsAhead: plan && getPlannedTimeSec(plan, distanceM) - measuredSec,
     projection: getProjection(state, context, measuredSec),
+  };
+}
 
+function getCourseProgress(
+  state: TrackingState,
+  context: RunContext,
+  signal: SignalQuality,
+): CourseProgress {
+  const { course } = context;
+  const { match } = state;
+  const { lastFix } = state.filter;
+  const grade = course && getGradeSegment(context.grades, match.distM);
+  const hills = course?.hills ?? [];
+  const nextHill = hills.find((hill) => hill.startDistM > match.distM);
+  const start = state.status === 'corral' ? course?.points[0] : undefined;
+  const isMatched = isOnRoute(match) && signal !== 'lost';
+  return {
     courseDistanceM: match.distM,
     isOnRoute: isMatched,
     isOffCourse: state.isOffCourse,

@@ -42,6 +42,17 @@ describe('sample filter', () => {
     expectNear(run.progress.distanceM, 300, 1);
   });
 
+  it('does not measure travel at a steady 20 m/s', () => {
+    const { progress } = trackRun(
+      simulatePhases([
+        { speedMps: 3, durationSec: 100 },
+        { speedMps: 20, durationSec: 200 },
+      ]),
+    );
+
+    expect(progress.distanceM).toBeCloseTo(300, 0);
+  });
+
   it('discards a cached sample from before the start', () => {
     const cached = { ...moveEast(samples[0]!, 2000), timestampMs: getTimestampMs(-3600) };
     const run = trackRun([{ type: 'start', timestampMs: getTimestampMs(0) }, cached, ...samples]);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { getDistanceM } from '../../lib/geo';
+import { getDistanceM, isValidPosition } from '../../lib/geo';
 import { getDurationSec } from '../../lib/units';
 import type { LocationSample } from './types';
 
@@ -57,8 +57,7 @@ export function filterSample(filter: SampleFilter, sample: LocationSample): Filt
 
 function parseFix(sample: LocationSample): Fix | null {
   const { timestampMs, lat, lon } = sample;
-  const isValidPosition = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
-  if (!isValidPosition || (sample.accuracyM ?? 0) > MAX_SAMPLE_ACCURACY_M) return null;
+  if (!isValidPosition(sample) || (sample.accuracyM ?? 0) > MAX_SAMPLE_ACCURACY_M) return null;
   return {
     timestampMs: Math.round(timestampMs),
     lat,

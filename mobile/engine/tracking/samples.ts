@@ -1,21 +1,12 @@
-import { z } from 'zod';
-
 import type { TrackSample } from '../../api/types.gen';
+import type { TimedDistance } from '../pacing/splits';
+import type { Fix } from './sampleFilter';
 
 /** An accepted fix with the run's totals at that time. The phone stores these. */
-export const runSampleSchema = z.object({
-  timestampMs: z.number(),
-  lat: z.number(),
-  lon: z.number(),
-  accuracyM: z.number().nullable(),
-  speedMps: z.number().nullable(),
-  altitudeM: z.number().nullable(),
-  hr: z.number().nullable(),
-  moving: z.boolean(),
-  distanceM: z.number(),
-  timerSec: z.number(),
-});
-export type RunSample = z.infer<typeof runSampleSchema>;
+export interface RunSample extends Fix, TimedDistance {
+  hr: number | null;
+  moving: boolean;
+}
 
 /** Orders a batch by time. The sample filter then discards the duplicates. */
 export function sortSamples<Sample extends { timestampMs: number }>(

@@ -1,6 +1,5 @@
 import { trackRun } from '../../dev/simulation/trackRun';
 import {
-  expectNear,
   getTimestampMs,
   getTransitions,
   mergeEvents,

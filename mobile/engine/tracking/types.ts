@@ -75,7 +75,7 @@ export interface UpcomingHill {
 }
 
 /** The snapshot of a run that the coach, the screens and live tracking read. */
-export interface RunProgress {
+export interface RunProgress extends PacingProgress, CourseProgress {
   state: RunStatus;
   pauseCause: PauseCause | null;
   startedAtMs: number | null;
@@ -102,7 +102,9 @@ export interface RunProgress {
   paceSecPerKm: number | null;
   averagePaceSecPerKm: number | null;
   lastSplit: Record<Units, CompletedSplit | null>;
+}
 
+export interface PacingProgress {
   goalTimeSec: number | null;
   /** Goal ÷ distance; after a new goal, remaining time ÷ remaining distance. */
   targetPaceSecPerKm: number | null;
@@ -111,7 +113,9 @@ export interface RunProgress {
   /** Negative when behind the plan. */
   secondsAhead: number | null;
   projection: FinishProjection | null;
+}
 
+export interface CourseProgress {
   /** Comparable with a course's `distM`. `distanceM` converges to it after a detour. */
   courseDistanceM: number;
   /** The runner is following the route. False without a route. */
