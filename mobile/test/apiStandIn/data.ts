@@ -13,9 +13,18 @@ export interface StandInData {
   runs: Api.RunDetail[];
   /** By run id and then by time. */
   samples: Map<string, Map<string, Api.TrackSample>>;
+  monthTotals: Api.MonthTotal[];
   badges: Api.Badge[];
   memory: Api.CoachMemory[];
   nearby: Api.Nearby;
+  shares: Api.Share[];
+  /** To the user as a runner. The socket replays those after the cursor of a join. */
+  messages: Api.SpectatorMessage[];
+  spots: Api.SupporterSpot[];
+  blockedSupporters: Api.Supporter[];
+  squadMembers: Api.SquadMember[];
+  /** The runners whom the user follows. */
+  snapshots: Api.LiveSnapshot[];
 }
 
 export function createStandInData(fields: Partial<StandInData>): StandInData {
@@ -28,9 +37,16 @@ export function createStandInData(fields: Partial<StandInData>): StandInData {
     profileRaces: [],
     runs: [],
     samples: new Map(),
+    monthTotals: [],
     badges: [],
     memory: [],
     nearby: { radiusM: 2000, landmarks: [], neighborhoods: [] },
+    shares: [],
+    messages: [],
+    spots: [],
+    blockedSupporters: [],
+    squadMembers: [],
+    snapshots: [],
     ...fields,
   };
 }

@@ -111,6 +111,11 @@ function addRunRoutes(addRoute: AddRoute, data: StandInData): void {
       nextCursor: endIndex < runs.length ? String(endIndex) : null,
     };
   });
+  addRoute<Api.ListMonthTotalsData, Api.MonthTotal[]>(
+    'get',
+    '/runs/totals',
+    () => data.monthTotals,
+  );
   addRoute<Api.GetRunData, Api.RunDetail>('get', '/runs/{id}', ({ path }) => findRun(path.id));
   addRoute<Api.RenameRunData, Api.Run>('patch', '/runs/{id}', ({ path, body }) => {
     const run = findRun(path.id);

@@ -5,64 +5,43 @@ import { useStore } from 'zustand';
 
 import { Icon, Text } from '../../../components/ui';
 import { useSpokenText } from '../../../hooks/run/useTalkBack';
-import { colors, iconSizes, radii, spacing } from '../../../theme';
+import { colors, radii, sizes, spacing } from '../../../theme';
 import type { Preview } from '../../preview';
 
-/** Shows what a runner would hear: the coach's line and the volume of the music under it. */
-export function Caption({ preview: { device } }: { preview: Preview }): ReactElement {
+/** Shows what the coach is saying, or what the mic is hearing. */
+export function Caption({ preview: { device } }: { preview: Preview }): ReactElement | null {
   const insets = useSafeAreaInsets();
   const spokenText = useSpokenText();
-  const { isMusicPlaying, isMusicDucked, isRecording, transcript } = useStore(device);
+  const { isRecording, transcript } = useStore(device);
   const text = isRecording ? `“${transcript}”` : spokenText;
-  const musicColor = isMusicDucked ? colors.caution : colors.success;
+  if (!text) return null;
 
   return (
-    <View style={[styles.container, { top: insets.top + spacing.xs }]}>
-      {text && (
-        <View style={styles.bubble}>
-          <Icon
-            name={isRecording ? 'mic' : 'volume-high'}
-            size={iconSizes.sm}
-            color={colors.primary}
-          />
-          <Text variant="captionStrong" style={styles.text}>
-            {text}
-          </Text>
-        </View>
-      )}
-      {isMusicPlaying && (
-        <View style={[styles.bubble, styles.music]}>
-          <Icon name="musical-notes" size={iconSizes.sm} color={musicColor} />
-          <Text variant="micro" color={musicColor}>
-            {isMusicDucked ? 'Music 20%' : 'Music 100%'}
-          </Text>
-        </View>
-      )}
+    <View style={[styles.caption, { top: insets.top + spacing.sm }]}>
+      <Icon name={isRecording ? 'mic' : 'volume-high'} color={colors.primary} />
+      <Text variant="captionStrong" style={styles.text}>
+        {text}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
+  caption: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
-    alignItems: 'center',
-    gap: spacing.xs,
-    pointerEvents: 'none',
-  },
-  bubble: {
+    left: spacing.sm,
+    right: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    maxWidth: '100%',
-    paddingHorizontal: spacing.md,
+    gap: spacing.md,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
-    borderRadius: radii.md,
+    borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.overlay,
+    pointerEvents: 'none',
   },
-  music: { paddingVertical: spacing.xs },
-  text: { flexShrink: 1 },
+  text: { flex: 1 },
 });

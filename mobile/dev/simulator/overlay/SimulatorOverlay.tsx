@@ -6,6 +6,7 @@ import { Icon } from '../../../components/ui';
 import { colors, iconSizes, radii, spacing } from '../../../theme';
 import type { Preview } from '../../preview';
 import { Caption } from './Caption';
+import { MusicMeter } from './MusicMeter';
 import { SimulatorPanel } from './SimulatorPanel';
 
 export function SimulatorOverlay({ preview }: { preview: Preview }): ReactElement | null {
@@ -16,6 +17,7 @@ export function SimulatorOverlay({ preview }: { preview: Preview }): ReactElemen
   return (
     <>
       <Caption preview={preview} />
+      <MusicMeter preview={preview} />
       {isOpen ? (
         <SimulatorPanel preview={preview} onClose={() => setIsOpen(false)} />
       ) : (
