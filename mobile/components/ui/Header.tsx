@@ -7,13 +7,19 @@ import { Text } from './Text';
 
 interface HeaderProps {
   title?: string;
+  subtitle?: string;
   trailing?: ReactNode;
   /** Gives the back button an opaque ground, for a header that lies on a map. */
   isOverlay?: boolean;
 }
 
 /** The bar of a pushed screen: a back button, a centered title and an optional control. */
-export function Header({ title, trailing, isOverlay = false }: HeaderProps): ReactElement {
+export function Header({
+  title,
+  subtitle,
+  trailing,
+  isOverlay = false,
+}: HeaderProps): ReactElement {
   const navigation = useNavigation();
   return (
     <View style={styles.bar}>
@@ -24,15 +30,16 @@ export function Header({ title, trailing, isOverlay = false }: HeaderProps): Rea
         onPress={() => navigation.goBack()}
       />
       {title ? (
-        <Text
-          variant="headline"
-          role="heading"
-          align="center"
-          numberOfLines={1}
-          style={styles.title}
-        >
-          {title}
-        </Text>
+        <View style={styles.title}>
+          <Text variant="headline" role="heading" align="center" numberOfLines={1}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" align="center">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
       ) : null}
       <View style={styles.trailing}>{trailing}</View>
     </View>

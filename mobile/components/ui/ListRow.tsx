@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../theme';
+import type { Action } from './Button';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { SpringPressable } from './SpringPressable';
 import { Text } from './Text';
@@ -16,6 +17,9 @@ interface ListRowProps {
   /** Defaults to a chevron when the row can be pressed; null hides it. */
   trailing?: ReactNode;
   onPress?: () => void;
+  onLongPress?: () => void;
+  /** Offered in a screen reader's actions menu, in place of gestures that it cannot perform. */
+  screenReaderActions?: Action[];
   hasDivider?: boolean;
   accessibilityLabel?: string;
 }
@@ -29,6 +33,8 @@ export function ListRow({
   leading = icon && <IconDisc name={icon} color={iconColor} />,
   onPress,
   trailing = onPress && <Icon name="chevron-forward" color={colors.textSecondary} />,
+  onLongPress,
+  screenReaderActions,
   hasDivider = true,
   accessibilityLabel,
 }: ListRowProps): ReactElement {
@@ -48,7 +54,16 @@ export function ListRow({
 
   if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <SpringPressable aria-label={accessibilityLabel} onPress={() => onPress()} style={rowStyle}>
+    <SpringPressable
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      onLongPress={onLongPress}
+      accessibilityActions={screenReaderActions?.map(({ label }) => ({ name: label, label }))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        screenReaderActions?.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+      }
+      style={rowStyle}
+    >
       {content}
     </SpringPressable>
   );

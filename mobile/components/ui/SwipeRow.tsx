@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -10,19 +10,25 @@ import { Text } from './Text';
 
 const ACTION_WIDTH = 76;
 
-interface SwipeAction extends Required<Action> {
+export interface SwipeAction extends Required<Action> {
   isDestructive?: boolean;
 }
 
 interface SwipeRowProps {
   /** Shortcuts that screen readers skip, so each must also be reachable by tapping the row. */
   actions: SwipeAction[];
+  /** In a recycling list, the item's key: the row closes when it is reused for another item. */
+  itemKey?: string;
   children: ReactNode;
 }
 
-export function SwipeRow({ actions, children }: SwipeRowProps): ReactElement {
+export function SwipeRow({ actions, itemKey, children }: SwipeRowProps): ReactElement {
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  useEffect(() => swipeableRef.current?.reset(), [itemKey]);
+
   return (
     <Swipeable
+      ref={swipeableRef}
       overshootRight={false}
       renderRightActions={(_progress, translationX, swipeable) => (
         <SwipeActions actions={actions} translationX={translationX} swipeable={swipeable} />

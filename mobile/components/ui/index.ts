@@ -14,6 +14,7 @@ export { ListRow } from './ListRow';
 export { OfflineBanner } from './OfflineBanner';
 export { PickerField } from './PickerField';
 export { PullToRefresh } from './PullToRefresh';
+export { RenameSheet } from './RenameSheet';
 export { Screen, ScreenFooter } from './Screen';
 export { SearchField } from './SearchField';
 export { SectionHeader } from './SectionHeader';

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { BadgeCode } from '../../api/types.gen';
+import type { Units } from '../../lib/units';
+import type { RootNavigation } from '../../navigation/routes';
+import { spacing } from '../../theme';
+import { BADGE_CODES, BADGES } from '../badges/badgeCatalog';
+import { BadgeMedal } from '../badges/BadgeMedal';
+import { SectionHeader, Text } from '../ui';
+
+const MEDAL_SIZE = 36;
+
+export function EarnedBadges({
+  codes,
+  units,
+}: {
+  codes: BadgeCode[];
+  units: Units;
+}): ReactElement | null {
+  const navigation = useNavigation<RootNavigation>();
+  if (codes.length === 0) return null;
+  return (
+    <>
+      <SectionHeader
+        title="Badges earned"
+        action={{
+          label: 'See all',
+          accessibilityLabel: 'See all badges',
+          onPress: () => navigation.navigate('Badges', undefined, { pop: true }),
+        }}
+      />
+      <View style={styles.grid}>
+        {BADGE_CODES.filter((code) => codes.includes(code)).map((code) => (
+          <View key={code} style={styles.badge}>
+            <BadgeMedal code={code} size={MEDAL_SIZE} units={units} />
+            <Text
+              variant="captionStrong"
+              numberOfLines={2}
+              adjustsFontSizeToFit
+              style={styles.name}
+            >
+              {BADGES[code].name}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    width: '33.33%',
+    paddingRight: spacing.xs,
+  },
+  name: { flex: 1 },
+});
