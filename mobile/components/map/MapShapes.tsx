@@ -1,11 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 import type { MapLine, MapMarker } from '../../platform/map';
+import { mapStyle } from '../../theme/map';
 import { buildLinePath, type MapProjection } from './projection';
-
-const LINE_GLOW_FACTOR = 3.6;
-const MARKER_GLOW_FACTOR = 2.1;
-const MARKER_BORDER_FACTOR = 0.33;
 
 interface LineShapeProps {
   line: MapLine;
@@ -19,11 +16,17 @@ export const LineShape = memo(function LineShape({
   strokeWidth,
 }: LineShapeProps): ReactElement {
   const path = buildLinePath(line.coordinates, projection);
-  const dashPattern = line.isDashed ? [strokeWidth, strokeWidth * 2.2] : undefined;
+  const dashPattern = line.isDashed
+    ? [strokeWidth, strokeWidth * mapStyle.line.dashGapFactor]
+    : undefined;
   return (
     <G fill="none" stroke={line.color} strokeLinecap="round" strokeLinejoin="round">
       {line.hasGlow && (
-        <Path d={path} strokeWidth={strokeWidth * LINE_GLOW_FACTOR} strokeOpacity={0.14} />
+        <Path
+          d={path}
+          strokeWidth={strokeWidth * mapStyle.line.glowFactor}
+          strokeOpacity={mapStyle.line.glowOpacity}
+        />
       )}
       <Path d={path} strokeWidth={strokeWidth} strokeDasharray={dashPattern} />
     </G>
@@ -41,7 +44,13 @@ export function MarkerShape({ marker, projection }: MarkerShapeProps): ReactElem
   return (
     <>
       {hasGlow && (
-        <Circle cx={x} cy={y} r={radiusPx * MARKER_GLOW_FACTOR} fill={color} opacity={0.25} />
+        <Circle
+          cx={x}
+          cy={y}
+          r={radiusPx * mapStyle.marker.glowFactor}
+          fill={color}
+          opacity={mapStyle.marker.glowOpacity}
+        />
       )}
       <Circle
         cx={x}
@@ -49,7 +58,7 @@ export function MarkerShape({ marker, projection }: MarkerShapeProps): ReactElem
         r={radiusPx}
         fill={color}
         stroke={borderColor}
-        strokeWidth={radiusPx * MARKER_BORDER_FACTOR}
+        strokeWidth={radiusPx * mapStyle.marker.borderFactor}
       />
     </>
   );

@@ -5,13 +5,13 @@ import Svg, { Circle, Defs, Pattern, Rect } from 'react-native-svg';
 import { useLayoutSize } from '../../hooks/useLayout';
 import type { MapMarker, MapViewProps } from '../../platform/map';
 import { colors, radii, spacing } from '../../theme';
+import { mapStyle } from '../../theme/map';
 import { Text } from '../ui';
 import { LABEL_HEIGHT, LABEL_OFFSET, MAX_LABEL_WIDTH, positionLabels } from './labelLayout';
 import { LineShape, MarkerShape } from './MapShapes';
 import { fitProjection, type MapProjection } from './projection';
 
 const DOT_SPACING = 20;
-const STROKE_WIDTH = 3.5;
 
 /** A map that needs no tiles: lines and markers on a dotted ground. */
 export function SvgMap({ lines, markers, padding, onPressCoordinate }: MapViewProps): ReactElement {
@@ -52,7 +52,7 @@ export function SvgMap({ lines, markers, padding, onPressCoordinate }: MapViewPr
                   key={line.id}
                   line={line}
                   projection={projection}
-                  strokeWidth={STROKE_WIDTH}
+                  strokeWidth={mapStyle.line.width}
                 />
               ))}
             {projection &&

@@ -2,9 +2,8 @@ import simplify from 'simplify-js';
 import type { LatLon } from '../../api/types.gen';
 import { createLocalProjection, offsetPosition, type Vector } from '../../lib/geo';
 import type { MapPadding } from '../../platform/map';
+import { mapStyle } from '../../theme/map';
 
-/** A lone marker or a few steps of a route are not magnified beyond this extent. */
-const MIN_EXTENT_M = 200;
 const SIMPLIFY_TOLERANCE_PX = 0.6;
 
 interface Viewport {
@@ -22,7 +21,7 @@ export interface MapProjection {
 function getExtent(values: number[]): { center: number; length: number } {
   const min = values.reduce((a, b) => Math.min(a, b));
   const max = values.reduce((a, b) => Math.max(a, b));
-  return { center: (min + max) / 2, length: Math.max(max - min, MIN_EXTENT_M) };
+  return { center: (min + max) / 2, length: Math.max(max - min, mapStyle.minExtentM) };
 }
 
 /** Centers `coordinates` within the viewport's padding, north up. Null without coordinates. */
