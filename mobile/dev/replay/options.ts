@@ -26,7 +26,7 @@ const optionsSchema = z.object({
   json: z.boolean().default(false),
 });
 
-export type ReplayOptions = z.infer<typeof optionsSchema>;
+type ReplayOptions = z.infer<typeof optionsSchema>;
 
 export function parseOptions(args: string[]): ReplayOptions {
   const { values } = parseArgs({

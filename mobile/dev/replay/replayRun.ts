@@ -15,7 +15,7 @@ const TICK_INTERVAL_MS = 1000;
 
 export type ReplayRow = LocationSample & { heartRateBpm?: number | null };
 
-export interface ReplayInput {
+interface ReplayInput {
   state: RunState;
   course: Course | null;
   /** In time order. */

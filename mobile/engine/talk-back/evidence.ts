@@ -10,7 +10,7 @@ const PHRASING = 6;
 /** The words decide only when nothing stronger is present. */
 const HINT = 2;
 
-export interface Evidence {
+interface Evidence {
   pattern: RegExp;
   weight: number;
 }

@@ -16,7 +16,7 @@ import { isQuietStretch } from './conditions';
 
 type Pool = keyof Banter;
 
-const BANTER_INTERVALS_MS: Record<CoachSettings['calloutFrequency'], number> = {
+export const BANTER_INTERVALS_MS: Record<CoachSettings['calloutFrequency'], number> = {
   low: 300_000,
   normal: 180_000,
   high: 90_000,

@@ -6,7 +6,7 @@ export const MAX_LINE_WORD_COUNT = 20;
 /** About 165 words a minute, a little slower than the phones' voices at rate 1. */
 const WORD_DURATION_MS = 365;
 
-export function countWords(text: string): number {
+function countWords(text: string): number {
   return text.split(' ').length;
 }
 
