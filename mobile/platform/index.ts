@@ -15,6 +15,7 @@ import type { HeartRateSource } from './heartRate';
 import type { IdentityProvider } from './identity';
 import type { LocationSource } from './location';
 import type { MapRenderer } from './map';
+import type { SocketFactory } from './socket';
 import type { SpeechRecognizer, SpeechSynthesizer } from './speech';
 import type { KeyValueStorage, TokenStorage } from './storage';
 
@@ -25,6 +26,7 @@ export interface Platform {
   battery: Battery;
   clock: Clock;
   connectivity: Connectivity;
+  createSocket: SocketFactory;
   fetch: typeof fetch;
   filePicker: FilePicker;
   haptics: Haptics;

@@ -3,6 +3,7 @@ import { createRunStore, mirrorInForeground, type RunStore } from '../stores/run
 import { authorizeApiClient, type ApiClient } from './api/apiClient';
 import { createTokenManager, type TokenManager } from './auth/tokenManager';
 import type { CoreServices } from './coreServices';
+import { createLiveClient, type LiveClient } from './live/liveClient';
 import { userResource } from './resources/user';
 import { createRunController, type RunController } from './run/runController';
 import { createTalkBack, type TalkBack } from './speech/talkBack';
@@ -14,6 +15,7 @@ export interface AccountServices extends AccountData {
   userId: string;
   api: ApiClient;
   documents: DocumentStore;
+  live: LiveClient;
   runController: RunController;
   runStore: RunStore;
   /** The screens' copy of `runStore`, which is frozen so that a locked phone renders nothing. */
@@ -38,8 +40,18 @@ export function createAccountServices(
   const api = authorizeApiClient(publicApi, tokens);
   const runStore = createRunStore();
   const visibleRunStore = createRunStore();
-  const data = createAccountData(core, { api, documents, runStore, userId });
+  const data = createAccountData(core, {
+    api,
+    documents,
+    runStore,
+    userId,
+    waitForLivePosition: () => live.runner.waitForPosition(),
+  });
   const runController = createRunController({ ...core, ...data, api, runStore });
+  const live: LiveClient = createLiveClient(
+    { ...core, ...data, api, documents, runController, runStore },
+    tokens,
+  );
   let subscriptions: Unsubscribe[] = [];
 
   async function openAccount(): Promise<void> {
@@ -48,6 +60,7 @@ export function createAccountServices(
       data.courseCache.openCache(),
       data.resourceCache.restoreData(userResource),
     ]);
+    live.startClient();
     await runController.restoreRun();
     subscriptions = [
       ...mirrorInForeground(runStore, visibleRunStore, appState),
@@ -60,6 +73,7 @@ export function createAccountServices(
   async function closeAccount(): Promise<void> {
     subscriptions.forEach((unsubscribe) => unsubscribe());
     data.syncQueue.closeQueue();
+    live.stopClient();
     await runController.stopRun();
     documents.closeStore();
   }
@@ -75,6 +89,7 @@ export function createAccountServices(
     userId,
     api,
     documents,
+    live,
     runController,
     runStore,
     visibleRunStore,

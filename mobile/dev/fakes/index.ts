@@ -1,4 +1,6 @@
 import type { Platform } from '../../platform';
+import type { SocketFactory } from '../../platform/socket';
+import { createSocketIoSocket } from '../../platform/socketIo';
 import type { KeyValueStorage } from '../../platform/storage';
 import { createFakeAudioSession, createFakeRecognizer, createFakeSynthesizer } from './audio';
 import { createFakeClock, type FakeClock } from './clock';
@@ -27,6 +29,7 @@ export interface FakePlatformOptions {
   /** Pass the storage of an earlier platform to relaunch the app on the same phone. */
   storage?: KeyValueStorage;
   sendRequest?: typeof fetch;
+  createSocket?: SocketFactory;
 }
 
 export function createFakePlatform({
@@ -34,11 +37,12 @@ export function createFakePlatform({
   conditions = {},
   storage = createMemoryStorage(),
   sendRequest = fetch,
+  createSocket = createSocketIoSocket,
 }: FakePlatformOptions = {}): FakePlatform {
   const clock = createFakeClock(startMs);
   const device = createFakeDevice(conditions);
   return {
-    ...createFakeNetwork(device, sendRequest),
+    ...createFakeNetwork(device, sendRequest, createSocket),
     ...createFakeSystemServices(device),
     audio: createFakeAudioSession(device, clock),
     clock,

@@ -1,7 +1,9 @@
 import type { Platform } from '../../platform';
+import type { SocketFactory } from '../../platform/socket';
 import { subscribeToField, type FakeDevice } from './device';
+import { trackSocketRequests } from './socket';
 
-export interface FakeNetwork extends Pick<Platform, 'connectivity' | 'fetch'> {
+export interface FakeNetwork extends Pick<Platform, 'connectivity' | 'createSocket' | 'fetch'> {
   /** Resolves once the app's promise chains have run and no request is in flight. */
   waitUntilIdle(): Promise<void>;
 }
@@ -16,8 +18,17 @@ export function yieldToEventLoop(): Promise<unknown> {
   });
 }
 
-export function createFakeNetwork(device: FakeDevice, sendRequest: typeof fetch): FakeNetwork {
-  const pendingRequests = new Set<Promise<Response>>();
+export function createFakeNetwork(
+  device: FakeDevice,
+  sendRequest: typeof fetch,
+  createSocket: SocketFactory,
+): FakeNetwork {
+  const pendingRequests = new Set<Promise<unknown>>();
+
+  function trackRequest<T>(request: Promise<T>): Promise<T> {
+    pendingRequests.add(request);
+    return request.finally(() => pendingRequests.delete(request));
+  }
 
   async function downloadResponse(input: RequestInfo | URL, init?: RequestInit): Promise<Response> {
     const response = await sendRequest(input, init);
@@ -33,11 +44,11 @@ export function createFakeNetwork(device: FakeDevice, sendRequest: typeof fetch)
       },
     },
 
+    createSocket: trackSocketRequests(createSocket, trackRequest),
+
     async fetch(input, init) {
       if (!device.getState().isOnline) throw new TypeError('Network request failed');
-      const request = downloadResponse(input, init);
-      pendingRequests.add(request);
-      return request.finally(() => pendingRequests.delete(request));
+      return trackRequest(downloadResponse(input, init));
     },
 
     async waitUntilIdle() {

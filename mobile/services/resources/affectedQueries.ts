@@ -1,10 +1,12 @@
 import { hasEnded } from '../run/runState';
 import type { Write } from '../sync/writes';
 import { badgesResource } from './badges';
+import { followsResource } from './follows';
 import { memoryResource } from './memory';
 import { profileRacesResource } from './profileRaces';
 import type { CachedQuery } from './resourceCache';
 import { getRunDetailResource, runListQuery } from './runs';
+import { blockedSupportersResource, sharesResource } from './shares';
 import { userResource } from './user';
 
 function getRunQueries(runId: string): CachedQuery<unknown>[] {
@@ -28,10 +30,19 @@ export function getAffectedQueries(write: Write): CachedQuery<unknown>[] {
       return [getRunDetailResource(write.runId)];
     case 'uploadSamples':
     case 'pruneRun':
+    case 'saveReceipt':
       return [];
     case 'saveMemory':
     case 'deleteMemoryFact':
     case 'resetMemory':
       return [memoryResource];
+    case 'saveShare':
+      return [sharesResource];
+    case 'blockSupporter':
+    case 'unblockSupporter':
+      return [blockedSupportersResource, sharesResource];
+    case 'saveSpot':
+    case 'unfollowRunner':
+      return [followsResource];
   }
 }

@@ -4,10 +4,12 @@ import type { CoreServices } from '../coreServices';
 import { getAffectedQueries } from '../resources/affectedQueries';
 import { badgesResource } from '../resources/badges';
 import { createCourseCache, type CourseCache } from '../resources/courseCache';
+import { followsResource } from '../resources/follows';
 import { memoryResource } from '../resources/memory';
 import { profileRacesResource } from '../resources/profileRaces';
 import { createResourceCache, type Resource, type ResourceCache } from '../resources/resourceCache';
 import { flattenRunPages, RUN_DETAIL_QUERY_NAME, runListQuery } from '../resources/runs';
+import { getRaceInboxResource, RUN_MESSAGES_QUERY_NAME, sharesResource } from '../resources/shares';
 import { userResource } from '../resources/user';
 import { createHeartRateService, type HeartRateService } from '../run/heartRateService';
 import { hasEnded } from '../run/runState';
@@ -43,18 +45,23 @@ interface Dependencies {
   documents: DocumentStore;
   runStore: RunStore;
   userId: string;
+  /** Awaited before a sample upload, so that spectators get the newest position first. */
+  waitForLivePosition(): Promise<void>;
 }
 
 export function createAccountData(
   { platform, scheduler }: CoreServices,
-  { api, documents, runStore, userId }: Dependencies,
+  { api, documents, runStore, userId, waitForLivePosition }: Dependencies,
 ): AccountData {
   const resourceCache = createResourceCache({ api, documents, userId });
   const runStorage = createRunStorage(documents);
   const syncQueue = createSyncQueue({
     documents,
     scheduler,
-    sendWrite: (write) => sendWrite(api, runStorage, write),
+    async sendWrite(write) {
+      if (write.kind === 'uploadSamples') await waitForLivePosition();
+      await sendWrite(api, runStorage, write);
+    },
     onAcknowledged: commitWrite,
   });
   const heartRateService = createHeartRateService({ documents, platform, scheduler, syncQueue });
@@ -80,17 +87,27 @@ export function createAccountData(
     const { pendingWrites } = syncQueue.store.getState();
     const runPages = await resourceCache.readData(runListQuery, pendingWrites);
     const newestRuns = runPages ? flattenRunPages(runPages).slice(0, STORED_RUN_DETAIL_COUNT) : [];
-    await resourceCache.evictStoredData(
-      RUN_DETAIL_QUERY_NAME,
-      newestRuns.map(({ id }) => id),
-    );
+    const keptIds = newestRuns.map(({ id }) => id);
+    await resourceCache.evictStoredData(RUN_DETAIL_QUERY_NAME, keptIds);
+    await resourceCache.evictStoredData(RUN_MESSAGES_QUERY_NAME, keptIds);
+  }
+
+  /** Downloads the pinned messages and spots of each shared race, so that they play offline. */
+  async function fetchRaceInboxes(): Promise<void> {
+    for (const { raceId, isSharing } of await resourceCache.fetchData(sharesResource)) {
+      if (raceId && isSharing) await resourceCache.fetchData(getRaceInboxResource(raceId), 0);
+    }
   }
 
   async function syncAccount(): Promise<void> {
     await syncQueue.flushQueue();
     if (isRunActive()) return;
     await heartRateService.uploadLateReadings();
-    await Promise.allSettled(PREFETCHED_RESOURCES.map((each) => resourceCache.fetchData(each)));
+    await Promise.allSettled([
+      ...PREFETCHED_RESOURCES.map((each) => resourceCache.fetchData(each)),
+      resourceCache.fetchData(followsResource),
+      fetchRaceInboxes(),
+    ]);
     await courseCache.syncCourses();
   }
 

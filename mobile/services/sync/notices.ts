@@ -29,5 +29,17 @@ export function describeRejection(write: Write, error: ApiError): string {
     case 'deleteMemoryFact':
     case 'resetMemory':
       return "Your coach's memory couldn't be updated.";
+    case 'saveShare':
+      return "Your live tracking setting couldn't be saved.";
+    case 'blockSupporter':
+      return `${write.supporter.displayName} couldn't be blocked.`;
+    case 'unblockSupporter':
+      return `${write.supporter.displayName} couldn't be unblocked.`;
+    case 'saveReceipt':
+      return "A supporter couldn't be told that you got their message.";
+    case 'saveSpot':
+      return "Your spot on the course couldn't be saved.";
+    case 'unfollowRunner':
+      return "A runner couldn't be unfollowed.";
   }
 }

@@ -36,6 +36,19 @@ function getOperation(write: SelfContainedWrite): Operation<unknown> {
         return sdk.deleteMemoryFact({ ...options, path: { key: write.key } });
       case 'resetMemory':
         return sdk.resetMemory({ ...options, query: { resetAt: write.resetAt } });
+      case 'saveShare':
+        return sdk.saveShare({ ...options, body: write.update });
+      case 'blockSupporter':
+      case 'unblockSupporter':
+        return sdk[write.kind]({ ...options, path: { supporterId: write.supporter.id } });
+      case 'saveReceipt':
+        return sdk.saveMessageReceipt({ ...options, body: write.receipt });
+      case 'saveSpot': {
+        const { code, distM } = write;
+        return sdk.saveSupporterSpot({ ...options, path: { code }, body: { distM } });
+      }
+      case 'unfollowRunner':
+        return sdk.unfollowRunner({ ...options, path: { code: write.code } });
     }
   };
 }

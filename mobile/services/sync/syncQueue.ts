@@ -8,7 +8,7 @@ import type { DocumentStore } from '../storage/documentStore';
 import { createBackoff } from './backoff';
 import { describeRejection } from './notices';
 import { createOutbox, type OutboxEntry } from './outbox';
-import { getOrderingKey, type Write } from './writes';
+import { endsViewerAccess, getOrderingKey, type Write } from './writes';
 
 const NOTICES_KEY = 'syncNotices';
 const RUN_DELETED_STATUS = 410;
@@ -45,7 +45,9 @@ export function createSyncQueue(dependencies: Dependencies): SyncQueue {
 
   function findSendableEntry(): OutboxEntry | undefined {
     if (isClosed) return undefined;
-    return outbox.getEntries().find(({ write }) => !backoff.isDelayed(getOrderingKey(write)));
+    const urgentEntries = outbox.getEntries().filter(({ write }) => endsViewerAccess(write));
+    const entries = urgentEntries.length > 0 ? urgentEntries : outbox.getEntries();
+    return entries.find(({ write }) => !backoff.isDelayed(getOrderingKey(write)));
   }
 
   function startSending(): void {

@@ -4,9 +4,12 @@ import {
   zAccountUpdate,
   zCoachMemory,
   zHeartRateBackfill,
+  zMessageReceipt,
   zProfileRaceUpdate,
   zRace,
   zRunUpload,
+  zShareUpdate,
+  zSupporter,
 } from '../../api/zod.gen';
 
 /** Ten minutes of samples, about 90 kB, which a weak connection sends before the timeout. */
@@ -34,6 +37,12 @@ export const writeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('saveMemory'), facts: z.array(zCoachMemory) }),
   z.object({ kind: z.literal('deleteMemoryFact'), key: z.string() }),
   z.object({ kind: z.literal('resetMemory'), resetAt: z.string() }),
+  z.object({ kind: z.literal('saveShare'), update: zShareUpdate }),
+  z.object({ kind: z.literal('blockSupporter'), supporter: zSupporter }),
+  z.object({ kind: z.literal('unblockSupporter'), supporter: zSupporter }),
+  z.object({ kind: z.literal('saveReceipt'), receipt: zMessageReceipt }),
+  z.object({ kind: z.literal('saveSpot'), code: z.string(), distM: z.number().nullable() }),
+  z.object({ kind: z.literal('unfollowRunner'), code: z.string() }),
 ]);
 
 /** An idempotent change that the phone owes the server. */
@@ -52,6 +61,16 @@ export function getOrderingKey(write: Write): string {
     case 'deleteMemoryFact':
     case 'resetMemory':
       return 'memory';
+    case 'saveShare':
+      return `share/${write.update.raceId}`;
+    case 'blockSupporter':
+    case 'unblockSupporter':
+      return `supporter/${write.supporter.id}`;
+    case 'saveReceipt':
+      return 'receipts';
+    case 'saveSpot':
+    case 'unfollowRunner':
+      return `follow/${write.code}`;
     default:
       return `run/${write.runId}`;
   }
@@ -59,7 +78,17 @@ export function getOrderingKey(write: Write): string {
 
 /** Whether `write` makes every earlier write with its ordering key unnecessary. */
 export function supersedesEarlierWrites({ kind }: Write): boolean {
-  return kind === 'deleteRun' || kind === 'removeProfileRace' || kind === 'resetMemory';
+  return (
+    kind === 'deleteRun' ||
+    kind === 'removeProfileRace' ||
+    kind === 'resetMemory' ||
+    kind === 'blockSupporter'
+  );
+}
+
+/** Such a write precedes all others, because an earlier upload would reveal the finished run. */
+export function endsViewerAccess(write: Write): boolean {
+  return write.kind === 'blockSupporter' || (write.kind === 'saveShare' && !write.update.isSharing);
 }
 
 /** One write with the effect of two that share an ordering key, or null if both must be sent. */
@@ -70,6 +99,9 @@ export function mergeWrites(earlier: Write, later: Write): Write | null {
     const toIndex = Math.max(earlier.toIndex, later.toIndex);
     const fitsOneBatch = toIndex - earlier.fromIndex <= MAX_BATCH_SAMPLE_COUNT;
     return isContinuation && fitsOneBatch ? { ...earlier, toIndex } : null;
+  }
+  if (earlier.kind === 'saveShare' && later.kind === 'saveShare') {
+    return { ...later, update: { ...earlier.update, ...later.update } };
   }
   const isReplaceable = later.kind === 'saveRun' || later.kind === 'backfillHeartRate';
   return isReplaceable && earlier.kind === later.kind ? later : null;

@@ -5,8 +5,10 @@ import type { AddressInfo } from 'node:net';
 import express, { type RequestHandler } from 'express';
 
 import { registerCleanup } from '../cleanup';
+import { attachSocketStandIn, type SocketStandIn } from '../socketStandIn';
 import { createStandInData, type StandInData } from './data';
 import { createFaultInjector, matchesRoute, type FaultInjector } from './faults';
+import { addLiveRoutes } from './liveRoutes';
 import { bindRouter, sendError, type AddRoute } from './route';
 import { addApiRoutes } from './routes';
 
@@ -22,6 +24,7 @@ export interface ApiStandIn extends Pick<FaultInjector, 'injectFault'> {
   url: string;
   data: StandInData;
   httpServer: Server;
+  sockets: SocketStandIn;
   /** Adds a route that takes precedence over the built-in ones. */
   addRoute: AddRoute;
   getRequests(pattern: string | RegExp): RecordedRequest[];
@@ -42,6 +45,7 @@ export async function startApiStandIn(initialData: Partial<StandInData> = {}): P
   const testRouter = express.Router();
   const apiRouter = express.Router();
   addApiRoutes(bindRouter(apiRouter), data);
+  addLiveRoutes(bindRouter(apiRouter), data);
 
   const recordRequest: RequestHandler = ({ method, path, body, query }, _response, next) => {
     requests.push({ route: `${method} ${path}`, body, query: { ...query } });
@@ -62,6 +66,7 @@ export async function startApiStandIn(initialData: Partial<StandInData> = {}): P
     url: `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`,
     data,
     httpServer,
+    sockets: attachSocketStandIn(httpServer, data),
     addRoute: bindRouter(testRouter),
     injectFault,
     getRequests: (pattern) => requests.filter(({ route }) => matchesRoute(pattern, route)),
