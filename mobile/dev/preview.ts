@@ -1,22 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 
 import type { Platform } from '../platform';
+import { createSocketIoSocket } from '../platform/socketIo';
 import { createServices, type Services } from '../services/createServices';
+import { getApiUrl } from './apiUrl';
 import { createFakePlatform } from './fakes';
 import type { FakeDevice } from './fakes/device';
-import {
-  createAudibleAudioSession,
-  createAudibleSynthesizer,
-  previewFilePicker,
-} from './previewAdapters';
+import { createAudibleSynthesizer } from './previewAdapters';
+import { createCrowd } from './simulator/crowd';
 import type { SimulatorHandle } from './simulator/handle';
+import { throttleSamples } from './simulator/sampleThrottle';
 import { createSimulator, type Simulator } from './simulator/simulator';
 import { persistSnapshots, readSnapshot } from './simulator/snapshot';
 import { startTimeDriver } from './simulator/timeDriver';
-
-const API_PORT = 3000;
 
 export interface Preview {
   device: FakeDevice;
@@ -25,28 +22,23 @@ export interface Preview {
   simulator: Simulator;
 }
 
-/** By default, the dev server runs on the machine that serves the bundle. */
-function getApiUrl(): string {
-  const bundleHost =
-    Constants.expoConfig?.hostUri?.split(':')[0] ?? globalThis.location?.hostname ?? 'localhost';
-  return process.env.EXPO_PUBLIC_API_URL ?? `http://${bundleHost}:${API_PORT}`;
-}
-
 /** Starts the app's services on a simulated phone that has real storage, sound and network. */
-async function startPreview(): Promise<Preview> {
+export async function startPreview(
+  createAdapters: (fakePlatform: Platform) => Partial<Platform>,
+): Promise<Preview> {
   const snapshot = await readSnapshot(AsyncStorage);
   const defaults = globalThis.milecallSimulatorDefaults;
   const fakePlatform = createFakePlatform({
     startMs: Date.now() + (snapshot?.clockOffsetMs ?? 0),
     conditions: snapshot?.conditions ?? defaults?.conditions,
+    createSocket: throttleSamples(createSocketIoSocket),
     storage: AsyncStorage,
   });
   const { device } = fakePlatform;
   let isAudible = (): boolean => false;
   const platform: Platform = {
     ...fakePlatform,
-    audio: createAudibleAudioSession(fakePlatform.audio),
-    filePicker: previewFilePicker,
+    ...createAdapters(fakePlatform),
     ids: { createUuid: randomUUID },
     synthesizer: createAudibleSynthesizer(fakePlatform.synthesizer, () => isAudible()),
   };
@@ -59,6 +51,7 @@ async function startPreview(): Promise<Preview> {
   isAudible = () => driver.isRealTime() && simulator.store.getState().isSoundOn;
 
   const handle: SimulatorHandle = {
+    ...createCrowd(services, simulator.getRun),
     setControls: simulator.setControls,
     setConditions: (conditions) => device.setState(conditions),
     advanceSeconds: (durationSec) => driver.skipAhead(() => simulator.advanceSeconds(durationSec)),
@@ -71,6 +64,3 @@ async function startPreview(): Promise<Preview> {
   globalThis.milecallSimulator = handle;
   return { device, handle, services, simulator };
 }
-
-/** Outside the component modules, so that Fast Refresh does not start a second set of services. */
-export const previewPromise = startPreview();

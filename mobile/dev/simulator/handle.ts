@@ -1,9 +1,10 @@
 import type { RunSnapshot } from '../../stores/runStore';
 import type { DeviceConditions, DeviceState } from '../fakes/device';
 import type { SimulatorControls } from './controls';
+import type { Crowd } from './crowd';
 
 /** The simulator as the overlay and Playwright control it. Every value is serializable. */
-export interface SimulatorHandle {
+export interface SimulatorHandle extends Crowd {
   setControls(controls: Partial<SimulatorControls>): void;
   setConditions(conditions: Partial<DeviceConditions>): void;
   /** Skips ahead as fast as possible, silently and with the phone locked. */

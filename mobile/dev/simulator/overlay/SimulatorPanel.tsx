@@ -7,6 +7,7 @@ import { useSession } from '../../../hooks/data/useAuth';
 import { colors, radii, spacing } from '../../../theme';
 import type { Preview } from '../../preview';
 import { AudioControls } from './AudioControls';
+import { CrowdControls } from './CrowdControls';
 import { PhoneControls } from './PhoneControls';
 import { RunnerControls } from './RunnerControls';
 import { TestLogins } from './TestLogins';
@@ -15,6 +16,7 @@ const TABS = [
   { value: 'runner', label: 'Runner', Controls: RunnerControls },
   { value: 'audio', label: 'Audio', Controls: AudioControls },
   { value: 'phone', label: 'Phone', Controls: PhoneControls },
+  { value: 'crowd', label: 'Crowd', Controls: CrowdControls },
 ];
 
 interface SimulatorPanelProps {
