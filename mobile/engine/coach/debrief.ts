@@ -1,6 +1,6 @@
 import type { Split } from '../../api/types.gen';
 import { formatDistance, formatDuration, formatPace } from '../../lib/format';
-import { METERS_PER_UNIT } from '../../lib/units';
+import { isWholeSplit } from '../../lib/runs';
 import { getTimerSecAt } from '../summary/recordedRun';
 import type { EndedRun } from './memory/learning';
 import { getNextRemark } from './phrases/rotation';
@@ -52,9 +52,7 @@ function describeHalves({ progress, recorded }: EndedRun): string | null {
 
 function describeFastestSplit({ coach }: EndedRun, splits: readonly Split[]): string | null {
   const { units } = coach.settings;
-  const wholeSplits = splits.filter(
-    ({ distanceM }) => distanceM >= Math.floor(METERS_PER_UNIT[units]),
-  );
+  const wholeSplits = splits.filter((split) => isWholeSplit(split, units));
   const [fastest] = wholeSplits.sort((a, b) => a.durationSec - b.durationSec);
   if (!fastest || wholeSplits.length < MIN_COMPARED_SPLIT_COUNT) return null;
   const duration = formatDuration(fastest.durationSec);
