@@ -10,6 +10,7 @@ import { Portal, ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashFallback } from './components/app/CrashFallback';
 import { SyncNoticeToasts } from './components/app/SyncNoticeToasts';
+import { LiveNotificationToasts } from './components/live/LiveNotificationToasts';
 import { ToastHost } from './components/ui';
 import { useSession } from './hooks/data/useAuth';
 import { ServicesProvider } from './hooks/useServices';
@@ -52,6 +53,7 @@ function AppContent(): ReactElement | null {
       </Portal.Host>
       <ToastHost />
       <SyncNoticeToasts />
+      <LiveNotificationToasts />
     </NavigationContainer>
   );
 }

@@ -1,14 +1,12 @@
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
 import { create } from 'zustand';
-
-/** Matches both milecall://live/CODE and the server's /live/CODE address. */
-const SHARE_LINK_PATTERN = /\/live\/([\w-]+)/i;
+import { findLinkedShareCode } from '../lib/shareCode';
 
 const useShareCodeStore = create<{ shareCode: string | null }>(() => ({ shareCode: null }));
 
 function storeShareCode(url: string | null): void {
-  const shareCode = url?.match(SHARE_LINK_PATTERN)?.[1];
+  const shareCode = url && findLinkedShareCode(url);
   if (shareCode) useShareCodeStore.setState({ shareCode });
 }
 

@@ -8,14 +8,20 @@ import { RunFigures } from '../components/run/active/RunFigures';
 import { getRunStatus } from '../components/run/active/runStatus';
 import { RunTopBar } from '../components/run/active/RunTopBar';
 import { CoachCaption } from '../components/run/CoachCaption';
+import { SupporterFeed } from '../components/run/live/SupporterFeed';
 import { Screen } from '../components/ui';
+import { useReceivedMessages } from '../hooks/live/useLiveRun';
 import { useKeepAwake } from '../hooks/run/useKeepAwake';
 import { useRunValue } from '../hooks/run/useRun';
+import { useIsCompactWindow } from '../hooks/useLayout';
 import { spacing } from '../theme';
 
 export function ActiveRunScreen(): ReactElement {
   useKeepAwake();
   const [isLocked, setIsLocked] = useState(false);
+  const hasMessages = useReceivedMessages().length > 0;
+  // On a small phone, messages take the space of the elevation strip and the coach's caption.
+  const isDense = useIsCompactWindow() && hasMessages;
   const statusColor = useRunValue(
     ({ progress, raceId }) => getRunStatus(progress, raceId !== null).color,
   );
@@ -39,11 +45,14 @@ export function ActiveRunScreen(): ReactElement {
       contentStyle={[styles.content, isLocked && styles.locked]}
     >
       <PaceHero />
-      <RunFigures />
+      <RunFigures hasElevation={!isDense} />
       <RaceOutlook />
-      <View style={styles.caption}>
-        <CoachCaption maxLineCount={3} />
-      </View>
+      <SupporterFeed />
+      {!isDense && (
+        <View style={styles.caption}>
+          <CoachCaption maxLineCount={hasMessages ? 2 : 3} />
+        </View>
+      )}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { CourseMap } from '../components/map/CourseMap';
 import { CoachCaption } from '../components/run/CoachCaption';
 import { CorralStats } from '../components/run/corral/CorralStats';
 import { StartCountdown } from '../components/run/corral/StartCountdown';
+import { LivePill } from '../components/run/live/LivePill';
 import { SignalPill } from '../components/run/SignalPill';
 import { Button, IconButton, Screen, Text } from '../components/ui';
 import { useKeepAwake } from '../hooks/run/useKeepAwake';
@@ -30,7 +31,10 @@ export function CorralScreen(): ReactElement | null {
       <Text variant="headline" role="heading" numberOfLines={2} style={styles.title}>
         {run.title}
       </Text>
-      <SignalPill />
+      <View style={styles.pills}>
+        <SignalPill />
+        <LivePill />
+      </View>
     </View>
   );
 
@@ -68,6 +72,7 @@ export function CorralScreen(): ReactElement | null {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
+  pills: { alignItems: 'flex-end', gap: spacing.xs },
   content: { gap: spacing.md, paddingBottom: 0 },
   map: { flex: 1, minHeight: MIN_MAP_HEIGHT, borderRadius: radii.card, overflow: 'hidden' },
   briefing: { minHeight: sizes.runTouchTarget, justifyContent: 'center' },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { colors } from '../../theme';
+import { colors, sizes } from '../../theme';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -17,6 +17,8 @@ interface ConfirmSheetProps {
   isDestructive?: boolean;
   isLoading?: boolean;
   errorMessage?: string;
+  /** A run needs taller buttons than the default. */
+  buttonHeight?: number;
 }
 
 export function ConfirmSheet({
@@ -27,6 +29,7 @@ export function ConfirmSheet({
   isDestructive = true,
   isLoading,
   errorMessage,
+  buttonHeight = sizes.button,
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
   return (
@@ -37,9 +40,15 @@ export function ConfirmSheet({
         label={confirmLabel}
         variant={isDestructive ? 'destructive' : 'primary'}
         isLoading={isLoading}
+        style={{ minHeight: buttonHeight }}
         onPress={onConfirm}
       />
-      <Button label={cancelLabel} variant="secondary" onPress={sheetProps.onClose} />
+      <Button
+        label={cancelLabel}
+        variant="secondary"
+        style={{ minHeight: buttonHeight }}
+        onPress={sheetProps.onClose}
+      />
     </Sheet>
   );
 }

@@ -32,7 +32,7 @@ function ElevationStrip({ course }: { course: Course }): ReactElement {
   );
 }
 
-export function RunFigures(): ReactElement {
+export function RunFigures({ hasElevation }: { hasElevation: boolean }): ReactElement {
   const course = useRunValue((run) => run.course);
   const hasHeartRate = useRunValue(({ progress }) => progress.heartRateBpm !== null);
 
@@ -44,7 +44,7 @@ export function RunFigures(): ReactElement {
         {hasHeartRate && <RunStat selectStat={selectHeartRate} />}
         {!hasHeartRate && course && <RunStat selectStat={selectAveragePace} />}
       </StatRow>
-      {course && course.elevation.length > 0 && <ElevationStrip course={course} />}
+      {hasElevation && course && course.elevation.length > 0 && <ElevationStrip course={course} />}
       <View style={styles.cards}>
         <RunStatCard selectStat={course ? selectNextAid : selectAveragePace} />
         <RunStatCard selectStat={course ? selectNextHill : selectLastSplit} />

@@ -1,19 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useShare } from '../../../hooks/data/useShares';
 import { useRunController, useRunValue } from '../../../hooks/run/useRun';
 import { formatDuration } from '../../../lib/format';
-import { colors } from '../../../theme';
-import { ListRow, Sheet } from '../../ui';
+import type { RootNavigation } from '../../../navigation/routes';
+import { useSharingSwitch } from '../../live/share/useSharingSwitch';
+import { Sheet, showToast } from '../../ui';
 import { GoalSheet } from '../GoalSheet';
+import { BlockSenderSheet } from '../live/BlockSenderSheet';
+import { MessageOptions, SharingOptions } from '../live/LiveOptions';
 import { BarButton } from './BarButton';
 import { FinishButton } from './FinishButton';
+import { OptionRow } from './OptionRow';
 
 /** The goal sheet only compares against the clock, so it need not re-render every second. */
 const CLOCK_STEP_SEC = 60;
 
 export function RunOptions(): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
   const { dispatchEvent } = useRunController();
-  const [openSheet, setOpenSheet] = useState<'options' | 'goal' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'options' | 'goal' | 'block' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+  const raceId = useRunValue((run) => run.raceId);
+  const share = useShare(raceId);
+  const { setSharing, squadQuestion } = useSharingSwitch(share);
   const race = useRunValue(
     ({ course, progress, coach }) =>
       course && {
@@ -24,6 +35,12 @@ export function RunOptions(): ReactElement {
       },
   );
 
+  function changeSharing(isSharing: boolean): void {
+    setSharing(isSharing);
+    showToast(isSharing ? 'Sharing is on' : 'Sharing stopped');
+    closeSheet();
+  }
+
   return (
     <>
       <BarButton
@@ -32,15 +49,29 @@ export function RunOptions(): ReactElement {
         onPress={() => setOpenSheet('options')}
       />
       <Sheet title="Run options" isOpen={openSheet === 'options'} onClose={closeSheet}>
-        {race && (
-          <ListRow
-            title="Change goal"
-            subtitle={race.goalTimeSec === null ? 'No goal' : formatDuration(race.goalTimeSec)}
-            icon="stopwatch"
-            iconColor={colors.primary}
-            onPress={() => setOpenSheet('goal')}
-          />
-        )}
+        <View>
+          {raceId !== null && (
+            <OptionRow
+              title="Squad"
+              subtitle="See and cheer runners in this race"
+              icon="people"
+              onPress={() => {
+                closeSheet();
+                navigation.navigate('Squad', { raceId });
+              }}
+            />
+          )}
+          {race && (
+            <OptionRow
+              title="Change goal"
+              subtitle={race.goalTimeSec === null ? 'No goal' : formatDuration(race.goalTimeSec)}
+              icon="stopwatch"
+              onPress={() => setOpenSheet('goal')}
+            />
+          )}
+          <MessageOptions onSkipped={closeSheet} onBlock={() => setOpenSheet('block')} />
+          <SharingOptions share={share} onChange={changeSharing} />
+        </View>
         <FinishButton />
       </Sheet>
       {race && (
@@ -51,6 +82,8 @@ export function RunOptions(): ReactElement {
           onClose={closeSheet}
         />
       )}
+      <BlockSenderSheet isOpen={openSheet === 'block'} onClose={closeSheet} />
+      {squadQuestion}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../../theme';
+import { LivePill } from '../live/LivePill';
 import { SignalPill } from '../SignalPill';
 import { BarButton } from './BarButton';
 import { RunOptions } from './RunOptions';
@@ -15,6 +16,7 @@ export function RunTopBar({ isLocked, onLock }: RunTopBarProps): ReactElement {
     <View style={[styles.bar, isLocked && styles.locked]}>
       <RunOptions />
       <View style={styles.pills}>
+        <LivePill />
         <SignalPill />
       </View>
       <BarButton

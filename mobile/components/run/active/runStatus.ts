@@ -17,10 +17,15 @@ function formatMargin(marginSec: number): string {
   return marginSec < SEC_PER_MINUTE ? `${marginSec} s` : formatDuration(marginSec);
 }
 
+export function isOnPlan(secondsAhead: number, elapsedTimeSec: number): boolean {
+  const toleranceSec = Math.max(MIN_PLAN_TOLERANCE_SEC, elapsedTimeSec * PLAN_TOLERANCE_RATIO);
+  return Math.round(Math.abs(secondsAhead)) <= toleranceSec;
+}
+
 function getPlanStatus(secondsAhead: number, elapsedTimeSec: number): RunStatus {
   const marginSec = Math.round(Math.abs(secondsAhead));
   const margin = `${formatMargin(marginSec)} ${secondsAhead > 0 ? 'ahead' : 'behind'}`;
-  if (marginSec <= Math.max(MIN_PLAN_TOLERANCE_SEC, elapsedTimeSec * PLAN_TOLERANCE_RATIO)) {
+  if (isOnPlan(secondsAhead, elapsedTimeSec)) {
     return {
       label: joinDetails('On plan', marginSec > 0 && margin),
       color: colors.success,

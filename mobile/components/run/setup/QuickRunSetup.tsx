@@ -6,6 +6,7 @@ import { useRunController } from '../../../hooks/run/useRun';
 import type { RootNavigation } from '../../../navigation/routes';
 import { sizes } from '../../../theme';
 import { CoachAvatar } from '../../coach/CoachAvatar';
+import { ShareCard } from '../../live/share/ShareCard';
 import { Header, ListRow, Screen, ScreenTitle } from '../../ui';
 import { ReadyCheck } from './ReadyCheck';
 import { StartButton } from './StartButton';
@@ -32,6 +33,7 @@ export function QuickRunSetup(): ReactElement {
         hasDivider={false}
         onPress={() => navigation.navigate('CoachPicker')}
       />
+      <ShareCard />
       <ReadyCheck />
     </Screen>
   );

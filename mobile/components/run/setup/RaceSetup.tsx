@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { ProfileRace } from '../../../api/types.gen';
 import { useRacePlan } from '../../../hooks/run/useRacePlan';
 import { useRunController } from '../../../hooks/run/useRun';
+import { ShareCard } from '../../live/share/ShareCard';
 import { Header, OfflineBanner, Screen } from '../../ui';
 import { GoalEditor } from './GoalEditor';
 import { PlanOptions } from './PlanOptions';
@@ -30,6 +31,7 @@ export function RaceSetup({ profileRace }: { profileRace: ProfileRace }): ReactE
         onChange={(goalTimeSec) => updatePlan({ goalTimeSec })}
       />
       <PlanOptions plan={plan} onChange={updatePlan} />
+      <ShareCard race={race} />
       <ReadyCheck />
     </Screen>
   );

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReceivedMessages } from '../../../hooks/live/useLiveRun';
+import { useIsCompactWindow } from '../../../hooks/useLayout';
+import { colors, spacing } from '../../../theme';
+import { formatCheers } from '../../live/cheers';
+import { Text } from '../../ui';
+
+const SHOWN_TEXT_COUNT = 3;
+
+interface FeedLineProps {
+  name: string;
+  text: string | null;
+  isNewest?: boolean;
+}
+
+function FeedLine({ name, text, isNewest = false }: FeedLineProps): ReactElement {
+  const isCompact = useIsCompactWindow();
+  return (
+    <View accessible style={styles.line}>
+      <Text variant="bodyStrong" color={colors.supporter} numberOfLines={1} style={styles.name}>
+        {name}
+      </Text>
+      <Text
+        color={isNewest ? colors.text : colors.textSecondary}
+        numberOfLines={isNewest && !isCompact ? 2 : 1}
+        style={styles.text}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** The last three texts, newest first, and every cheer on one line. */
+export function SupporterFeed(): ReactElement | null {
+  const messages = useReceivedMessages();
+  if (messages.length === 0) return null;
+  const texts = messages.filter(({ text }) => text !== null).slice(-SHOWN_TEXT_COUNT);
+  const cheers = formatCheers(messages);
+
+  return (
+    <View role="log" aria-label="Messages from supporters" style={styles.feed}>
+      {texts.reverse().map(({ id, senderName, text }, index) => (
+        <FeedLine key={id} name={senderName} text={text} isNewest={index === 0} />
+      ))}
+      {cheers && <FeedLine name="Your crew" text={cheers} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  feed: { gap: spacing.xs },
+  line: { flexDirection: 'row', gap: spacing.sm },
+  name: { maxWidth: '35%' },
+  text: { flex: 1 },
+});

@@ -1,0 +1,21 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import type { Course, LiveSnapshot } from '../../api/types.gen';
+import { followsResource, getFollowedCourseResource } from '../../services/resources/follows';
+import { useAccountServices } from '../useServices';
+import { useResource, type DataResult } from './useResource';
+
+export function useFollows(): DataResult<LiveSnapshot[]> {
+  return useResource(followsResource);
+}
+
+export function useFollowRunner(): UseMutationResult<void, Error, string> {
+  return useMutation({ mutationFn: useAccountServices().live.spectator.followRunner });
+}
+
+/** Has no data for a Quick Run. */
+export function useFollowedCourse({ code, race }: LiveSnapshot): DataResult<Course> {
+  const resource = useMemo(() => getFollowedCourseResource(code), [code]);
+  return useResource(resource, race !== null);
+}
