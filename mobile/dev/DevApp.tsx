@@ -5,13 +5,18 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../App';
 import { ServicesProvider } from '../hooks/useServices';
 import { colors } from '../theme';
-import { previewPromise } from './preview';
+import type { Preview } from './preview';
 import { SimulatorOverlay } from './simulator/overlay/SimulatorOverlay';
 
 /** A desktop browser shows the app at the width of the largest phone. */
 const MAX_PHONE_WIDTH = 440;
 
-function SimulatedPhone(): ReactElement {
+interface DevAppProps {
+  /** Created by the entry, so that Fast Refresh does not start a second set of services. */
+  previewPromise: Promise<Preview>;
+}
+
+function SimulatedPhone({ previewPromise }: DevAppProps): ReactElement {
   const preview = use(previewPromise);
   return (
     <SafeAreaProvider style={styles.phone}>
@@ -23,11 +28,11 @@ function SimulatedPhone(): ReactElement {
   );
 }
 
-export function DevApp(): ReactElement {
+export function DevApp({ previewPromise }: DevAppProps): ReactElement {
   return (
     <View style={styles.page}>
       <Suspense>
-        <SimulatedPhone />
+        <SimulatedPhone previewPromise={previewPromise} />
       </Suspense>
     </View>
   );

@@ -1,5 +1,10 @@
 import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
 
 import { DevApp } from './DevApp';
+import { startPreview } from './preview';
+import { createBrowserAdapters } from './previewAdapters';
 
-registerRootComponent(DevApp);
+const previewPromise = startPreview(createBrowserAdapters);
+
+registerRootComponent(() => createElement(DevApp, { previewPromise }));

@@ -1,9 +1,11 @@
-import { createAudioPlayer } from 'expo-audio';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as Speech from 'expo-speech';
 
+import type { Platform } from '../platform';
 import type { AudioSession } from '../platform/audio';
 import type { FilePicker } from '../platform/files';
+import { playAudio } from '../platform/native/playAudio';
+import { createSpeechSynthesizer } from '../platform/native/synthesizer';
 import type { SpeechSynthesizer } from '../platform/speech';
 
 /** Adds the real voice to `silentSynthesizer`, which still logs each line. */
@@ -11,6 +13,7 @@ export function createAudibleSynthesizer(
   silentSynthesizer: SpeechSynthesizer,
   isAudible: () => boolean,
 ): SpeechSynthesizer {
+  const realSynthesizer = createSpeechSynthesizer();
   let hasVoice = false;
   // This never resolves in a browser that has no voices.
   void Speech.getAvailableVoicesAsync().then((voices) => (hasVoice = voices.length > 0));
@@ -19,46 +22,30 @@ export function createAudibleSynthesizer(
     speakText(text, voice) {
       const silentPlayback = silentSynthesizer.speakText(text, voice);
       if (!hasVoice || !isAudible()) return silentPlayback;
-      const { language, rate, pitch } = voice;
-      return new Promise((resolve) => {
-        const onDone = (): void => resolve();
-        const onError = (): void => resolve(silentPlayback);
-        Speech.speak(text, { language, rate, pitch, onDone, onStopped: onDone, onError });
-      });
+      return realSynthesizer.speakText(text, voice).catch(() => silentPlayback);
     },
     async stopSpeaking() {
       await silentSynthesizer.stopSpeaking();
-      if (hasVoice) await Speech.stop();
+      if (hasVoice) await realSynthesizer.stopSpeaking();
     },
   };
 }
 
 /** Adds real clip playback to `silentSession`. */
-export function createAudibleAudioSession(silentSession: AudioSession): AudioSession {
-  let stopPlayback: (() => void) | null = null;
+function createAudibleAudioSession(silentSession: AudioSession): AudioSession {
+  let clipController: AbortController | null = null;
   return {
     ...silentSession,
     playClip(clip) {
-      stopPlayback?.();
-      const player = createAudioPlayer(clip);
-      return new Promise((resolve) => {
-        stopPlayback = () => {
-          stopPlayback = null;
-          player.pause();
-          player.remove();
-          resolve();
-        };
-        player.addListener('playbackStatusUpdate', ({ didJustFinish }) => {
-          if (didJustFinish) stopPlayback?.();
-        });
-        player.play();
-      });
+      clipController?.abort();
+      clipController = new AbortController();
+      return playAudio(clip, clipController.signal);
     },
-    stopClip: () => stopPlayback?.(),
+    stopClip: () => clipController?.abort(),
   };
 }
 
-export const previewFilePicker: FilePicker = {
+const browserFilePicker: FilePicker = {
   async pickFile() {
     const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
     if (!asset) return null;
@@ -66,3 +53,7 @@ export const previewFilePicker: FilePicker = {
     return { name: asset.name, sizeBytes: content.size, content };
   },
 };
+
+export function createBrowserAdapters(fakePlatform: Platform): Partial<Platform> {
+  return { audio: createAudibleAudioSession(fakePlatform.audio), filePicker: browserFilePicker };
+}
