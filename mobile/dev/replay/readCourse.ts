@@ -6,12 +6,15 @@ import { readText } from '../data/readTable';
 
 const { shape } = zCourse;
 
-/** A course written by hand needs only its points; the other fields have defaults. */
-const courseFileSchema = zCourse.partial().extend({
-  points: z.array(zCoursePoint.extend({ eleM: zCoursePoint.shape.eleM.default(null) })).min(2),
-  pois: shape.pois.default([]),
-  hills: shape.hills.default([]),
-});
+/** Only `points` is required. `sources` is ignored, because the engine does not read it. */
+const courseFileSchema = zCourse
+  .omit({ sources: true })
+  .partial()
+  .extend({
+    points: z.array(zCoursePoint.extend({ eleM: zCoursePoint.shape.eleM.default(null) })).min(2),
+    pois: shape.pois.default([]),
+    hills: shape.hills.default([]),
+  });
 
 function parseJson(path: string): unknown {
   const text = readText(path);
