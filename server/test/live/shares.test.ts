@@ -113,14 +113,19 @@ describe('following', () => {
     ]);
   });
 
-  it("shows the runner's wave and bib before the race", async () => {
+  it("shows the runner's wave, bib and goal before the race", async () => {
     const { runner, spectator } = await createWatchedRace(server);
     const waveStartsAt = '2030-04-15T14:25:00.000Z';
     await runner.api
       .post('/profile/races')
-      .send({ raceId: runner.raceId, bib: '18204', waveStartsAt });
+      .send({ raceId: runner.raceId, bib: '18204', goalTimeSec: 13_500, waveStartsAt });
     expect((await spectator.api.get('/follows')).body).toMatchObject([
-      { state: 'waiting', bib: '18204', race: { name: 'Test Marathon', startsAt: waveStartsAt } },
+      {
+        state: 'waiting',
+        bib: '18204',
+        goalTimeSec: 13_500,
+        race: { name: 'Test Marathon', startsAt: waveStartsAt },
+      },
     ]);
   });
 

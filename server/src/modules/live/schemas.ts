@@ -105,6 +105,10 @@ export const liveSnapshotSchema = z
     runnerName: z.string(),
     race: liveRaceSchema.nullable(),
     bib: z.string().nullable(),
+    goalTimeSec: z
+      .number()
+      .nullable()
+      .meta({ description: 'The goal that was set before the race' }),
     startedAt: dateTimeSchema.nullable(),
     isComplete: z.boolean().meta({ description: 'False for a race that was ended early' }),
     position: livePositionSchema.nullable(),

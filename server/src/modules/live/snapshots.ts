@@ -25,6 +25,7 @@ interface SnapshotRow {
   runnerName: string;
   race: Pick<typeof races.$inferSelect, keyof NonNullable<LiveSnapshot['race']>> | null;
   bib: string | null;
+  goalTimeSec: number | null;
   waveStartsAt: Date | null;
   run: Pick<RunRow, 'state' | 'startedAt' | 'isComplete'> | null;
   position: PositionRow | null;
@@ -51,6 +52,7 @@ function prepareSnapshotQuery(db: Database, queryName: string, condition?: SQL):
       runnerName: users.displayName,
       race: { id, name, date, startsAt, timeZone, distanceM },
       bib: profileRaces.bib,
+      goalTimeSec: profileRaces.goalTimeSec,
       waveStartsAt: profileRaces.waveStartsAt,
       run: { state: runs.state, startedAt: runs.startedAt, isComplete: runs.isComplete },
       position: livePositions,
@@ -138,6 +140,7 @@ export function toEndedSnapshot({
     runnerName,
     race: race && { ...race, startsAt: null },
     bib: null,
+    goalTimeSec: null,
     startedAt: null,
     isComplete: false,
     position: null,
@@ -167,6 +170,7 @@ function toSnapshot(row: SnapshotRow, now: Date): LiveSnapshot {
     runnerName: row.runnerName,
     race: toLiveRace(row),
     bib: row.bib,
+    goalTimeSec: row.goalTimeSec,
     startedAt: row.run?.startedAt.toISOString() ?? null,
     isComplete: row.run?.isComplete ?? false,
     position: row.position && toLivePosition(row.position),
