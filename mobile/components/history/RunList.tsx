@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { Run } from '../../api/types.gen';
 import { useUnits } from '../../hooks/data/useAccount';
 import { useMonthTotals } from '../../hooks/data/useMonthTotals';
-import type { useRuns } from '../../hooks/data/useRuns';
+import type { RunListResult } from '../../hooks/data/useRuns';
 import { useScreenInsets } from '../../hooks/useLayout';
 import { getMonthKey } from '../../lib/monthTotals';
 import { spacing } from '../../theme';
@@ -23,7 +23,7 @@ type HistoryItem = Run | string;
 
 interface RunListProps {
   runs: Run[];
-  query: ReturnType<typeof useRuns>;
+  query: RunListResult;
   onOpenSheet: (run: Run, sheet: RunSheetName) => void;
 }
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useDeleteAccount, useSignOut } from '../../hooks/data/useAuth';
-import { useUnsyncedRunIds } from '../../hooks/data/useSyncStatus';
+import { useHasUnsyncedChanges, useUnsyncedRunIds } from '../../hooks/data/useSyncStatus';
 import { formatCount } from '../../lib/format';
 import { colors } from '../../theme';
 import { describeRequestError } from '../race/requestErrors';
@@ -12,8 +12,8 @@ interface SignOutPrompt {
   confirmLabel: string;
 }
 
-function getSignOutPrompt(unsyncedRunCount: number): SignOutPrompt {
-  if (unsyncedRunCount === 0) {
+function getSignOutPrompt(hasUnsyncedChanges: boolean, unsyncedRunCount: number): SignOutPrompt {
+  if (!hasUnsyncedChanges) {
     return {
       title: 'Sign out?',
       message:
@@ -21,8 +21,9 @@ function getSignOutPrompt(unsyncedRunCount: number): SignOutPrompt {
       confirmLabel: 'Sign out of this phone',
     };
   }
+  const subject = unsyncedRunCount > 0 ? formatCount(unsyncedRunCount, 'run') : 'Changes';
   return {
-    title: `${formatCount(unsyncedRunCount, 'run')} not synced yet`,
+    title: `${subject} not synced yet`,
     message:
       'Signing out clears this phone, and anything that hasn’t synced is lost for good. Connect to the internet and let Milecall finish first.',
     confirmLabel: 'Sign out anyway',
@@ -32,6 +33,7 @@ function getSignOutPrompt(unsyncedRunCount: number): SignOutPrompt {
 export function AccountSettings({ email }: { email: string | null | undefined }): ReactElement {
   const signOut = useSignOut();
   const deleteAccount = useDeleteAccount();
+  const hasUnsyncedChanges = useHasUnsyncedChanges();
   const unsyncedRunCount = useUnsyncedRunIds().length;
   const [openSheet, setOpenSheet] = useState<'signOut' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -61,10 +63,10 @@ export function AccountSettings({ email }: { email: string | null | undefined })
         onPress={openDeleteSheet}
       />
       <ConfirmSheet
-        {...getSignOutPrompt(unsyncedRunCount)}
+        {...getSignOutPrompt(hasUnsyncedChanges, unsyncedRunCount)}
         isOpen={openSheet === 'signOut'}
         cancelLabel="Stay signed in"
-        isDestructive={unsyncedRunCount > 0}
+        isDestructive={hasUnsyncedChanges}
         isLoading={signOut.isPending}
         onConfirm={() => signOut.mutate()}
         onClose={closeSheet}

@@ -27,7 +27,7 @@ export function PrivacySettings({ user }: { user: User }): ReactElement {
       <ListRow
         icon="map"
         title="Improve course accuracy"
-        subtitle="Your races help correct course maps, with nothing that identifies you."
+        subtitle="Anonymous data from your races helps correct course maps"
         trailing={
           <Switch
             label="Improve course accuracy"

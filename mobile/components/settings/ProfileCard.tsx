@@ -30,7 +30,7 @@ export function ProfileCard({ user }: { user: User }): ReactElement {
         isOpen={isEditing}
         title="Your name"
         label="Display name"
-        hint="Supporters and Squad see it, and runners hear it with your messages."
+        hint="Supporters and other runners see and hear it."
         name={user.displayName}
         schema={zAccountUpdate.shape.displayName.unwrap()}
         onSave={(displayName) => updateAccount({ displayName })}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { BadgeCode } from '../../api/types.gen';
 import type { Units } from '../../lib/units';
 import type { RootNavigation } from '../../navigation/routes';
@@ -11,6 +11,11 @@ import { SectionHeader, Text } from '../ui';
 
 const MEDAL_SIZE = 36;
 
+/** A name that just fits on one line would touch the next medal. */
+function breakBeforeLastWord(name: string): string {
+  return name.replace(/ (\S+)$/, '\n$1');
+}
+
 export function EarnedBadges({
   codes,
   units,
@@ -19,6 +24,8 @@ export function EarnedBadges({
   units: Units;
 }): ReactElement | null {
   const navigation = useNavigation<RootNavigation>();
+  // Enlarged text fits only two columns.
+  const width = useWindowDimensions().fontScale > 1 ? '50%' : '33.33%';
   if (codes.length === 0) return null;
   return (
     <>
@@ -32,7 +39,7 @@ export function EarnedBadges({
       />
       <View style={styles.grid}>
         {BADGE_CODES.filter((code) => codes.includes(code)).map((code) => (
-          <View key={code} style={styles.badge}>
+          <View key={code} style={[styles.badge, { width }]}>
             <BadgeMedal code={code} size={MEDAL_SIZE} units={units} />
             <Text
               variant="captionStrong"
@@ -40,7 +47,7 @@ export function EarnedBadges({
               adjustsFontSizeToFit
               style={styles.name}
             >
-              {BADGES[code].name}
+              {breakBeforeLastWord(BADGES[code].name)}
             </Text>
           </View>
         ))}
@@ -55,7 +62,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    width: '33.33%',
     paddingRight: spacing.xs,
   },
   name: { flex: 1 },

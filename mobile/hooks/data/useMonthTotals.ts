@@ -22,5 +22,6 @@ export function useMonthTotals(runs: Run[], hasNextPage: boolean): MonthTotalsRe
     const serverRuns = serverPages ? flattenRunPages(serverPages) : [];
     return mergeMonthTotals({ runs, serverRuns, serverTotals, hasNextPage });
   }, [runs, serverPages, serverTotals, hasNextPage]);
-  return { totals, isComplete: !hasNextPage || serverTotals !== undefined, refetch };
+  const isComplete = serverPages !== undefined && (!hasNextPage || serverTotals !== undefined);
+  return { totals, isComplete, refetch };
 }

@@ -37,6 +37,19 @@ describe('useRuns', () => {
     expect(list.current.hasNextPage).toBe(false);
   });
 
+  it('refetches at most three pages', async () => {
+    const runs = Array.from({ length: 120 }, () => buildRunDetail());
+    const list = await renderRunList(await launchApp({ data: { runs } }));
+    for (const expectedCount of [60, 90, 120]) {
+      act(() => list.current.fetchNextPage());
+      await waitFor(() => expect(list.current.data).toHaveLength(expectedCount));
+    }
+
+    await list.current.refetch();
+
+    await waitFor(() => expect(list.current.data).toHaveLength(90));
+  });
+
   it("lists a run that is not uploaded above the server's runs", async () => {
     const olderRun = buildRunDetail();
     const app = await launchIntoQuickRun({ data: { runs: [olderRun] } });

@@ -8,13 +8,14 @@ import { toIsoString } from '../../services/isoTime';
 import {
   flattenRunPages,
   getRunDetailResource,
+  keepNewestPages,
   runListQuery,
   type RunPages,
 } from '../../services/resources/runs';
 import { useAccountServices, useServices } from '../useServices';
 import { toDataResult, useOptimisticData, useResource, type DataResult } from './useResource';
 
-interface RunListResult extends DataResult<Run[]> {
+export interface RunListResult extends DataResult<Run[]> {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
@@ -24,6 +25,7 @@ interface RunListResult extends DataResult<Run[]> {
 /** Ended runs, newest first, including those that are not uploaded yet. */
 export function useRuns(): RunListResult {
   const { api, resourceCache } = useAccountServices();
+  const { networkStore } = useServices();
   const query = useInfiniteQuery<RunPage, Error, RunPages, string[], string | null>({
     queryKey: runListQuery.queryKey,
     async queryFn({ pageParam }) {
@@ -37,8 +39,19 @@ export function useRuns(): RunListResult {
   const pages = useOptimisticData(runListQuery, query.data);
   const runs = useMemo(() => pages && flattenRunPages(pages), [pages]);
 
+  // Pages are refetched one by one, so a refresh would otherwise slow down with each loaded page.
+  function refetchNewestPages(): Promise<unknown> {
+    if (networkStore.getState().isOnline) {
+      resourceCache.queryClient.setQueryData<RunPages>(
+        runListQuery.queryKey,
+        (data) => data && keepNewestPages(data),
+      );
+    }
+    return query.refetch();
+  }
+
   return {
-    ...toDataResult(runs, query),
+    ...toDataResult(runs, { error: query.error, refetch: refetchNewestPages }),
     hasNextPage: query.hasNextPage,
     isFetchingNextPage: query.isFetchingNextPage,
     isFetchNextPageError: query.isFetchNextPageError,

@@ -29,6 +29,11 @@ export function useUnsyncedRunIds(): string[] {
   );
 }
 
+export function useHasUnsyncedChanges(): boolean {
+  const { store } = useAccountServices().syncQueue;
+  return useStore(store, ({ pendingWrites }) => pendingWrites.length > 0);
+}
+
 export function useSyncNotices(): SyncNotices {
   const { store, dismissNotice } = useAccountServices().syncQueue;
   return { notices: useStore(store, (state) => state.notices), dismissNotice };

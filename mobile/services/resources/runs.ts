@@ -31,14 +31,18 @@ function mapPages(data: RunPages, mapRuns: (runs: Run[], pageIndex: number) => R
   return { ...data, pages };
 }
 
+export function keepNewestPages({ pages, pageParams }: RunPages): RunPages {
+  return {
+    pages: pages.slice(0, STORED_PAGE_COUNT),
+    pageParams: pageParams.slice(0, STORED_PAGE_COUNT),
+  };
+}
+
 export const runListQuery: CachedQuery<RunPages> = {
   queryKey: ['runs'],
   schema: z.object({ pages: z.array(zRunPage), pageParams: z.array(z.string().nullable()) }),
 
-  toStored: ({ pages, pageParams }) => ({
-    pages: pages.slice(0, STORED_PAGE_COUNT),
-    pageParams: pageParams.slice(0, STORED_PAGE_COUNT),
-  }),
+  toStored: keepNewestPages,
 
   applyWrite(data, write, userId) {
     if (write.kind === 'saveRun' && hasEnded(write.run.state)) {
