@@ -31,10 +31,7 @@ export function CorralScreen(): ReactElement | null {
       <Text variant="headline" role="heading" numberOfLines={2} style={styles.title}>
         {run.title}
       </Text>
-      <View style={styles.pills}>
-        <SignalPill />
-        <LivePill />
-      </View>
+      <SignalPill />
     </View>
   );
 
@@ -58,7 +55,14 @@ export function CorralScreen(): ReactElement | null {
     <Screen header={header} footer={footer} contentStyle={styles.content}>
       <StartCountdown raceId={run.raceId} />
       <CorralStats />
-      {run.course && <CourseMap course={run.course} hasAidMarkers style={styles.map} />}
+      <View style={styles.map}>
+        {run.course && (
+          <CourseMap course={run.course} hasAidMarkers style={StyleSheet.absoluteFill} />
+        )}
+        <View style={styles.livePill}>
+          <LivePill />
+        </View>
+      </View>
       {run.course && run.course.elevation.length > 0 && (
         <ElevationChart course={run.course} height={ELEVATION_STRIP_HEIGHT} />
       )}
@@ -72,7 +76,7 @@ export function CorralScreen(): ReactElement | null {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
-  pills: { alignItems: 'flex-end', gap: spacing.xs },
+  livePill: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   content: { gap: spacing.md, paddingBottom: 0 },
   map: { flex: 1, minHeight: MIN_MAP_HEIGHT, borderRadius: radii.card, overflow: 'hidden' },
   briefing: { minHeight: sizes.runTouchTarget, justifyContent: 'center' },

@@ -7,6 +7,7 @@ import { useIsDisconnected, useLiveClient } from '../hooks/live/useLiveClient';
 import { useWatchedRunner } from '../hooks/live/useWatchedRunner';
 import { parseShareCode } from '../lib/shareCode';
 import type { RootScreenProps } from '../navigation/routes';
+import { isPermanentError } from '../services/live/protocol';
 import { colors, radii } from '../theme';
 
 const MAP_SKELETON_HEIGHT = 260;
@@ -45,6 +46,11 @@ function WatchedRunner({
   const { snapshot, trail, error } = useWatchedRunner(code);
   const isDisconnected = useIsDisconnected();
 
+  const refusal = error && (
+    <Refusal message={describeFollowError(error)} onEnterCode={onEnterCode} />
+  );
+
+  if (refusal && isPermanentError(error)) return refusal;
   if (snapshot?.state === 'ended') {
     return (
       <MessageScreen>
@@ -60,7 +66,7 @@ function WatchedRunner({
       </MessageScreen>
     );
   }
-  if (error) return <Refusal message={describeFollowError(error)} onEnterCode={onEnterCode} />;
+  if (refusal) return refusal;
   return (
     <MessageScreen>
       <Skeleton height={MAP_SKELETON_HEIGHT} radius={radii.card} />

@@ -29,7 +29,7 @@ export function toMapMarker({ kind, ...marker }: CourseMarker): MapMarker {
   return { ...marker, ...MARKER_STYLES[kind] };
 }
 
-function slicePoints(points: CoursePoint[], startDistM: number, endDistM: number): LatLon[] {
+export function slicePoints(points: CoursePoint[], startDistM: number, endDistM: number): LatLon[] {
   return [
     getPositionAt(points, startDistM),
     ...points.filter(({ distM }) => distM > startDistM && distM < endDistM),

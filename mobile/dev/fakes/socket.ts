@@ -13,6 +13,10 @@ export function trackSocketRequests(
         listener.onConnect();
         endHandshake();
       },
+      onDisconnect() {
+        listener.onDisconnect();
+        endHandshake();
+      },
       onConnectError(errorBody) {
         listener.onConnectError(errorBody);
         endHandshake();
@@ -22,9 +26,9 @@ export function trackSocketRequests(
     return {
       ...socket,
       openConnection() {
+        socket.openConnection();
         endHandshake();
         void trackRequest(new Promise<void>((resolve) => (endHandshake = resolve)));
-        socket.openConnection();
       },
       closeConnection() {
         endHandshake();

@@ -100,7 +100,8 @@ export function createSpectatorClient(
       if (session.referenceCount > 0 || sessions.get(code) !== session) return;
       stopWatching(code);
       const runner = getRunner(code);
-      if (runner) void cacheSnapshot(runner.snapshot);
+      const isFollowed = getFollows().some((follow) => follow.code === code);
+      if (runner && isFollowed) void cacheSnapshot(runner.snapshot);
     };
   }
 

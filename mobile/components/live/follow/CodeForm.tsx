@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useFollowRunner } from '../../../hooks/data/useFollows';
 import { parseShareCode } from '../../../lib/shareCode';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { Button, TextField } from '../../ui';
 import { describeFollowError } from '../followErrors';
 
@@ -33,22 +33,24 @@ export function CodeForm({ onFollowed }: { onFollowed: (code: string) => void })
 
   return (
     <View style={styles.form}>
-      <TextField
-        label="Runner’s code or link"
-        placeholder="XXXXX-XXXXX"
-        value={text}
-        errorMessage={errorMessage}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="go"
-        onChangeText={handleChange}
-        onSubmitEditing={handleSubmit}
-      />
+      <View style={styles.field}>
+        <TextField
+          label="Runner’s code or link"
+          placeholder="XXXXX-XXXXX"
+          value={text}
+          errorMessage={errorMessage}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="go"
+          onChangeText={handleChange}
+          onSubmitEditing={handleSubmit}
+        />
+      </View>
       <Button
         label="Follow"
-        icon="add"
-        variant={text ? 'primary' : 'secondary'}
+        size="small"
+        style={styles.button}
         isLoading={follow.isPending}
         onPress={handleSubmit}
       />
@@ -57,5 +59,8 @@ export function CodeForm({ onFollowed }: { onFollowed: (code: string) => void })
 }
 
 const styles = StyleSheet.create({
-  form: { gap: spacing.md },
+  form: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  field: { flex: 1 },
+  // The margin is the height of the field's label.
+  button: { marginTop: spacing.xl, minHeight: sizes.touchTarget + spacing.xs },
 });

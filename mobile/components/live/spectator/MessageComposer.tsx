@@ -24,6 +24,11 @@ export function MessageComposer({ code, hasFinished }: MessageComposerProps): Re
   const { text, remainingCount, isSendable } = parseMessageText(typedText);
   const isTooLong = remainingCount < 0;
 
+  function editRejectedText(rejectedId: string, rejectedText: string): void {
+    setTypedText(rejectedText);
+    outbox.removeMessages(({ id }) => id === rejectedId);
+  }
+
   function sendText(): void {
     if (!isSendable) return;
     const isQueued = outbox.sendText({ code, text });
@@ -33,7 +38,7 @@ export function MessageComposer({ code, hasFinished }: MessageComposerProps): Re
 
   return (
     <>
-      <NewestMessageStatus code={code} />
+      <NewestMessageStatus code={code} onEdit={text === '' ? editRejectedText : undefined} />
       <EmojiRow onSelect={(emoji) => giveFeedback(outbox.sendReaction({ code, emoji }))} />
       <View style={styles.row}>
         <View style={styles.field}>

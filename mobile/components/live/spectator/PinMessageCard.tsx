@@ -69,7 +69,7 @@ export function PinMessageCard(props: PinMessageCardProps): ReactElement {
       <ActionCard
         icon="gift"
         title={`Pin a message to a ${units === 'mi' ? 'mile' : 'kilometer'}`}
-        subtitle="A surprise that plays when they get there"
+        subtitle="It plays when they get there"
         onPress={() => setIsOpen(true)}
       />
       <Sheet title="Pin a message" isOpen={isOpen} isContentDraggable={false} onClose={closeSheet}>

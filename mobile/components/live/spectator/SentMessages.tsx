@@ -5,7 +5,7 @@ import { useLiveClient, useOutgoingMessages } from '../../../hooks/live/useLiveC
 import type { OutgoingMessage } from '../../../services/live/outgoingMessage';
 import { colors, iconSizes, spacing } from '../../../theme';
 import { useExpandableList } from '../../race/detail/useExpandableList';
-import { Icon, IconButton, SectionHeader, Text } from '../../ui';
+import { Button, Icon, IconButton, SectionHeader, Text } from '../../ui';
 import { formatCheers } from '../cheers';
 import { describeMessageStatus, groupMessages, type MessageGroup } from './messageStatus';
 
@@ -16,7 +16,7 @@ function MessageStatus({ message }: { message: OutgoingMessage }): ReactElement 
   return (
     <View style={styles.status}>
       <Icon name={icon} size={iconSizes.sm} color={color} />
-      <Text variant="caption" color={color}>
+      <Text variant="caption" color={color} style={styles.statusLabel}>
         {label}
       </Text>
     </View>
@@ -63,16 +63,31 @@ export function SentMessages({ code }: { code: string }): ReactElement | null {
   );
 }
 
+interface NewestMessageStatusProps {
+  code: string;
+  /** Offered for a rejected text. */
+  onEdit?: (id: string, text: string) => void;
+}
+
 /** One line beside the message box, where the list is often scrolled out of view. */
-export function NewestMessageStatus({ code }: { code: string }): ReactElement | null {
+export function NewestMessageStatus({
+  code,
+  onEdit,
+}: NewestMessageStatusProps): ReactElement | null {
   const [group] = groupMessages(useOutgoingMessages(code));
   if (!group) return null;
+  const { id, text, status } = group[0];
   return (
-    <View accessible role="status" aria-live="polite" style={styles.status}>
-      <Text variant="captionStrong" numberOfLines={1} style={styles.fill}>
-        {group[0].text ?? formatCheers(group)}
-      </Text>
-      <MessageStatus message={group[0]} />
+    <View style={styles.status}>
+      <View accessible role="status" aria-live="polite" style={[styles.status, styles.fill]}>
+        <Text variant="captionStrong" numberOfLines={1} style={styles.fill}>
+          {text ?? formatCheers(group)}
+        </Text>
+        <MessageStatus message={group[0]} />
+      </View>
+      {status === 'rejected' && text !== null && onEdit && (
+        <Button label="Edit" variant="link" onPress={() => onEdit(id, text)} />
+      )}
     </View>
   );
 }
@@ -86,5 +101,6 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.divider,
   },
   fill: { flex: 1 },
-  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  statusLabel: { flexShrink: 1 },
+  status: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

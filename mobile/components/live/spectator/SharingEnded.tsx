@@ -15,7 +15,7 @@ export function SharingEnded({ snapshot }: { snapshot: LiveSnapshot }): ReactEle
         color={colors.textSecondary}
         title="Sharing has ended"
         message={`${snapshot.runnerName} isn’t sharing with this code now. If that changes, their run appears here.`}
-        action={{ label: 'Done', onPress: navigation.goBack }}
+        action={{ label: 'Go back', onPress: navigation.goBack }}
         secondaryAction={{ label: 'Unfollow', onPress: () => setIsUnfollowing(true) }}
       />
       <UnfollowSheet

@@ -76,7 +76,7 @@ export function SpectatorView({ snapshot, trail }: SpectatorViewProps): ReactEle
             {isDisconnected && (
               <Banner
                 icon="cloud-offline-outline"
-                message="No connection. Your messages will send when it’s back."
+                message="No connection. Messages will send later."
               />
             )}
             {isError && !isDisconnected && (

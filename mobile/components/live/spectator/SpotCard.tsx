@@ -1,19 +1,19 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Course, LatLon, LiveSnapshot } from '../../../api/types.gen';
 import { createRunContext, type RunContext } from '../../../engine/tracking';
 import { useUnits } from '../../../hooks/data/useAccount';
 import { useLiveClient } from '../../../hooks/live/useLiveClient';
 import { formatCourseMark, joinDetails } from '../../../lib/format';
 import { getDistanceM } from '../../../lib/geo';
-import { radii } from '../../../theme';
+import { colors, radii } from '../../../theme';
 import { Button, Sheet, Text } from '../../ui';
 import { ActionCard } from './ActionCard';
 import { CourseMarkPicker, getDefaultMarkM, snapToCourseMark } from './CourseMarkPicker';
 import { RunnerMap } from './RunnerMap';
 import { describeSpotArrival } from './spotArrival';
 
-const MAP_TO_WINDOW_RATIO = 0.28;
+const MAP_TO_WINDOW_RATIO = 0.26;
 
 function findNearestDistM({ points }: Course, coordinate: LatLon): number {
   return points.reduce((nearest, point) =>
@@ -42,6 +42,7 @@ function SpotForm({ snapshot, course, context, onSave }: SpotFormProps): ReactEl
 
   return (
     <>
+      <Text variant="caption">Tap or drag to see when they’ll reach you.</Text>
       {course.geometry === 'route' && (
         <RunnerMap
           snapshot={snapshot}
@@ -55,11 +56,14 @@ function SpotForm({ snapshot, course, context, onSave }: SpotFormProps): ReactEl
         />
       )}
       <CourseMarkPicker course={course} distM={distM} onChange={setDistM} />
-      <Text variant="caption" align="center">
-        {position
-          ? joinDetails(title, detail)
-          : 'Tap or drag to where you’ll stand. Their coach tells them to look for you.'}
-      </Text>
+      <View>
+        <Text variant="headline" align="center" color={colors.supporter}>
+          {title}
+        </Text>
+        <Text variant="caption" align="center">
+          {detail}
+        </Text>
+      </View>
       <Button label="Save my spot" onPress={() => onSave(Math.round(distM))} />
       {spotDistM !== null && (
         <Button label="Remove my spot" variant="link" onPress={() => onSave(null)} />
@@ -77,7 +81,7 @@ export function SpotCard({ snapshot, course }: SpotCardProps): ReactElement {
 
   function describeSpot(): { title: string; subtitle: string } {
     if (spotDistM === null)
-      return { title: 'Pick your spot', subtitle: 'See when they’ll reach you' };
+      return { title: 'Pick your spot', subtitle: 'They’ll hear that you’re ahead' };
     const { title, detail } = describeSpotArrival(context, snapshot, spotDistM);
     return { title, subtitle: joinDetails(formatCourseMark(spotDistM, units), detail) };
   }

@@ -9,13 +9,21 @@ interface SpotArrival {
   detail: string;
 }
 
-/** Until the runner has covered enough for a projection, their goal stands in for it. */
-function getArrivalMs(
+function getPlannedArrivalMs(
   context: RunContext,
-  { position }: LiveSnapshot,
+  { race, goalTimeSec, serverTimeMs }: LiveSnapshot,
   distM: number,
 ): number | null {
-  if (!position) return null;
+  const status = { distanceM: 0, elapsedTimeSec: 0, projectedFinishSec: goalTimeSec };
+  const arrivalSec = getArrivalTimeSec(context, status, distM);
+  if (!race?.startsAt || arrivalSec === null) return null;
+  return Math.max(Date.parse(race.startsAt), serverTimeMs) + arrivalSec * MS_PER_SEC;
+}
+
+/** Until the runner has covered enough for a projection, their goal stands in for it. */
+function getArrivalMs(context: RunContext, snapshot: LiveSnapshot, distM: number): number | null {
+  const { position } = snapshot;
+  if (!position) return getPlannedArrivalMs(context, snapshot, distM);
   const { distanceM, elapsedSec, receivedAtMs, stats } = position;
   const projectedFinishSec = stats?.projection?.likelySec ?? stats?.goalTimeSec ?? null;
   const status = { distanceM, elapsedTimeSec: elapsedSec, projectedFinishSec };
@@ -38,12 +46,10 @@ export function describeSpotArrival(
     return { title: 'Already past your spot', detail: 'pick one further on' };
   }
   const arrivalMs = getArrivalMs(context, snapshot, distM);
-  if (arrivalMs === null)
-    return { title: 'Your spot', detail: 'the time shows once they’re under way' };
+  if (arrivalMs === null) return { title: 'Your spot', detail: 'time shows once they start' };
+  const title = `At your spot around ${formatTimeOfDay(arrivalMs)}`;
+  if (!snapshot.position) return { title, detail: 'if they run to their goal' };
   const waitMs = arrivalMs - snapshot.serverTimeMs;
   const isOverdue = waitMs < 0 && snapshot.state === 'stale';
-  return {
-    title: `At your spot around ${formatTimeOfDay(arrivalMs)}`,
-    detail: isOverdue ? 'they may have passed' : formatWait(waitMs),
-  };
+  return { title, detail: isOverdue ? 'they may have passed' : formatWait(waitMs) };
 }

@@ -1,43 +1,74 @@
-import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Course, SquadMember } from '../../../api/types.gen';
 import { getPositionAt } from '../../../engine/course/lookup';
 import { useRunValue } from '../../../hooks/run/useRun';
 import { radii } from '../../../theme';
 import { CourseMap } from '../../map/CourseMap';
-import type { CourseMarker } from '../../map/scene';
+import { slicePoints, type CourseMarker } from '../../map/scene';
+import { BarButton } from '../../run/active/BarButton';
 
-const MAP_TO_WINDOW_RATIO = 0.3;
+const MAP_TO_WINDOW_RATIO = 0.32;
+const FITTED_MEMBER_COUNT = 5;
+/** The section moves in steps, so that the map does not shift with every position. */
+const SECTION_STEP_M = 250;
 
 interface SquadMapProps {
   course: Course;
-  /** Where labels would overlap, earlier members keep theirs. */
+  /** Earlier members decide the zoom, and keep their labels where labels would overlap. */
   members: SquadMember[];
 }
 
+function toMarker(course: Course, { id, displayName, distanceM }: SquadMember): CourseMarker {
+  const coordinate = getPositionAt(course.points, distanceM);
+  return { id, kind: 'squad', coordinate, label: displayName };
+}
+
+/** Opens on the section around the runner, because neighbors overlap on a whole marathon. */
 export function SquadMap({ course, members }: SquadMapProps): ReactElement {
   const height = useWindowDimensions().height * MAP_TO_WINDOW_RATIO;
+  const [isZoomed, setIsZoomed] = useState(true);
   const position = useRunValue(({ progress }) => progress.position);
-  const markers = members.map(({ id, displayName, location, distanceM }): CourseMarker => ({
-    id,
-    kind: 'squad',
-    coordinate: location ?? getPositionAt(course.points, distanceM),
-    label: displayName,
-  }));
+  const ownDistM = useRunValue(({ progress }) => progress.courseDistanceM) ?? 0;
+
+  const distancesM = [
+    ownDistM,
+    ...members.slice(0, FITTED_MEMBER_COUNT).map(({ distanceM }) => distanceM),
+  ];
+  const startDistM = (Math.floor(Math.min(...distancesM) / SECTION_STEP_M) - 1) * SECTION_STEP_M;
+  const endDistM = (Math.ceil(Math.max(...distancesM) / SECTION_STEP_M) + 1) * SECTION_STEP_M;
+  const section = useMemo(
+    () => (course.geometry === 'route' ? slicePoints(course.points, startDistM, endDistM) : []),
+    [course, startDistM, endDistM],
+  );
+
+  const markers = members
+    .filter(({ distanceM }) => !isZoomed || (distanceM >= startDistM && distanceM <= endDistM))
+    .map((member) => toMarker(course, member));
   if (position)
     markers.unshift({ id: 'runner', kind: 'runner', coordinate: position, label: 'You' });
 
   return (
-    <CourseMap
-      course={course}
-      markers={markers}
-      isInteractive
-      accessibilityLabel="Squad map"
-      style={[styles.map, { height }]}
-    />
+    <View>
+      <CourseMap
+        {...(isZoomed ? { route: section, hasEndpoints: false } : { course })}
+        markers={markers}
+        isInteractive
+        accessibilityLabel="Squad map"
+        style={[styles.map, { height }]}
+      />
+      <View style={styles.zoomButton}>
+        <BarButton
+          icon={isZoomed ? 'map-outline' : 'locate'}
+          label={isZoomed ? 'Show the whole course' : 'Show runners near you'}
+          onPress={() => setIsZoomed(!isZoomed)}
+        />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   map: { borderRadius: radii.card },
+  zoomButton: { position: 'absolute', top: 0, left: 0 },
 });

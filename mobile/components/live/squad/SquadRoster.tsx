@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { Course, Squad, SquadMember } from '../../../api/types.gen';
 import { useIsDisconnected, useLiveClient } from '../../../hooks/live/useLiveClient';
 import { useSquad } from '../../../hooks/live/useLiveRun';
@@ -36,11 +35,11 @@ function MemberList({ squad, members }: { squad: Squad; members: SquadMember[] }
       <SectionHeader
         title={squad.memberCount > members.length ? `Nearest of ${runners}` : `${runners} with you`}
       />
-      <FlashList
+      <FlatList
         data={members}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <SquadRow squad={squad} member={item} />}
-        maintainVisibleContentPosition={{ disabled: true }}
+
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ paddingBottom: bottom }}
       />
@@ -68,9 +67,8 @@ export function SquadRoster({ course }: { course: Course }): ReactElement {
       {hasFailed && !isDisconnected && (
         <Banner tone="error" message="Squad isn’t answering. Still trying." style={styles.spaced} />
       )}
-      {squad?.isMember ? (
-        <MemberList squad={squad} members={members} />
-      ) : (
+      {squad?.isMember && <MemberList squad={squad} members={members} />}
+      {!squad?.isMember && !isDisconnected && (
         <View style={styles.spaced}>
           <SkeletonRows rowCount={3} />
         </View>

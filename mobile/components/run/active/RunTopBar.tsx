@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRunnerState } from '../../../hooks/live/useLiveRun';
+import { useRunValue } from '../../../hooks/run/useRun';
 import { colors, spacing } from '../../../theme';
 import { LivePill } from '../live/LivePill';
 import { SignalPill } from '../SignalPill';
 import { BarButton } from './BarButton';
 import { RunOptions } from './RunOptions';
+
+const MIN_TWO_PILL_WIDTH = 390;
 
 interface RunTopBarProps {
   isLocked: boolean;
@@ -12,12 +16,17 @@ interface RunTopBarProps {
 }
 
 export function RunTopBar({ isLocked, onLock }: RunTopBarProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isSharing = useRunnerState().status !== 'off';
+  const hasGoodSignal = useRunValue(({ progress }) => progress.signal === 'good');
+  const hasSignalPill = !isSharing || !hasGoodSignal || width >= MIN_TWO_PILL_WIDTH * fontScale;
+
   return (
     <View style={[styles.bar, isLocked && styles.locked]}>
       <RunOptions />
       <View style={styles.pills}>
         <LivePill />
-        <SignalPill />
+        {hasSignalPill && <SignalPill />}
       </View>
       <BarButton
         icon={isLocked ? 'lock-closed' : 'lock-open'}
