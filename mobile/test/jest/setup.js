@@ -13,3 +13,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+// Metro follows this subpath's `react-native` field to the source, whose worklets Babel compiles.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
