@@ -15,6 +15,13 @@ async function saveFacts(user: TestUser, facts: object[]) {
   return (await user.api.put('/memory').send({ facts }).expect(200)).body;
 }
 
+function resetMemory(user: TestUser, minute: number) {
+  return user.api
+    .delete('/memory')
+    .query({ resetAt: getTimestamp(minute) })
+    .expect(204);
+}
+
 describe('coach memory', () => {
   it('merges the facts of two uploads, newest first', async () => {
     const user = await server.signUp();
@@ -57,12 +64,23 @@ describe('coach memory', () => {
     expect((await user.api.get('/memory')).body).toEqual([]);
   });
 
+  it('keeps a fact that is newer than a delayed reset', async () => {
+    const user = await server.signUp();
+    await saveFacts(user, [buildFact('before', 1), buildFact('after', 3)]);
+    await resetMemory(user, 2);
+    expect((await user.api.get('/memory')).body).toEqual([buildFact('after', 3)]);
+  });
+
+  it('applies the newest of two resets that arrive out of order', async () => {
+    const user = await server.signUp();
+    await resetMemory(user, 4);
+    await resetMemory(user, 2);
+    expect(await saveFacts(user, [buildFact('between', 3)])).toEqual([]);
+  });
+
   it('accepts only facts that are newer than a queued reset', async () => {
     const user = await server.signUp();
-    await user.api
-      .delete('/memory')
-      .query({ resetAt: getTimestamp(2) })
-      .expect(204);
+    await resetMemory(user, 2);
     expect(await saveFacts(user, [buildFact('before', 1), buildFact('after', 3)])).toEqual([
       buildFact('after', 3),
     ]);

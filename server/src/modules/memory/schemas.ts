@@ -18,11 +18,9 @@ export const memoryUpdateSchema = z.object({ facts: factListSchema });
 export const factParamsSchema = z.object({ key: coachMemorySchema.shape.key });
 
 export const memoryResetQuerySchema = z.object({
-  resetAt: dateTimeSchema
-    .optional()
-    .meta({
-      description: 'When the runner asked for the reset; older facts are refused from then on',
-    }),
+  resetAt: dateTimeSchema.optional().meta({
+    description: 'When the runner asked for the reset; older facts are refused from then on',
+  }),
 });
 
 export type CoachMemory = z.infer<typeof coachMemorySchema>;

@@ -1,5 +1,6 @@
+import { compareAsc } from 'date-fns/compareAsc';
 import { min } from 'date-fns/min';
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, lte, or, sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
 import { coachMemories, users } from '../../db/schema/users.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -20,14 +21,19 @@ export async function listFacts(db: Database, userId: string): Promise<CoachMemo
   }));
 }
 
-async function upsertFact(db: Database, userId: string, fact: CoachMemory): Promise<void> {
-  const updatedAt = new Date(fact.updatedAt);
+/** One upsert cannot change a row twice, so only the newest fact of each key is sent. */
+async function upsertFacts(db: Database, userId: string, facts: CoachMemory[]): Promise<void> {
+  if (facts.length === 0) return;
+  const rows = facts
+    .map((fact) => ({ ...fact, userId, updatedAt: new Date(fact.updatedAt) }))
+    .sort((first, second) => compareAsc(first.updatedAt, second.updatedAt));
+  const newestRowsByKey = new Map(rows.map((row) => [row.key, row]));
   await db
     .insert(coachMemories)
-    .values({ ...fact, userId, updatedAt })
+    .values([...newestRowsByKey.values()])
     .onConflictDoUpdate({
       target: [coachMemories.userId, coachMemories.key],
-      set: { value: fact.value, updatedAt },
+      set: { value: sql`excluded.value`, updatedAt: sql`excluded.updated_at` },
       setWhere: sql`${coachMemories.updatedAt} <= excluded.updated_at`,
     });
 }
@@ -57,9 +63,8 @@ export function mergeFacts(
       .for('no key update');
     const resetAtMs = user?.memoryResetAt?.getTime() ?? 0;
 
-    for (const fact of facts) {
-      if (Date.parse(fact.updatedAt) > resetAtMs) await upsertFact(transaction, userId, fact);
-    }
+    const newFacts = facts.filter((fact) => Date.parse(fact.updatedAt) > resetAtMs);
+    await upsertFacts(transaction, userId, newFacts);
     await deleteExcessFacts(transaction, userId);
     return listFacts(transaction, userId);
   });
@@ -71,15 +76,23 @@ export async function deleteFact(db: Database, userId: string, key: string): Pro
     .where(and(eq(coachMemories.userId, userId), eq(coachMemories.key, key)));
 }
 
+/** Keeps the facts from between `resetAt` and now, so a delayed or retried reset loses none. */
 export async function resetMemory(
   { db, clock }: Dependencies,
   userId: string,
   resetAt?: string,
 ): Promise<void> {
-  // A phone whose clock is ahead must not block the facts of every other phone until then.
-  const memoryResetAt = min([resetAt ?? clock.now(), clock.now()]);
+  const now = clock.now();
+  // A `resetAt` in the future would block the facts of every other phone until then.
+  const cutoff = min([resetAt ?? now, now]);
+  const isObsolete = or(lte(coachMemories.updatedAt, cutoff), gt(coachMemories.updatedAt, now));
   await db.transaction(async (transaction) => {
-    await transaction.update(users).set({ memoryResetAt }).where(eq(users.id, userId));
-    await transaction.delete(coachMemories).where(eq(coachMemories.userId, userId));
+    await transaction
+      .update(users)
+      .set({ memoryResetAt: sql`greatest(${users.memoryResetAt}, ${cutoff})` })
+      .where(eq(users.id, userId));
+    await transaction
+      .delete(coachMemories)
+      .where(and(eq(coachMemories.userId, userId), isObsolete));
   });
 }
