@@ -13,6 +13,14 @@ describe('containsProfanity', () => {
     'Go Dick!',
     'Love you Dick!',
     'Go bib 455!',
+    'Go bib A55!',
+    'You kick so much ass',
+    'Kick cancer’s ass',
+    'Go Team Hooker!',
+    'You’re killing it',
+    'Embrace the suck',
+    'Never trust a fart',
+    '**Go** *fast*, S*T*A*R',
     'KICK ASSSSS',
     'Don’t kill yourself on the hills',
     'Cocktails at the finish',
@@ -32,6 +40,15 @@ describe('containsProfanity', () => {
     'Hancock',
     'Cummings',
     'Van Dyke',
+    'Hooker',
+    'Cumming',
+    'Sam Dykes',
+    'Lin Fu',
+    'Shittu',
+    'Pornthip',
+    'Phuc',
+    'Kuntz',
+    'Fuqua',
     'Analise',
     'Assefa',
     'Fukuda',
@@ -70,15 +87,36 @@ describe('containsProfanity', () => {
     'you are a dick',
     'dickhead',
     'dick head',
+    'you’re a hooker',
+    'I’m cumming',
+    'dykes',
+    'Stupid Dyke',
+    'Shit Dykes',
+    'jackasses',
     'kick ass, bitch',
   ])('matches the insult %j', (text) => {
     expect(containsProfanity(text)).toBe(true);
   });
 
-  it.each(['FUUUUCK', 'sh1t', 'f u c k', 'f.u.c.k', 'fu\u200bck', 'fück', 'ｆｕｃｋ'])(
-    'matches the obfuscated spelling %j',
-    (text) => {
-      expect(containsProfanity(text)).toBe(true);
-    },
-  );
+  it.each([
+    'FUUUUCK',
+    'sh1t',
+    'f u c k',
+    'f.u.c.k',
+    'fu\u200bck',
+    'fück',
+    'ｆｕｃｋ',
+    'f*u*c*k',
+    'f***ing slow',
+    'sh*t',
+    'B*TCH',
+    'a**hole',
+    'assh0le',
+    'fcuk',
+    'phuck',
+    'biatch',
+    'kunt',
+  ])('matches the obfuscated spelling %j', (text) => {
+    expect(containsProfanity(text)).toBe(true);
+  });
 });
