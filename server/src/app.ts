@@ -1,3 +1,4 @@
+import { constants as zlibConstants } from 'node:zlib';
 import compression from 'compression';
 import cors from 'cors';
 import express, { type Express } from 'express';
@@ -13,13 +14,16 @@ export function createApp(routes: Route[], dependencies: Dependencies): Express 
   const { config, logger } = dependencies;
   const app = express();
   app.set('trust proxy', config.trustProxyHops);
+  // Responses are `no-store`, so hashing each body for an ETag would be wasted.
+  app.set('etag', false);
 
   app.use(createRequestLogger(logger));
   app.use(helmet());
   if (config.corsOrigin) {
     app.use(cors({ origin: config.corsOrigin, exposedHeaders: ['Retry-After'] }));
   }
-  app.use(compression());
+  // The default level takes longer than the rest of a large response.
+  app.use(compression({ level: zlibConstants.Z_BEST_SPEED }));
   app.use(createRouter(routes, dependencies));
   app.use((_request, _response, next) => next(new NotFoundError('Route')));
   app.use(createErrorHandler(logger));

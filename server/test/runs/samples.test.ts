@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 import { runs, sampleBatches } from '../../src/db/schema/runs.js';
 import { abandonInactiveRuns } from '../../src/modules/runs/abandonment.js';
+import { splitIntoChunks } from '../../src/split-into-chunks.js';
 import { buildRun, buildSamples, buildSummary, uploadRun } from '../support/runs.js';
 import { startTestServer } from '../support/server.js';
 
@@ -66,6 +67,13 @@ describe('sample upload', () => {
     expect(await getSamples(id)).toEqual(samples);
   });
 
+  it('reads back a track of several response chunks', async () => {
+    const { id } = await uploadRun(user);
+    const samples = buildSamples(STARTED_AT, 2001);
+    for (const batch of splitIntoChunks(samples, 1000)) await postSamples(id, batch).expect(204);
+    expect(await getSamples(id)).toEqual(samples);
+  });
+
   it('answers 404 until the run is uploaded', async () => {
     expect((await postSamples(buildRun().id, buildSamples(STARTED_AT, 1))).status).toBe(404);
   });
@@ -106,6 +114,15 @@ describe('heart-rate backfill', () => {
   it('sets the average and the maximum from the readings within the run', async () => {
     const { id } = await backfillRun();
     expect((await getRun(id)).summary).toMatchObject({ averageHr: 150, maxHr: 160 });
+  });
+
+  it('omits stopped samples and invalid readings from the average and the maximum', async () => {
+    const { id } = await uploadRun(user, { state: 'finished', summary: buildSummary() });
+    const samples = buildSamples(STARTED_AT, 3);
+    await postSamples(id, samples.with(2, { ...samples[2], moving: false })).expect(204);
+    const readings = [150, 255, 90].map((hr, index) => ({ t: samples[index].t, hr }));
+    await user.api.put(`/runs/${id}/heart-rate`).send({ readings }).expect(200);
+    expect((await getRun(id)).summary).toMatchObject({ averageHr: 150, maxHr: 150 });
   });
 
   it('fills the profile, except where the newest reading is over 60 s old', async () => {

@@ -6,11 +6,13 @@ import { shares, spectatorMessages, type MessageRow } from '../../db/schema/live
 import { raceRoutes } from '../../db/schema/races.js';
 import type { Dependencies } from '../../dependencies.js';
 import { dateTimeSchema } from '../../http/fields.js';
+import { generateJsonArray } from '../../http/json-array.js';
 import { badgeSchema } from '../badges/schemas.js';
 import { listBadges } from '../badges/service.js';
 import { courseSchema, type Course } from '../courses/schemas.js';
 import { listBlockedSupporters } from '../live/blocks.js';
-import { toMessageContent, toSentMessage } from '../live/messages.js';
+import { toSpectatorMessage } from '../live/inbox.js';
+import { toSentMessage } from '../live/messages.js';
 import {
   sentMessageSchema,
   shareSchema,
@@ -28,14 +30,12 @@ import { runDetailSchema } from '../runs/schemas.js';
 import { userSchema } from './schemas.js';
 import { getUser } from './users.js';
 
-const exportedRunSchema = runDetailSchema.omit({ shareCode: true });
-
 /** Omits share codes, which would give live access to whoever receives the file. */
 export const accountExportSchema = z
   .object({
     exportedAt: dateTimeSchema,
     user: userSchema,
-    runs: z.array(exportedRunSchema),
+    runs: z.array(runDetailSchema.omit({ shareCode: true })),
     badges: z.array(badgeSchema),
     memory: factListSchema,
     profileRaces: z.array(profileRaceSchema),
@@ -88,20 +88,22 @@ async function readExportHead(
     importedCourses: await listImportedCourses(db, userId),
     shares: await listShares(dependencies, userId, baseUrl),
     sentMessages: sentRows.map(toSentMessage),
-    receivedMessages: receivedRows.map((row) => ({ ...row, ...toMessageContent(row) })),
+    receivedMessages: receivedRows.map(toSpectatorMessage),
     blockedSupporters: await listBlockedSupporters(db, userId),
   };
 }
 
+async function* iterateExportedRuns(db: Database, userId: string): AsyncGenerator<unknown[]> {
+  for await (const runs of iterateRunDetails(db, userId)) {
+    yield accountExportSchema.shape.runs.parse(runs);
+  }
+}
+
 async function* generateExportJson(db: Database, head: ExportHead): AsyncGenerator<string> {
   const openHeadJson = JSON.stringify(exportHeadSchema.parse(head)).slice(0, -'}'.length);
-  yield `${openHeadJson},"runs":[`;
-  let separator = '';
-  for await (const run of iterateRunDetails(db, head.user.id)) {
-    yield separator + JSON.stringify(exportedRunSchema.parse(run));
-    separator = ',';
-  }
-  yield ']}';
+  yield `${openHeadJson},"runs":`;
+  yield* generateJsonArray(iterateExportedRuns(db, head.user.id));
+  yield '}';
 }
 
 /** Streams the JSON, because years of runs would block the process if serialized at once. */

@@ -27,7 +27,7 @@ import { isMessageForRun, toMessageContent } from './messages.js';
 import type { MessageReceipt, RaceInbox, SpectatorMessage, SupporterSpot } from './schemas.js';
 import { findShare } from './shares.js';
 
-function toSpectatorMessage(row: MessageRow): SpectatorMessage {
+export function toSpectatorMessage(row: MessageRow): SpectatorMessage {
   const { seq, runId, senderId, senderName, isFromSquad } = row;
   return { ...toMessageContent(row), seq, runId, senderId, senderName, isFromSquad };
 }

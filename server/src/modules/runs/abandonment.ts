@@ -1,10 +1,10 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { max } from 'date-fns/max';
 import { subHours } from 'date-fns/subHours';
-import { and, eq, inArray, lt } from 'drizzle-orm';
+import { and, eq, lt } from 'drizzle-orm';
 import { runs, type RunRow } from '../../db/schema/runs.js';
 import type { Dependencies } from '../../dependencies.js';
-import { withRunLock } from './rows.js';
+import { isRunActive, withRunLock } from './rows.js';
 import { readSamples } from './samples.js';
 import { MAX_DURATION_SEC, type TrackSample } from './schemas.js';
 
@@ -24,7 +24,7 @@ function chooseDurationSec(uploadedSec: number, sampledSec: number): number {
   return Math.min(Math.max(uploadedSec, sampledSec), MAX_DURATION_SEC);
 }
 
-/** The phone never sent final totals, so History shows what the samples prove. */
+/** The phone never sent final totals, so they are derived from the samples. */
 function getFinalTotals(run: RunRow, samples: TrackSample[]): Partial<RunRow> {
   const lastSample = samples.at(-1);
   const endedAt = max([run.updatedAt, lastSample?.t ?? run.startedAt]);
@@ -41,7 +41,7 @@ function getFinalTotals(run: RunRow, samples: TrackSample[]): Partial<RunRow> {
 
 export async function abandonInactiveRuns({ db, clock, events }: Dependencies): Promise<void> {
   const isInactive = and(
-    inArray(runs.state, ['running', 'paused']),
+    isRunActive,
     lt(runs.lastActivityAt, subHours(clock.now(), INACTIVITY_TIMEOUT_HOURS)),
   );
 

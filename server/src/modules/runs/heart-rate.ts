@@ -1,12 +1,16 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
 import { runDetails, sampleBatches } from '../../db/schema/runs.js';
 import { getRunDetail } from './history.js';
 import { withRunLock } from './rows.js';
-import { readSamples } from './samples.js';
+import { decodeSampleBatches, type SampleBatchRow } from './sample-batch.js';
+import { readSampleBatches } from './samples.js';
 import type { HeartRateReading, RunDetail, RunSummary, TrackSample } from './schemas.js';
 
 const MAX_READING_AGE_SEC = 60;
+// The phone ignores the same sensor errors.
+const MIN_VALID_BPM = 30;
+const MAX_VALID_BPM = 240;
 
 type HeartRatesBySecond = Map<number, number>;
 
@@ -25,29 +29,39 @@ function findRecentHeartRate(
   return undefined;
 }
 
-async function updateSampleHeartRates(
-  db: Database,
-  runId: string,
-  readings: HeartRateReading[],
-): Promise<void> {
+function applyReadings(batches: SampleBatchRow[], readings: HeartRateReading[]): SampleBatchRow[] {
   const heartRatesBySecond = new Map(
-    readings.map(({ t, hr }) => [toEpochSec(Date.parse(t)), Math.round(hr)]),
+    readings
+      .filter(({ hr }) => hr >= MIN_VALID_BPM && hr <= MAX_VALID_BPM)
+      .map(({ t, hr }) => [toEpochSec(Date.parse(t)), Math.round(hr)]),
   );
-  const isInRun = eq(sampleBatches.runId, runId);
-  for (const batch of await db.select().from(sampleBatches).where(isInRun)) {
-    const heartRates = batch.timestampsMs.map(
+  return batches.map((batch) => ({
+    ...batch,
+    heartRates: batch.timestampsMs.map(
       (timestampMs, index) =>
         findRecentHeartRate(heartRatesBySecond, timestampMs) ?? batch.heartRates[index] ?? null,
-    );
-    await db
-      .update(sampleBatches)
-      .set({ heartRates })
-      .where(and(isInRun, eq(sampleBatches.digest, batch.digest)));
-  }
+    ),
+  }));
 }
 
+async function saveHeartRates(
+  db: Database,
+  runId: string,
+  batches: SampleBatchRow[],
+): Promise<void> {
+  const updates = batches.map(({ digest, heartRates }) => ({ digest, heartRates }));
+  await db
+    .update(sampleBatches)
+    .set({ heartRates: sql`updates."heartRates"` })
+    .from(
+      sql`json_to_recordset(${JSON.stringify(updates)}) as updates(digest text, "heartRates" smallint[])`,
+    )
+    .where(and(eq(sampleBatches.runId, runId), eq(sampleBatches.digest, sql`updates.digest`)));
+}
+
+/** Counts only moving samples, like the summary that the phone computes at the finish. */
 function addHeartRates(summary: RunSummary, samples: TrackSample[]): RunSummary {
-  const heartRates = samples.flatMap((sample) => sample.hr ?? []);
+  const heartRates = samples.flatMap(({ hr, moving }) => (moving && hr ? hr : []));
   if (heartRates.length === 0) return summary;
   return {
     ...summary,
@@ -60,7 +74,7 @@ function addHeartRates(summary: RunSummary, samples: TrackSample[]): RunSummary 
   };
 }
 
-/** A watch often hands over its readings only after the run has been uploaded. */
+/** A watch often delivers its readings only after the run has been uploaded. */
 export function backfillHeartRate(
   db: Database,
   userId: string,
@@ -69,10 +83,11 @@ export function backfillHeartRate(
 ): Promise<RunDetail> {
   return withRunLock(db, runId, async (transaction) => {
     const detail = await getRunDetail(transaction, userId, runId);
-    await updateSampleHeartRates(transaction, runId, readings);
+    const batches = applyReadings(await readSampleBatches(transaction, runId), readings);
+    await saveHeartRates(transaction, runId, batches);
     if (!detail.summary) return detail;
 
-    const summary = addHeartRates(detail.summary, await readSamples(transaction, runId));
+    const summary = addHeartRates(detail.summary, decodeSampleBatches(batches));
     await transaction.update(runDetails).set({ summary }).where(eq(runDetails.runId, runId));
     return { ...detail, summary };
   });

@@ -2,10 +2,11 @@ import { and, count, desc, eq, inArray, sql, sum, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../../db/client.js';
 import { getErrorCode } from '../../db/errors.js';
-import { badges, runDetails, runs, runTombstones } from '../../db/schema/runs.js';
+import { badges, runDetails, runs } from '../../db/schema/runs.js';
 import { HttpError, NotFoundError } from '../../http/errors.js';
 import { dateTimeSchema, uuidSchema } from '../../http/fields.js';
 import { parseInput } from '../../http/validation.js';
+import { splitIntoChunks } from '../../split-into-chunks.js';
 import type { BadgeCode } from '../badges/schemas.js';
 import { assertNotDeleted, toRun } from './rows.js';
 import type { MonthTotal, RunDetail, RunPage, RunPageQuery } from './schemas.js';
@@ -73,11 +74,6 @@ export async function listMonthTotals(
   }
 }
 
-export async function listDeletedRunIds(db: Database, userId: string): Promise<string[]> {
-  const rows = await db.select().from(runTombstones).where(eq(runTombstones.userId, userId));
-  return rows.map((row) => row.runId);
-}
-
 async function listRunDetails(
   db: Database,
   userId: string,
@@ -117,15 +113,18 @@ export async function getRunDetail(
   throw new NotFoundError('Run');
 }
 
-/** Yields every run of the user, oldest first, with only a few in memory at a time. */
-export async function* iterateRunDetails(db: Database, userId: string): AsyncGenerator<RunDetail> {
+/** Yields every run of the user, oldest first, in chunks of DETAIL_CHUNK_SIZE. */
+export async function* iterateRunDetails(
+  db: Database,
+  userId: string,
+): AsyncGenerator<RunDetail[]> {
   const rows = await db
     .select({ id: runs.id })
     .from(runs)
     .where(eq(runs.userId, userId))
     .orderBy(runs.startedAt);
   const runIds = rows.map((row) => row.id);
-  for (let index = 0; index < runIds.length; index += DETAIL_CHUNK_SIZE) {
-    yield* await listRunDetails(db, userId, runIds.slice(index, index + DETAIL_CHUNK_SIZE));
+  for (const chunk of splitIntoChunks(runIds, DETAIL_CHUNK_SIZE)) {
+    yield await listRunDetails(db, userId, chunk);
   }
 }

@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { uuidSchema } from '../../http/fields.js';
 import { defineRoute } from '../../http/route.js';
 import { backfillHeartRate } from './heart-rate.js';
-import { getRunDetail, listDeletedRunIds, listMonthTotals, listRuns } from './history.js';
-import { listOwnSamples, storeSamples } from './samples.js';
+import { getRunDetail, listMonthTotals, listRuns } from './history.js';
+import { streamOwnSamples, storeSamples } from './samples.js';
 import {
   heartRateBackfillSchema,
   monthTotalQuerySchema,
@@ -61,15 +60,6 @@ export const runRoutes = [
   }),
   defineRoute({
     method: 'get',
-    path: '/runs/deleted',
-    operationId: 'listDeletedRunIds',
-    summary: 'List deleted runs, so that another phone can drop its copies',
-    access: 'user',
-    response: z.array(uuidSchema),
-    handler: ({ userId }, { db }) => listDeletedRunIds(db, userId),
-  }),
-  defineRoute({
-    method: 'get',
     path: '/runs/:id',
     operationId: 'getRun',
     summary: 'Read a run with its summary, callouts and badges',
@@ -121,7 +111,7 @@ export const runRoutes = [
     rateLimit: WHOLE_TRACK_LIMIT,
     params: runParamsSchema,
     response: z.array(trackSampleSchema),
-    handler: ({ userId, params }, { db }) => listOwnSamples(db, userId, params.id),
+    handler: ({ userId, params }, { db }) => streamOwnSamples(db, userId, params.id),
   }),
   defineRoute({
     method: 'put',

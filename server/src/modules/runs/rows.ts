@@ -1,9 +1,11 @@
 import { max } from 'date-fns/max';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { lockUntilCommit, type Database } from '../../db/client.js';
 import { runs, runTombstones, type RunRow } from '../../db/schema/runs.js';
 import { HttpError, NotFoundError } from '../../http/errors.js';
 import type { Run } from './schemas.js';
+
+export const isRunActive = inArray(runs.state, ['running', 'paused']);
 
 export function toRun(row: RunRow): Run {
   return {

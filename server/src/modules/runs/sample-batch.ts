@@ -28,7 +28,7 @@ function toReal(value?: number | null): number | null {
   return typeof value === 'number' ? Math.fround(value) : null;
 }
 
-export function decodeSampleBatch(batch: SampleBatchRow): TrackSample[] {
+function decodeSampleBatch(batch: SampleBatchRow): TrackSample[] {
   return batch.timestampsMs.map((timestampMs, index) => ({
     t: new Date(timestampMs).toISOString(),
     lat: Number(batch.scaledLats[index]) / COORDINATE_SCALE,
@@ -40,4 +40,12 @@ export function decodeSampleBatch(batch: SampleBatchRow): TrackSample[] {
     speedMps: batch.speedsMps[index] ?? undefined,
     hr: batch.heartRates[index] ?? undefined,
   }));
+}
+
+/** Returns the samples in time order, once each even if batches overlap. */
+export function decodeSampleBatches(batches: SampleBatchRow[]): TrackSample[] {
+  return batches
+    .flatMap(decodeSampleBatch)
+    .sort((first, second) => Number(first.t > second.t) - Number(first.t < second.t))
+    .filter((sample, index, samples) => sample.t !== samples[index - 1]?.t);
 }

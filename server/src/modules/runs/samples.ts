@@ -1,16 +1,20 @@
-import { and, eq } from 'drizzle-orm';
+import { Readable } from 'node:stream';
+import { and, eq, sql, type AnyColumn, type GetColumnData, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
 import { sampleBatches } from '../../db/schema/runs.js';
 import type { Dependencies } from '../../dependencies.js';
-import { HttpError, NotFoundError } from '../../http/errors.js';
+import { HttpError } from '../../http/errors.js';
+import { generateJsonArray } from '../../http/json-array.js';
+import { splitIntoChunks } from '../../split-into-chunks.js';
 import { getOwnRun } from './rows.js';
-import { decodeSampleBatch, encodeSampleBatch, type SampleBatchRow } from './sample-batch.js';
+import { decodeSampleBatches, encodeSampleBatch, type SampleBatchRow } from './sample-batch.js';
 import type { TrackSample } from './schemas.js';
 
 // More than 55 hours at one sample a second.
 const MAX_RUN_SAMPLE_COUNT = 200_000;
+const RESPONSE_CHUNK_SIZE = 2000;
 
-// One prepared statement instead of a transaction, because this is race day's most frequent write.
+// One prepared statement instead of a transaction, because this is the most frequent write.
 const INSERT_BATCH_STATEMENT = {
   name: 'insert_sample_batch',
   text: `
@@ -69,25 +73,48 @@ export async function storeSamples(
 
   const sampleCount = run.sampleCount + samples.length;
   // Within the limit, the run can only have been uploaded after the insert looked for it.
-  if (sampleCount <= MAX_RUN_SAMPLE_COUNT) throw new NotFoundError('Run');
+  if (sampleCount <= MAX_RUN_SAMPLE_COUNT)
+    return storeSamples(dependencies, userId, runId, samples);
   const message = `The run would have ${sampleCount} samples; the maximum is ${MAX_RUN_SAMPLE_COUNT}`;
   throw new HttpError(413, 'too_many_samples', message);
 }
 
-/** Returns a run's samples in time order, once each even if batches overlap. Checks no access. */
-export async function readSamples(db: Database, runId: string): Promise<TrackSample[]> {
-  const batches = await db.select().from(sampleBatches).where(eq(sampleBatches.runId, runId));
-  const samplesByTime = new Map(
-    batches.flatMap(decodeSampleBatch).map((sample) => [sample.t, sample]),
-  );
-  return [...samplesByTime.values()].sort((first, second) => (first.t < second.t ? -1 : 1));
+function selectAsJson<Column extends AnyColumn>(column: Column): SQL<GetColumnData<Column>> {
+  return sql`to_json(${column})`;
 }
 
-export async function listOwnSamples(
+/** Reads the arrays as JSON, which parses several times faster than PostgreSQL's array syntax. */
+export function readSampleBatches(db: Database, runId: string): Promise<SampleBatchRow[]> {
+  return db
+    .select({
+      runId: sampleBatches.runId,
+      digest: sampleBatches.digest,
+      timestampsMs: selectAsJson(sampleBatches.timestampsMs),
+      scaledLats: selectAsJson(sampleBatches.scaledLats),
+      scaledLons: selectAsJson(sampleBatches.scaledLons),
+      distancesM: selectAsJson(sampleBatches.distancesM),
+      movingFlags: selectAsJson(sampleBatches.movingFlags),
+      accuraciesM: selectAsJson(sampleBatches.accuraciesM),
+      altitudesM: selectAsJson(sampleBatches.altitudesM),
+      speedsMps: selectAsJson(sampleBatches.speedsMps),
+      heartRates: selectAsJson(sampleBatches.heartRates),
+    })
+    .from(sampleBatches)
+    .where(eq(sampleBatches.runId, runId))
+    .orderBy(sql`${sampleBatches.timestampsMs}[1]`);
+}
+
+/** Checks no access. */
+export async function readSamples(db: Database, runId: string): Promise<TrackSample[]> {
+  return decodeSampleBatches(await readSampleBatches(db, runId));
+}
+
+export async function streamOwnSamples(
   db: Database,
   userId: string,
   runId: string,
-): Promise<TrackSample[]> {
+): Promise<Readable> {
   await getOwnRun(db, userId, runId);
-  return readSamples(db, runId);
+  const samples = await readSamples(db, runId);
+  return Readable.from(generateJsonArray(splitIntoChunks(samples, RESPONSE_CHUNK_SIZE)));
 }

@@ -14,7 +14,7 @@ import { badgeCodeSchema } from '../badges/schemas.js';
 const MAX_DISTANCE_M = 1_000_000;
 export const MAX_DURATION_SEC = 365 * 24 * 3600;
 const MAX_HEART_RATE_BPM = 300;
-// Wide enough for any sensor glitch, because one refused sample would cost its whole batch.
+// Wide enough for any sensor glitch, because one refused sample would fail its whole batch.
 const MAX_SENSOR_VALUE = 10_000_000;
 const MAX_TITLE_LENGTH = 120;
 const MAX_SPOKEN_TEXT_LENGTH = 4000;
@@ -23,14 +23,14 @@ const MAX_CURSOR_LENGTH = 200;
 const MAX_THUMBNAIL_POINT_COUNT = 100;
 const MAX_ROUTE_POINT_COUNT = 500;
 const MAX_PROFILE_POINT_COUNT = 240;
-const MAX_SPLIT_COUNT = 1000;
+export const MAX_SPLIT_COUNT = 1000;
 const MAX_CALLOUT_COUNT = 5000;
 const MAX_BATCH_SAMPLE_COUNT = 1000;
 const MAX_READING_COUNT = 30_000;
 const DEFAULT_PAGE_SIZE = 30;
 const MAX_PAGE_SIZE = 100;
 
-const distanceSchema = z.number().min(0).max(MAX_DISTANCE_M);
+export const distanceSchema = z.number().min(0).max(MAX_DISTANCE_M);
 const durationSchema = z.number().min(0).max(MAX_DURATION_SEC);
 const wholeDurationSchema = z.int().min(0).max(MAX_DURATION_SEC);
 const heartRateSchema = z.number().min(0).max(MAX_HEART_RATE_BPM);

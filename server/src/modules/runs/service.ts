@@ -6,12 +6,12 @@ import { awardBadges } from '../badges/service.js';
 import { assertNotDeleted, findOwnRun, getOwnRun, toRun, withRunLock } from './rows.js';
 import { uploadedFieldsSchema, type Run, type RunRename, type RunUpload } from './schemas.js';
 
-/** The newer version wins, except that a finish always stands, whatever the phone's clock says. */
+/** The newer version wins, except that `finished` outranks any other state regardless of `updatedAt`. */
 function shouldReplace(stored: RunRow, upload: RunUpload): boolean {
   const isFinish = upload.state === 'finished';
   if (isFinish !== (stored.state === 'finished')) return isFinish;
 
-  // A mere retry must not undo the server's own changes: an abandonment or a heart-rate backfill.
+  // A retry must not undo the server's own changes: an abandonment or a heart-rate backfill.
   const hasEnded = stored.state === 'finished' || stored.state === 'abandoned';
   const updatedAt = new Date(upload.updatedAt);
   return hasEnded ? updatedAt > stored.updatedAt : updatedAt >= stored.updatedAt;
