@@ -34,13 +34,12 @@ async function startLargeSquad() {
   const rows = memberIds.map((id) => ({ id, userId: id, runId: id, raceId }));
   const position = { t: 0, receivedAtMs: 0, lat: 42, lon: -71, elapsedSec: 0 };
   const run = { mode: 'race', state: 'running', title: 'Race', startedAt: now } as const;
+  const share = { sharingSince: now, runPhase: 'running', accessEndsAt } as const;
   await server.db.insert(users).values(memberIds.map((id) => ({ id, displayName: 'Member' })));
   await server.db.insert(runs).values(rows.map((row) => ({ ...row, ...run })));
   await server.db
     .insert(shares)
-    .values(
-      rows.map((row) => ({ ...row, code: generateShareCode(), sharingSince: now, accessEndsAt })),
-    );
+    .values(rows.map((row) => ({ ...row, ...share, code: generateShareCode() })));
   await server.db.insert(squadLinks).values(rows.map((row) => ({ ...row, sharing: true })));
   await server.db
     .insert(livePositions)
@@ -85,15 +84,13 @@ describe('a user', () => {
   it('cannot follow a 51st code', async () => {
     const { runner, spectator } = await startWatchedRun(server);
     const { id: shareId } = await ensureShare(server.db, runner.id, null);
-    await server.db
-      .insert(follows)
-      .values(
-        Array.from({ length: 49 }, () => ({
-          userId: spectator.id,
-          shareId,
-          code: generateShareCode(),
-        })),
-      );
+    await server.db.insert(follows).values(
+      Array.from({ length: 49 }, () => ({
+        userId: spectator.id,
+        shareId,
+        code: generateShareCode(),
+      })),
+    );
     const { code } = await createRunner(server);
     expect(await spectator.requestError('watch', { code })).toMatchObject({
       code: 'too_many_follows',

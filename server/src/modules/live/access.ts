@@ -1,8 +1,5 @@
-import { inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { blocks, type ShareRow } from '../../db/schema/live.js';
-import { runs } from '../../db/schema/runs.js';
-
-export const isRunActive = inArray(runs.state, ['running', 'paused']);
 
 /** Whether sharing is on and no time limit has passed. */
 export function isShareOpen(share: ShareRow, now: Date): boolean {

@@ -1,7 +1,7 @@
 import type { Dependencies } from '../../dependencies.js';
 import type { ServerModule } from '../module.js';
 import { liveRoutes } from './routes.js';
-import { linkRun, unlinkDeletedRun } from './run-link.js';
+import { linkRun, repairLinks, unlinkDeletedRun } from './run-link.js';
 import { findShare } from './shares.js';
 import { socketSchemas } from './socket/schemas.js';
 import { startSocketServer } from './socket/server.js';
@@ -19,6 +19,7 @@ export const liveModule: ServerModule = {
   name: 'live',
   routes: liveRoutes,
   schemas: socketSchemas,
+  jobs: [{ name: 'repair-share-links', cron: '*/5 * * * *', run: repairLinks }],
   attach(dependencies, httpServer) {
     subscribeToRuns(dependencies);
     return startSocketServer(dependencies, httpServer);

@@ -7,7 +7,7 @@ import { HttpError, NotFoundError } from '../../http/errors.js';
 import type { RateLimit } from '../../rate-limiter.js';
 import { followRunner, isOnCourse } from './follows.js';
 import { containsProfanity } from './profanity.js';
-import { announceShareChanges } from './revisions.js';
+import { emitShareChanges } from './revisions.js';
 import type { SentMessage } from './schemas.js';
 import type { ClientPayload } from './socket/schemas.js';
 import { findCheerRecipient } from './squad-members.js';
@@ -122,7 +122,7 @@ function insertMessage(
   });
 }
 
-async function checkContent(
+async function findRejectionReason(
   db: Database,
   recipient: Recipient,
   draft: Draft,
@@ -151,11 +151,11 @@ async function sendDraft(
   await rateLimiter.consume(draft.text ? TEXT_RATE_LIMIT : REACTION_RATE_LIMIT, draft.senderId);
   const recipient = await findRecipient();
   if (typeof recipient === 'string') return toRejectedMessage(draft, recipient, clock.now());
-  const rejectionReason = await checkContent(db, recipient, draft);
+  const rejectionReason = await findRejectionReason(db, recipient, draft);
   if (rejectionReason) return toRejectedMessage(draft, rejectionReason, clock.now());
 
   const row = await insertMessage(dependencies, recipient.id, draft);
-  await announceShareChanges(dependencies, [recipient]);
+  await emitShareChanges(dependencies, [recipient]);
   return toSentMessage(row);
 }
 
@@ -180,7 +180,7 @@ export function sendSquadCheer(
   { id, raceId, memberId, emoji }: ClientPayload<'squad:cheer'>,
 ): Promise<SentMessage> {
   return sendDraft(dependencies, { id, emoji, senderId, isFromSquad: true }, async () => {
-    const member = await findCheerRecipient(dependencies, raceId, senderId, memberId);
-    return member ? { id: member.shareId, runId: member.runId } : 'sharing_ended';
+    const recipient = await findCheerRecipient(dependencies, raceId, senderId, memberId);
+    return recipient ?? 'sharing_ended';
   });
 }

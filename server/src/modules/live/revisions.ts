@@ -1,5 +1,6 @@
-import { sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
+import { isAnyUuid } from '../../db/conditions.js';
 import { cachePreparedQuery } from '../../db/prepared-query.js';
 import { shares, type ShareRow } from '../../db/schema/live.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -7,11 +8,6 @@ import type { Dependencies } from '../../dependencies.js';
 export type ShareVersion = Pick<ShareRow, 'id' | 'revision' | 'lastMessageSeq'>;
 
 export const nextRevision = sql`${shares.revision} + 1`;
-
-/** Like `inArray`, with one query parameter however many `ids` there are. */
-export function isAnyUuid(column: Column, ids: string[] | Placeholder): SQL {
-  return sql`${column} = any(${sql.param(ids)}::uuid[])`;
-}
 
 const getVersionQuery = cachePreparedQuery((db) =>
   db
@@ -25,7 +21,7 @@ export function listShareVersions(db: Database, shareIds: string[]): Promise<Sha
   return getVersionQuery(db).execute({ shareIds });
 }
 
-export async function announceShareChanges(
+export async function emitShareChanges(
   { events }: Dependencies,
   changedShares: { id: string }[],
 ): Promise<void> {
@@ -46,5 +42,5 @@ export async function reviseShares(
       .where(shareCondition)
       .returning({ id: shares.id });
   });
-  await announceShareChanges(dependencies, changedShares);
+  await emitShareChanges(dependencies, changedShares);
 }

@@ -3,13 +3,15 @@ import { min } from 'date-fns/min';
 import { subHours } from 'date-fns/subHours';
 import { and, eq, gt, gte, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
+import { isAnyUuid } from '../../db/conditions.js';
 import { shares, spectatorMessages, type ShareRow } from '../../db/schema/live.js';
 import { runs, type RunRow } from '../../db/schema/runs.js';
 import type { Dependencies } from '../../dependencies.js';
-import { isRunActive, isShareOpen } from './access.js';
+import { isRunActive } from '../runs/rows.js';
+import { isShareOpen } from './access.js';
 import { saveFinishPosition } from './finish-position.js';
 import { notifyFollowers } from './notifications.js';
-import { announceShareChanges, isAnyUuid, nextRevision } from './revisions.js';
+import { emitShareChanges, nextRevision } from './revisions.js';
 
 const ACCESS_AFTER_START_HOURS = 12;
 const ACCESS_AFTER_FINISH_HOURS = 2;
@@ -97,34 +99,31 @@ export async function linkRun(dependencies: Dependencies, shareId: string): Prom
   const run = await db.transaction((transaction) => saveLink(transaction, shareId, clock.now()));
   if (!run) return;
 
-  await announceShareChanges(dependencies, [{ id: shareId }]);
+  await emitShareChanges(dependencies, [{ id: shareId }]);
   if (run.state === 'finished') await notifyFollowers(dependencies, shareId, 'finished');
   else if (run.shareCode === null) await notifyFollowers(dependencies, shareId, 'started');
 }
 
-/** Links the runs that were saved just before a process or the database failed. */
-export async function repairLinks(dependencies: Dependencies, shareIds: string[]): Promise<void> {
-  if (shareIds.length === 0) return;
+/**
+ * Links the runs that were saved just before a process or the database failed. Without `shareIds`
+ * it checks every share that is turned on.
+ */
+export async function repairLinks(dependencies: Dependencies, shareIds?: string[]): Promise<void> {
+  if (shareIds?.length === 0) return;
   const outdatedShares = await dependencies.db
     .select({ id: shares.id })
     .from(shares)
     .innerJoin(runs, eq(runs.id, selectCurrentRunId(dependencies.clock.now())))
-    .where(and(isAnyUuid(shares.id, shareIds), isLinkOutdated));
+    .where(and(shareIds && isAnyUuid(shares.id, shareIds), isLinkOutdated));
   for (const { id } of outdatedShares) await linkRun(dependencies, id);
 }
 
-/** Returns a share to waiting after the foreign key has cleared its deleted run. */
+/** The foreign key has already cleared `runId`. `accessEndsAt` is kept, so sharing still expires. */
 export async function unlinkDeletedRun(dependencies: Dependencies, userId: string): Promise<void> {
   const changedShares = await dependencies.db
     .update(shares)
-    .set({ runPhase: null, accessEndsAt: null, revision: nextRevision })
-    .where(
-      and(
-        eq(shares.userId, userId),
-        isNull(shares.runId),
-        gt(shares.accessEndsAt, dependencies.clock.now()),
-      ),
-    )
+    .set({ runPhase: null, revision: nextRevision })
+    .where(and(eq(shares.userId, userId), isNull(shares.runId), isNotNull(shares.runPhase)))
     .returning({ id: shares.id });
-  await announceShareChanges(dependencies, changedShares);
+  await emitShareChanges(dependencies, changedShares);
 }

@@ -7,13 +7,10 @@ import {
   raceIdSchema,
   uuidSchema,
 } from '../../http/fields.js';
+import { distanceSchema, MAX_SPLIT_COUNT } from '../runs/schemas.js';
 
 const MAX_TYPED_CODE_LENGTH = 64;
-const MAX_DISTANCE_M = 1_000_000;
 
-const MAX_SPLIT_COUNT = 1000;
-
-export const distanceSchema = z.number().min(0).max(MAX_DISTANCE_M);
 const durationSchema = z.number().min(0);
 const splitDurationsSchema = z.array(durationSchema).max(MAX_SPLIT_COUNT);
 

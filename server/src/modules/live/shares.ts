@@ -7,7 +7,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { NotFoundError } from '../../http/errors.js';
 import { getRace } from '../races/service.js';
 import { hasBlocked, isShareOpen } from './access.js';
-import { announceShareChanges, nextRevision } from './revisions.js';
+import { emitShareChanges, nextRevision } from './revisions.js';
 import { linkRun } from './run-link.js';
 import type { Share, ShareRevocation, ShareUpdate } from './schemas.js';
 import { generateShareCode, parseShareCode } from './share-code.js';
@@ -134,7 +134,7 @@ export async function saveShare(
   if (isSharing) await startSharing(dependencies, share.id);
   else await stopSharing(dependencies, share.id);
 
-  await announceShareChanges(dependencies, [share]);
+  await emitShareChanges(dependencies, [share]);
   return getShare(dependencies, share, baseUrl);
 }
 
@@ -153,7 +153,7 @@ export async function revokeShareCode(
     .update(shares)
     .set({ code: generateShareCode(), revision: nextRevision })
     .where(and(eq(shares.id, share.id), eq(shares.code, code)));
-  await announceShareChanges(dependencies, [share]);
+  await emitShareChanges(dependencies, [share]);
   return getShare(dependencies, share, baseUrl);
 }
 
@@ -164,5 +164,5 @@ export async function stopExpiredShares(dependencies: Dependencies): Promise<voi
     .set({ sharingSince: null, revision: nextRevision })
     .where(and(isNotNull(shares.sharingSince), lte(shares.accessEndsAt, dependencies.clock.now())))
     .returning({ id: shares.id });
-  await announceShareChanges(dependencies, expiredShares);
+  await emitShareChanges(dependencies, expiredShares);
 }

@@ -127,7 +127,7 @@ function toLivePosition(row: PositionRow): LivePosition {
   };
 }
 
-/** Keeps only what names the entry in a follower's list. */
+/** Keeps only the fields that identify the entry in a follower's list. */
 export function toEndedSnapshot({
   code,
   runnerName,

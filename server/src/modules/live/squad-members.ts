@@ -1,127 +1,106 @@
-import { and, eq, gt, isNotNull, not, sql, type SQL } from 'drizzle-orm';
-import type { Database } from '../../db/client.js';
+import { and, eq, gt, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { isAnyUuid } from '../../db/conditions.js';
 import { blocks, livePositions, shares, squadLinks } from '../../db/schema/live.js';
-import { runs } from '../../db/schema/runs.js';
 import { users } from '../../db/schema/users.js';
 import type { Dependencies } from '../../dependencies.js';
 import { HttpError } from '../../http/errors.js';
-import { hasBlocked, isRunActive } from './access.js';
-import { isAnyUuid } from './revisions.js';
 import type { ClientPayload } from './socket/schemas.js';
+import { SquadRoster, type SquadViewer } from './squad-roster.js';
 
 const MAX_PINNED_COUNT = 20;
 
 export interface MemberRow {
   id: string;
-  userId: string;
-  shareId: string;
-  runId: string;
   displayName: string;
   distanceM: number;
-  /** The remaining fields are null before the member's first sample. */
-  lat: number | null;
-  lon: number | null;
-  isOffCourse: boolean | null;
+  /** Null before the member's first sample. */
   receivedAtMs: number | null;
 }
 
-export interface ViewerSettings {
-  userId: string;
-  pinnedMemberIds: string[];
-  /** Users whom the viewer has blocked, or who have blocked the viewer. */
-  hiddenUserIds: string[];
-}
+const distanceM = sql`coalesce(${livePositions.distanceM}, 0)`;
 
-/** The runners with an active, shared run at the race who chose Squad, by ascending distance. */
-export function listMembers(
+/** Selects `columns` of the runners with an active, shared run at the race who chose Squad. */
+async function selectMembers<Row>(
   { db, clock }: Dependencies,
   raceId: string,
+  columns: SQL,
   condition?: SQL,
-): Promise<MemberRow[]> {
-  const distanceM = sql<number>`coalesce(${livePositions.distanceM}, 0)`;
-  return db
-    .select({
-      id: squadLinks.id,
-      userId: squadLinks.userId,
-      shareId: shares.id,
-      runId: runs.id,
-      displayName: users.displayName,
-      distanceM,
-      lat: livePositions.lat,
-      lon: livePositions.lon,
-      isOffCourse: livePositions.isOffCourse,
-      receivedAtMs: livePositions.receivedAtMs,
-    })
-    .from(squadLinks)
-    .innerJoin(shares, and(eq(shares.userId, squadLinks.userId), eq(shares.raceId, raceId)))
-    .innerJoin(runs, eq(runs.id, shares.runId))
-    .innerJoin(users, eq(users.id, squadLinks.userId))
-    .leftJoin(livePositions, eq(livePositions.runId, runs.id))
-    .where(
-      and(
-        eq(squadLinks.raceId, raceId),
-        eq(squadLinks.sharing, true),
-        isNotNull(shares.sharingSince),
-        gt(shares.accessEndsAt, clock.now()),
-        isRunActive,
-        condition,
-      ),
-    )
-    .orderBy(distanceM);
+): Promise<Row[]> {
+  const isMember = and(
+    eq(squadLinks.raceId, raceId),
+    eq(squadLinks.sharing, true),
+    eq(shares.raceId, raceId),
+    eq(shares.runPhase, 'running'),
+    isNotNull(shares.runId),
+    isNotNull(shares.sharingSince),
+    gt(shares.accessEndsAt, clock.now()),
+  );
+  const { rows } = await db.execute(sql`
+    select ${columns} from ${squadLinks}
+    join ${shares} on ${shares.userId} = ${squadLinks.userId}
+    left join ${livePositions} on ${livePositions.runId} = ${shares.runId}
+    where ${and(isMember, condition)}`);
+  return rows as Row[];
 }
 
-export function listMembersById(
+/** Reads two JSON arrays, because decoding one row per member of a large race blocks the process. */
+export async function readRoster(dependencies: Dependencies, raceId: string): Promise<SquadRoster> {
+  const [row] = await selectMembers<{ ids: string[] | null; distancesM: number[] | null }>(
+    dependencies,
+    raceId,
+    sql`json_agg(${squadLinks.id} order by ${distanceM}) as ids,
+      json_agg(${distanceM} order by ${distanceM}) as "distancesM"`,
+  );
+  return new SquadRoster(row?.ids ?? [], row?.distancesM ?? []);
+}
+
+export function listMembers(
   dependencies: Dependencies,
   raceId: string,
   memberIds: string[],
 ): Promise<MemberRow[]> {
-  return listMembers(dependencies, raceId, isAnyUuid(squadLinks.id, memberIds));
+  const columns = sql`${squadLinks.id}, ${distanceM} as "distanceM",
+    ${livePositions.receivedAtMs} as "receivedAtMs",
+    (select ${users.displayName} from ${users} where ${users.id} = ${shares.userId}) as "displayName"`;
+  return selectMembers(dependencies, raceId, columns, isAnyUuid(squadLinks.id, memberIds));
 }
 
-export async function findMember(
+/** Omits a user who is not a member. */
+export function listViewers(
   dependencies: Dependencies,
   raceId: string,
-  userId: string,
-): Promise<MemberRow | undefined> {
-  const [member] = await listMembers(dependencies, raceId, eq(squadLinks.userId, userId));
-  return member;
+  userIds: string[],
+): Promise<SquadViewer[]> {
+  const hiddenUserIds = sql`array(
+    select ${blocks.blockedUserId} from ${blocks} where ${blocks.userId} = ${shares.userId}
+    union all
+    select ${blocks.userId} from ${blocks} where ${blocks.blockedUserId} = ${shares.userId}
+  )`;
+  const hiddenMemberIds = sql`array(
+    select ${squadLinks.id} from ${squadLinks}
+    where ${squadLinks.raceId} = ${raceId} and ${squadLinks.userId} = any(${hiddenUserIds})
+  )`;
+  const columns = sql`${squadLinks.id}, ${distanceM} as "distanceM", ${shares.userId} as "userId",
+    ${squadLinks.pinnedMemberIds} as "pinnedMemberIds", ${hiddenMemberIds} as "hiddenMemberIds"`;
+  return selectMembers(dependencies, raceId, columns, isAnyUuid(squadLinks.userId, userIds));
 }
 
-/** Returns the member only if the sender is a member too and neither has blocked the other. */
+/** Returns the member's share only if the sender is a member too and neither blocks the other. */
 export async function findCheerRecipient(
   dependencies: Dependencies,
   raceId: string,
   senderId: string,
   memberId: string,
-): Promise<MemberRow | undefined> {
-  if (!(await findMember(dependencies, raceId, senderId))) return undefined;
-  const isReachable = and(
+): Promise<{ id: string; runId: string } | undefined> {
+  const [sender] = await listViewers(dependencies, raceId, [senderId]);
+  if (!sender || sender.hiddenMemberIds.includes(memberId)) return undefined;
+  const [share] = await selectMembers<{ id: string; runId: string }>(
+    dependencies,
+    raceId,
+    sql`${shares.id}, ${shares.runId} as "runId"`,
     eq(squadLinks.id, memberId),
-    not(hasBlocked(squadLinks.userId, senderId)),
-    not(hasBlocked(senderId, squadLinks.userId)),
   );
-  const [recipient] = await listMembers(dependencies, raceId, isReachable);
-  return recipient;
-}
-
-export function listViewerSettings(
-  db: Database,
-  raceId: string,
-  userIds: string[],
-): Promise<ViewerSettings[]> {
-  const hiddenUserIds = sql<string[]>`array(
-    select ${blocks.blockedUserId} from ${blocks} where ${eq(blocks.userId, squadLinks.userId)}
-    union all
-    select ${blocks.userId} from ${blocks} where ${eq(blocks.blockedUserId, squadLinks.userId)}
-  )`;
-  return db
-    .select({
-      userId: squadLinks.userId,
-      pinnedMemberIds: squadLinks.pinnedMemberIds,
-      hiddenUserIds,
-    })
-    .from(squadLinks)
-    .where(and(eq(squadLinks.raceId, raceId), isAnyUuid(squadLinks.userId, userIds)));
+  return share;
 }
 
 export async function savePin(
@@ -129,20 +108,19 @@ export async function savePin(
   userId: string,
   { raceId, memberId, isPinned }: ClientPayload<'squad:pin'>,
 ): Promise<void> {
-  const [settings] = await listViewerSettings(dependencies.db, raceId, [userId]);
-  let pinnedMemberIds = settings?.pinnedMemberIds.filter((id) => id !== memberId) ?? [];
+  const { db } = dependencies;
+  const isOwnLink = and(eq(squadLinks.userId, userId), eq(squadLinks.raceId, raceId));
+  const [link] = await db.select().from(squadLinks).where(isOwnLink);
+  let pinnedMemberIds = link?.pinnedMemberIds.filter((id) => id !== memberId) ?? [];
   if (isPinned) pinnedMemberIds.push(memberId);
 
-  // A member who has left is not listed and cannot be unpinned, so that pin gives way.
+  // A member who has left is not listed and cannot be unpinned, so that pin is dropped here.
   if (pinnedMemberIds.length > MAX_PINNED_COUNT) {
-    const activeMembers = await listMembersById(dependencies, raceId, pinnedMemberIds);
+    const activeMembers = await listMembers(dependencies, raceId, pinnedMemberIds);
     pinnedMemberIds = activeMembers.map((member) => member.id);
   }
   if (pinnedMemberIds.length > MAX_PINNED_COUNT) {
     throw new HttpError(409, 'too_many_pins', `The maximum is ${MAX_PINNED_COUNT} pinned members`);
   }
-  await dependencies.db
-    .update(squadLinks)
-    .set({ pinnedMemberIds })
-    .where(and(eq(squadLinks.userId, userId), eq(squadLinks.raceId, raceId)));
+  await db.update(squadLinks).set({ pinnedMemberIds }).where(isOwnLink);
 }

@@ -1,30 +1,30 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Dependencies } from '../../../dependencies.js';
-import {
-  findMember,
-  listMembers,
-  listMembersById,
-  listViewerSettings,
-  type ViewerSettings,
-} from '../squad-members.js';
-import { SquadRoster, toSquadMembers } from '../squad-roster.js';
+import { splitIntoChunks } from '../../../split-into-chunks.js';
+import { listMembers, listViewers, readRoster, type MemberRow } from '../squad-members.js';
+import type { SquadRoster, SquadViewer } from '../squad-roster.js';
 import { KeyedQueue } from './keyed-queue.js';
 import { MultiMap } from './multi-map.js';
-import type { Squad } from './schemas.js';
+import type { Squad, SquadMember } from './schemas.js';
 import type { LiveSocket } from './types.js';
 
 /** A smaller roster is cheap enough to read again for each request. */
 const MIN_CACHED_ROSTER_SIZE = 100;
+/** Bounds the synchronous work between two queries, which delays the relay of positions. */
+const VIEWER_CHUNK_SIZE = 25;
 
-type SquadContent = Pick<Squad, 'isMember' | 'memberCount' | 'members'>;
-
-const NON_MEMBER_CONTENT: SquadContent = { isMember: false, memberCount: 0, members: [] };
-
-function selectContent(roster: SquadRoster, settings: ViewerSettings | undefined): SquadContent {
-  const viewer = settings && roster.findByUserId(settings.userId);
-  if (!viewer) return NON_MEMBER_CONTENT;
-  const members = toSquadMembers(roster.selectVisible(viewer, settings), viewer, settings);
-  return { isMember: true, memberCount: roster.countOthers(viewer, settings), members };
+/** Leader first. Coordinates are never sent, since a member's GPS position may be off the course. */
+function toSquadMembers(rows: MemberRow[], viewer: SquadViewer): SquadMember[] {
+  return rows
+    .map(({ id, displayName, distanceM, receivedAtMs }) => ({
+      id,
+      displayName,
+      distanceM,
+      gapM: Math.round(distanceM - viewer.distanceM),
+      location: null,
+      receivedAtMs,
+      isPinned: viewer.pinnedMemberIds.includes(id),
+    }))
+    .sort((first, second) => second.distanceM - first.distanceM);
 }
 
 /** Serves all of this process's Squad viewers from one roster query per race and interval. */
@@ -48,20 +48,9 @@ export class SquadFeed {
     this.raceIdsBySocket.delete(socket);
   }
 
-  /** The cached roster only selects ids. Their rows are read again, so a runner who left is gone. */
   async getSquad(userId: string, raceId: string): Promise<Squad> {
-    const viewer = await findMember(this.dependencies, raceId, userId);
-    const [settings] = await listViewerSettings(this.dependencies.db, raceId, [userId]);
-    if (!viewer || !settings) return this.createSquad(raceId, NON_MEMBER_CONTENT);
-
-    const roster = await this.getRoster(raceId);
-    const memberIds = roster.selectVisible(viewer, settings).map((member) => member.id);
-    const rows = await listMembersById(this.dependencies, raceId, memberIds);
-    return this.createSquad(raceId, {
-      isMember: true,
-      memberCount: roster.countOthers(viewer, settings),
-      members: toSquadMembers(rows, viewer, settings),
-    });
+    const squadsByUserId = await this.readSquads(raceId, [userId]);
+    return squadsByUserId.get(userId) ?? this.createEmptySquad(raceId);
   }
 
   async emitSquads(): Promise<void> {
@@ -69,39 +58,56 @@ export class SquadFeed {
     const socketsByRaceId = new MultiMap<string, LiveSocket>();
     for (const [socket, raceId] of this.raceIdsBySocket) socketsByRaceId.add(raceId, socket);
     for (const raceId of socketsByRaceId.keys()) {
-      await this.emitRaceSquads(raceId, socketsByRaceId.get(raceId));
+      for (const sockets of splitIntoChunks(socketsByRaceId.get(raceId), VIEWER_CHUNK_SIZE)) {
+        await this.emitRaceSquads(raceId, sockets);
+      }
     }
   }
 
   private async emitRaceSquads(raceId: string, sockets: LiveSocket[]): Promise<void> {
     const userIds = sockets.map((socket) => socket.data.userId);
-    const allSettings = await listViewerSettings(this.dependencies.db, raceId, userIds);
-    const settingsByUserId = new Map(allSettings.map((settings) => [settings.userId, settings]));
-    const roster = await this.loadRoster(raceId);
-
+    const squadsByUserId = await this.readSquads(raceId, userIds);
     for (const socket of sockets) {
       if (this.raceIdsBySocket.get(socket) !== raceId) continue;
-      const content = selectContent(roster, settingsByUserId.get(socket.data.userId));
-      socket.emit('squad', this.createSquad(raceId, content));
-      // Thousands of viewers must not delay the positions that are being relayed.
-      await yieldToEventLoop();
+      socket.emit('squad', squadsByUserId.get(socket.data.userId) ?? this.createEmptySquad(raceId));
     }
   }
 
-  private createSquad(raceId: string, content: SquadContent): Squad {
-    return { raceId, serverTimeMs: this.dependencies.clock.now().getTime(), ...content };
-  }
+  /** The cached roster only selects ids. Their rows are read again, so a runner who left is gone. */
+  private async readSquads(raceId: string, userIds: string[]): Promise<Map<string, Squad>> {
+    const viewers = await listViewers(this.dependencies, raceId, userIds);
+    if (viewers.length === 0) return new Map();
 
-  private getRoster(raceId: string): Promise<SquadRoster> {
-    return this.raceQueue.run(
-      raceId,
-      () => this.rostersByRaceId.get(raceId) ?? this.loadRoster(raceId),
+    const roster = await this.getRoster(raceId);
+    const selections = viewers.map((viewer) => ({ viewer, ids: roster.selectVisibleIds(viewer) }));
+    const memberIds = [...new Set(selections.flatMap(({ ids }) => ids))];
+    const rows = await listMembers(this.dependencies, raceId, memberIds);
+    const rowsById = new Map(rows.map((row) => [row.id, row]));
+    return new Map(
+      selections.map(({ viewer, ids }) => {
+        const visibleRows = ids.flatMap((id) => rowsById.get(id) ?? []);
+        const squad = {
+          ...this.createEmptySquad(raceId),
+          isMember: true,
+          memberCount: roster.countOthers(viewer),
+          members: toSquadMembers(visibleRows, viewer),
+        };
+        return [viewer.userId, squad];
+      }),
     );
   }
 
-  private async loadRoster(raceId: string): Promise<SquadRoster> {
-    const roster = new SquadRoster(await listMembers(this.dependencies, raceId));
-    if (roster.size >= MIN_CACHED_ROSTER_SIZE) this.rostersByRaceId.set(raceId, roster);
-    return roster;
+  private createEmptySquad(raceId: string): Squad {
+    const serverTimeMs = this.dependencies.clock.now().getTime();
+    return { raceId, serverTimeMs, isMember: false, memberCount: 0, members: [] };
+  }
+
+  private getRoster(raceId: string): Promise<SquadRoster> {
+    return this.raceQueue.run(raceId, async () => {
+      const roster =
+        this.rostersByRaceId.get(raceId) ?? (await readRoster(this.dependencies, raceId));
+      if (roster.size >= MIN_CACHED_ROSTER_SIZE) this.rostersByRaceId.set(raceId, roster);
+      return roster;
+    });
   }
 }
