@@ -6,10 +6,8 @@ interface EventPayloads {
   /** `previousState` is null for a run's first upload. */
   runStateChanged: { run: RunRow; previousState: RunRow['state'] | null };
   runDeleted: { run: RunRow };
-  accountUpdated: { userId: string };
   accountDeleted: { userId: string };
-  /** Every phone of the user was signed out, as after a password reset. */
-  sessionsRevoked: { userId: string };
+  sessionRevoked: { sessionId: string };
   shareChanged: { shareId: string };
   messageStatusChanged: { messages: MessageRow[] };
 }
@@ -22,9 +20,8 @@ export class EventBus {
   private readonly listeners: { [Name in EventName]: Listener<Name>[] } = {
     runStateChanged: [],
     runDeleted: [],
-    accountUpdated: [],
     accountDeleted: [],
-    sessionsRevoked: [],
+    sessionRevoked: [],
     shareChanged: [],
     messageStatusChanged: [],
   };
@@ -35,7 +32,7 @@ export class EventBus {
     this.listeners[name].push(listener);
   }
 
-  /** Waits for every listener. A failure is only logged, because the change already stands. */
+  /** Waits for every listener. A failure is only logged, because the change is committed. */
   async emit<Name extends EventName>(name: Name, payload: EventPayloads[Name]): Promise<void> {
     for (const listener of this.listeners[name]) {
       try {

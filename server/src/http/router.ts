@@ -29,15 +29,15 @@ function createRequestHandler(route: Route, dependencies: Dependencies): Request
   return async (request, response) => {
     response.locals.operationId = route.operationId;
     const clientAddress = request.ip ?? 'unknown';
-    const userId =
+    const session =
       route.access === 'public'
         ? undefined
         : await authenticateAccessToken(dependencies, getBearerToken(request));
-    await dependencies.rateLimiter.consume(getRateLimit(route), userId ?? clientAddress);
+    await dependencies.rateLimiter.consume(getRateLimit(route), session?.userId ?? clientAddress);
 
     // The body is read last, so a refused request costs no upload buffer.
     const routeRequest = {
-      userId,
+      userId: session?.userId,
       clientAddress,
       baseUrl: dependencies.config.publicUrl ?? `${request.protocol}://${request.host}`,
       params: route.params && parseInput(route.params, request.params, 'params'),

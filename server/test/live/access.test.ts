@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { createSession } from '../../src/modules/auth/sessions.js';
 import { abandonInactiveRuns } from '../../src/modules/runs/abandonment.js';
 import { startTestServer } from '../support/server.js';
 import {
   EVICTION_CAUSES,
   HOUR_MS,
   createSpectator,
+  createViewer,
   poll,
   startRunner,
   startWatchedRun,
@@ -96,12 +98,47 @@ describe('a connected spectator', () => {
   });
 });
 
+describe("a session's socket", () => {
+  it('is closed by sign-out', async () => {
+    const { refreshToken, socket } = await createViewer(server);
+    await server.api.post('/auth/logout').send({ refreshToken }).expect(204);
+    await poll(() => socket.connected).toBe(false);
+  });
+
+  it('stays open when another session of the user signs out', async () => {
+    const { runner, spectator } = await startWatchedRun(server);
+    const { refreshToken } = await createSession(server.dependencies, spectator.id);
+    await server.api.post('/auth/logout').send({ refreshToken }).expect(204);
+    await runner.sendSample();
+    expect(await spectator.readEvents('position')).toHaveLength(1);
+  });
+
+  it('is closed by a password reset', async () => {
+    const { email, socket } = await createViewer(server);
+    await server.api.post('/auth/password-reset').send({ email }).expect(204);
+    const code = server.sentMails.at(-1)?.text.match(/\d{8}/)?.[0];
+    await server.api
+      .post('/auth/password-reset/confirm')
+      .send({ email, code, password: 'a new password' })
+      .expect(200);
+    await poll(() => socket.connected).toBe(false);
+  });
+});
+
 describe('a private run', () => {
   it('is not revealed by turning sharing on after it', async () => {
     const runner = await startRunner(server, { isSharing: false });
     await runner.saveRun({ state: 'finished' });
     await runner.saveShare({ isSharing: true });
     expect((await createSpectator(server, runner.code)).snapshot.state).toBe('waiting');
+  });
+
+  it('is the default on the day after a shared run that was deleted', async () => {
+    const runner = await startRunner(server);
+    await runner.saveRun({ state: 'finished' });
+    await runner.api.delete(`/runs/${runner.runId}`).expect(204);
+    server.clock.advance(24 * HOUR_MS);
+    expect((await runner.api.get('/shares')).body).toMatchObject([{ isSharing: false }]);
   });
 
   it('is the default on the day after a shared run', async () => {

@@ -22,7 +22,7 @@ export const accountRoutes = [
     access: 'user',
     body: accountUpdateSchema,
     response: userSchema,
-    handler: ({ userId, body }, dependencies) => updateAccount(dependencies, userId, body),
+    handler: ({ userId, body }, { db }) => updateAccount(db, userId, body),
   }),
   defineRoute({
     method: 'delete',

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import type { Database } from '../../db/client.js';
 import { users } from '../../db/schema/users.js';
 import type { Dependencies } from '../../dependencies.js';
 import { revokeGrants } from '../auth/platform/grants.js';
@@ -6,14 +7,13 @@ import type { AccountUpdate, User } from './schemas.js';
 import { assertAcceptableDisplayName, getUser } from './users.js';
 
 export async function updateAccount(
-  { db, events }: Dependencies,
+  db: Database,
   userId: string,
   update: AccountUpdate,
 ): Promise<User> {
   if (update.displayName) assertAcceptableDisplayName(update.displayName);
   if (Object.keys(update).length > 0) {
     await db.update(users).set(update).where(eq(users.id, userId));
-    await events.emit('accountUpdated', { userId });
   }
   return getUser(db, userId);
 }

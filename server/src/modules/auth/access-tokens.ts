@@ -47,16 +47,16 @@ async function readSessionId(config: Config, accessToken: string): Promise<strin
 }
 
 /**
- * Returns the token's user id, or throws a 401. The session lookup makes a sign-out, a password
+ * Returns the token's session, or throws a 401. The session lookup makes a sign-out, a password
  * reset or an account deletion take effect before the token expires.
  */
 export async function authenticateAccessToken(
   { config, db }: Dependencies,
   accessToken: unknown,
-): Promise<string> {
+): Promise<{ userId: string; sessionId: string }> {
   if (typeof accessToken !== 'string') throw createUnauthorizedError();
   const sessionId = await readSessionId(config, accessToken);
   const [session] = await getSessionQuery(db).execute({ sessionId });
   if (!session) throw createUnauthorizedError();
-  return session.userId;
+  return { userId: session.userId, sessionId };
 }

@@ -103,13 +103,13 @@ export async function confirmPasswordReset(
   if (!user || !(await redeemCode(dependencies, user.id, code))) throw createInvalidCodeError();
 
   const passwordHash = await hashPassword(password);
-  await db.transaction(async (transaction) => {
+  const revokedSessions = await db.transaction(async (transaction) => {
     await transaction
       .update(users)
       .set({ passwordHash, isEmailVerified: true })
       .where(eq(users.id, user.id));
-    await transaction.delete(sessions).where(eq(sessions.userId, user.id));
+    return transaction.delete(sessions).where(eq(sessions.userId, user.id)).returning();
   });
-  await events.emit('sessionsRevoked', { userId: user.id });
+  for (const { id } of revokedSessions) await events.emit('sessionRevoked', { sessionId: id });
   return createSession(dependencies, user.id);
 }

@@ -10,10 +10,10 @@ import { ACCESS_TOKEN_TTL_SEC, signAccessToken } from './access-tokens.js';
 import type { AuthSession } from './schemas.js';
 import { createRandomToken, hashToken, signText } from './secrets.js';
 
-// A runner who opens the app for one race a year must not meet a sign-in form at the start line.
+// Longer than a year, so that a session survives between annual races.
 const SESSION_IDLE_TTL_DAYS = 400;
 
-/** The signature tells a replayed old token, which ends its session, from a forged one. */
+/** The signature distinguishes a replayed token, which revokes its session, from a forged one. */
 function formatRefreshToken(config: Config, sessionId: string, secret: string): string {
   const payload = `${sessionId}.${secret}`;
   return `${payload}.${signText(config, 'refresh-token', payload)}`;
@@ -60,11 +60,13 @@ export async function createSession(
 }
 
 export async function revokeSession(
-  { config, db }: Dependencies,
+  { config, db, events }: Dependencies,
   refreshToken: string,
 ): Promise<void> {
   const sessionId = findSessionId(config, refreshToken);
-  if (sessionId) await db.delete(sessions).where(eq(sessions.id, sessionId));
+  if (!sessionId) return;
+  await db.delete(sessions).where(eq(sessions.id, sessionId));
+  await events.emit('sessionRevoked', { sessionId });
 }
 
 /**

@@ -11,3 +11,7 @@ export function isRunRoom(room: string): boolean {
 export function getUserRoom(userId: string): string {
   return `user:${userId}`;
 }
+
+export function getSessionRoom(sessionId: string): string {
+  return `session:${sessionId}`;
+}

@@ -12,7 +12,7 @@ import { createEventRouter } from './handlers.js';
 import { startPeriodicTask } from './periodic-task.js';
 import { PositionBuffer } from './position-buffer.js';
 import { connectRedisAdapter } from './redis-adapter.js';
-import { getUserRoom } from './rooms.js';
+import { getSessionRoom, getUserRoom } from './rooms.js';
 import { RunnerSessions } from './runner-sessions.js';
 import { ShareSync } from './share-sync.js';
 import { SquadFeed } from './squad-feed.js';
@@ -25,8 +25,8 @@ const CONNECTION_RATE_LIMIT: RateLimit = { name: 'connections', maxCount: 60, wi
 
 /** The token is checked only here, so its expiry never interrupts a run. */
 async function authenticateSocket(socket: LiveSocket, dependencies: Dependencies): Promise<void> {
-  socket.data.userId = await authenticateAccessToken(dependencies, socket.handshake.auth.token);
-  // fetchSockets() sends the handshake through Redis, where a token does not belong.
+  socket.data = await authenticateAccessToken(dependencies, socket.handshake.auth.token);
+  // fetchSockets() would send the handshake's token through Redis.
   socket.handshake.auth = {};
   await dependencies.rateLimiter.consume(CONNECTION_RATE_LIMIT, socket.data.userId);
 }
@@ -43,8 +43,8 @@ function requireAccessToken(io: LiveServer, dependencies: Dependencies): void {
   });
 }
 
-function disconnectUser(io: LiveServer, userId: string): void {
-  io.in(getUserRoom(userId)).disconnectSockets(true);
+function disconnectRoom(io: LiveServer, room: string): void {
+  io.in(room).disconnectSockets(true);
 }
 
 /** Applies the changes of this process and of the other processes to the local sockets. */
@@ -58,8 +58,8 @@ function subscribeToChanges(
   io.on('accountDeleted', () => void shareSync.syncAllShares().catch(logFailure));
 
   events.on('shareChanged', ({ shareId }) => shareSync.syncShare(shareId));
-  events.on('sessionsRevoked', ({ userId }) => disconnectUser(io, userId));
-  events.on('accountDeleted', ({ userId }) => disconnectUser(io, userId));
+  events.on('sessionRevoked', ({ sessionId }) => disconnectRoom(io, getSessionRoom(sessionId)));
+  events.on('accountDeleted', ({ userId }) => disconnectRoom(io, getUserRoom(userId)));
   events.on('accountDeleted', () => shareSync.syncAllShares());
   events.on('messageStatusChanged', ({ messages }) => {
     for (const message of messages) {
@@ -86,7 +86,7 @@ function serveSockets(io: LiveServer, dependencies: Dependencies): StopFunction 
 
   subscribeToChanges(io, dependencies, shareSync);
   io.on('connection', (socket) => {
-    void socket.join(getUserRoom(socket.data.userId));
+    void socket.join([getUserRoom(socket.data.userId), getSessionRoom(socket.data.sessionId)]);
     router.addSocket(socket);
   });
 

@@ -14,6 +14,7 @@ interface ClusterEvents {
 
 interface SocketData {
   userId: string;
+  sessionId: string;
   /** The room in which this socket is the runner. */
   runnerRoom?: string;
 }
