@@ -13,7 +13,10 @@ import {
 import { createSocketNotifier, type Notifier } from './modules/live/notifier.js';
 import { RateLimiter } from './rate-limiter.js';
 
-export interface Clock {
+// Every request waits for its rate limit counter, so a stalled connection must fail quickly.
+const REDIS_COMMAND_TIMEOUT_MS = 2000;
+
+interface Clock {
   now(): Date;
 }
 
@@ -35,8 +38,8 @@ export interface Dependencies extends Adapters {
   rateLimiter: RateLimiter;
 }
 
-function connectRedis(redisUrl: string, logger: Logger): Redis {
-  return new Redis(redisUrl).on('error', (error) => {
+export function connectRedis(redisUrl: string, logger: Logger): Redis {
+  return new Redis(redisUrl, { commandTimeout: REDIS_COMMAND_TIMEOUT_MS }).on('error', (error) => {
     logger.warn({ err: error }, 'Redis connection failed');
   });
 }

@@ -3,8 +3,6 @@ import { createShardedAdapter } from '@socket.io/redis-adapter';
 import type { Redis } from 'ioredis';
 import type { Logger } from 'pino';
 
-const PUBLISH_TIMEOUT_MS = 2000;
-
 interface RedisAdapterConnection {
   adapter: ReturnType<typeof createShardedAdapter>;
   close(): Promise<void>;
@@ -21,12 +19,9 @@ export async function connectRedisAdapter(
   logger: Logger,
 ): Promise<RedisAdapterConnection> {
   // A broadcast reaches local sockets only after its publish settles, so that must fail quickly.
-  const publisher = redis.duplicate({
-    enableOfflineQueue: false,
-    commandTimeout: PUBLISH_TIMEOUT_MS,
-  });
+  const publisher = redis.duplicate({ enableOfflineQueue: false });
   // The adapter does not handle a rejected subscription, so these wait for the connection.
-  const subscriber = redis.duplicate({ enableOfflineQueue: true, maxRetriesPerRequest: null });
+  const subscriber = redis.duplicate({ commandTimeout: undefined, maxRetriesPerRequest: null });
   const clients = [publisher, subscriber];
   for (const client of clients) {
     client.on('error', (error) => logger.warn({ err: error }, 'Redis adapter connection failed'));
