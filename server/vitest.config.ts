@@ -1,22 +1,33 @@
-import { defineConfig } from 'vitest/config';
+import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
+
+function createProject(
+  name: string,
+  directory: string,
+  exclude: string[] = [],
+): TestProjectInlineConfiguration {
+  return {
+    test: {
+      name,
+      include: [`${directory}/**/*.test.ts`],
+      exclude,
+      globalSetup: 'test/support/global-setup.ts',
+      testTimeout: 60_000,
+      hookTimeout: 60_000,
+      // Each file has its own database and server, so files can share loaded modules.
+      isolate: false,
+    },
+  };
+}
 
 export default defineConfig({
   test: {
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
-    // Each file has its own database and server, so files can share loaded modules.
-    isolate: false,
+    // Tests often wait for PostgreSQL or a timer, and the default on 2 cores is one worker. More
+    // workers could exceed PostgreSQL's default max_connections.
+    maxWorkers: 3,
     projects: [
-      {
-        extends: true,
-        test: {
-          name: 'server',
-          include: ['test/**/*.test.ts'],
-          exclude: ['test/geodata/**', 'test/redis/**'],
-        },
-      },
-      { extends: true, test: { name: 'geodata', include: ['test/geodata/**/*.test.ts'] } },
-      { extends: true, test: { name: 'redis', include: ['test/redis/**/*.test.ts'] } },
+      createProject('server', 'test', ['test/geodata/**', 'test/redis/**']),
+      createProject('geodata', 'test/geodata'),
+      createProject('redis', 'test/redis'),
     ],
   },
 });

@@ -7,42 +7,60 @@ const LOCAL_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/milecall
 export const devDatabaseUrl = process.env.DATABASE_URL || LOCAL_DATABASE_URL;
 
 interface TemporaryDatabase {
+  name: string;
   url: string;
+  /** Drops the database and its clones. */
   drop(): Promise<void>;
 }
 
 /** The URL of another database in the dev database's cluster. */
-export function getDatabaseUrl(databaseName: string): string {
+function getDatabaseUrl(databaseName: string): string {
   const url = new URL(devDatabaseUrl);
   url.pathname = databaseName;
   return url.href;
 }
 
-export async function hasDatabase(client: pg.Client, databaseName: string): Promise<boolean> {
-  const result = await client.query('select from pg_database where datname = $1', [databaseName]);
-  return result.rowCount === 1;
+/** The dev database may not exist yet, and the role may lack access to `postgres`. */
+async function findMaintenanceUrl(): Promise<string> {
+  const checkUrl = (url: string): Promise<string> => withClient(url, async () => url);
+  return checkUrl(getDatabaseUrl('postgres'))
+    .catch(() => checkUrl(getDatabaseUrl('template1')))
+    .catch(() => checkUrl(devDatabaseUrl));
 }
 
 export async function ensureDevDatabase(): Promise<void> {
   const databaseName = decodeURIComponent(new URL(devDatabaseUrl).pathname.slice(1));
-  await withAdvisoryLock(getDatabaseUrl('postgres'), databaseName, async (client) => {
-    if (await hasDatabase(client, databaseName)) return;
+  await withAdvisoryLock(await findMaintenanceUrl(), databaseName, async (client) => {
+    const result = await client.query('select from pg_database where datname = $1', [databaseName]);
+    if (result.rowCount === 1) return;
     await client.query(`create database ${pg.escapeIdentifier(databaseName)}`);
   });
 }
 
-async function executeInCluster(statement: string): Promise<void> {
-  await withClient(getDatabaseUrl('postgres'), (client) => client.query(statement));
+async function dropDatabases(client: pg.Client, namePrefix: string): Promise<void> {
+  // DROP DATABASE WITH (FORCE) can fail for a non-superuser while autovacuum is connected.
+  await client.query(
+    `select pg_terminate_backend(pid) from pg_stat_activity
+    where starts_with(datname, $1) and usename = session_user`,
+    [namePrefix],
+  );
+  const { rows } = await client.query<{ datname: string }>(
+    'select datname from pg_database where starts_with(datname, $1)',
+    [namePrefix],
+  );
+  for (const { datname } of rows) await client.query(`drop database ${datname}`);
 }
 
-/** A database for one test file or benchmark. It is empty unless `templateName` is given. */
-export async function createTemporaryDatabase(
-  templateName = 'template0',
-): Promise<TemporaryDatabase> {
-  const databaseName = `milecall_temporary_${randomBytes(8).toString('hex')}`;
-  await executeInCluster(`create database ${databaseName} template ${templateName}`);
+/** An empty database, or a clone of the temporary database `templateName`. */
+export async function createTemporaryDatabase(templateName?: string): Promise<TemporaryDatabase> {
+  const name = `${templateName ?? 'milecall_temporary'}_${randomBytes(8).toString('hex')}`;
+  const maintenanceUrl = await findMaintenanceUrl();
+  await withClient(maintenanceUrl, (client) =>
+    client.query(`create database ${name} template ${templateName ?? 'template0'}`),
+  );
   return {
-    url: getDatabaseUrl(databaseName),
-    drop: () => executeInCluster(`drop database ${databaseName} with (force)`),
+    name,
+    url: getDatabaseUrl(name),
+    drop: () => withClient(maintenanceUrl, (client) => dropDatabases(client, name)),
   };
 }

@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { createDatabase, withAdvisoryLock } from './client.js';
 
-export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../drizzle', import.meta.url));
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../drizzle', import.meta.url));
 
 export function migrateDatabase(databaseUrl: string): Promise<void> {
   return withAdvisoryLock(databaseUrl, 'migrate', (client) =>

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { afterAll, afterEach, describe, expect, it } from 'vitest';
 import { createTestDatabase } from '../support/database.js';
-import { startProxy } from '../support/database-proxy.js';
+import { startProxy } from '../support/proxy.js';
 import { buildRun } from '../support/runs.js';
 import { createTestServer } from '../support/server.js';
 

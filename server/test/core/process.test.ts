@@ -9,7 +9,7 @@ import { createTemporaryDatabase } from '../../dev/database.js';
 import { listenOnLoopback } from '../support/loopback.js';
 import { TEST_ENVIRONMENT } from '../support/server.js';
 
-function spawnEntry(path: string, environment: Record<string, string>) {
+function spawnEntry(path: string, environment: NodeJS.ProcessEnv) {
   const child = spawn(process.execPath, ['--import', 'tsx', path], { env: environment });
   onTestFinished(() => void child.kill('SIGKILL'));
   const lines = createInterface({ input: child.stdout })[Symbol.asyncIterator]();

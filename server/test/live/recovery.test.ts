@@ -4,11 +4,20 @@ import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { runs } from '../../src/db/schema/runs.js';
 import { EventBus } from '../../src/events.js';
 import { sendMessage } from '../../src/modules/live/messages.js';
-import { startProxy } from '../support/database-proxy.js';
+import { repairLinks } from '../../src/modules/live/run-link.js';
+import { startProxy } from '../support/proxy.js';
 import { createTestDatabase } from '../support/database.js';
-import { buildSamples } from '../support/runs.js';
+import { buildSamples, uploadRun } from '../support/runs.js';
 import { createTestServer } from '../support/server.js';
-import { STATS, connectClient, createWatchedRace, poll, startWatchedRun } from './support.js';
+import { startRecoveringClients } from './recovering-clients.js';
+import {
+  HOUR_MS,
+  STATS,
+  connectClient,
+  createWatchedRace,
+  poll,
+  startWatchedRun,
+} from './support.js';
 
 const database = await createTestDatabase();
 const proxy = await startProxy(database.url);
@@ -39,35 +48,12 @@ async function restartDatabase() {
   proxy.setDown(false);
 }
 
-/** Clients that follow the protocol: they rejoin after each connect and retry until accepted. */
-async function startRecoveringClients() {
-  const { runner, spectator } = await startWatchedRun(server);
-  runner.socket.on('connect', () => {
-    const cursor = runner.getEvents('message').at(-1)?.seq ?? 0;
-    runner.socket.emit('run:join', { runId: runner.runId, raceId: null, cursor });
-  });
-  spectator.socket.on('connect', () => spectator.socket.emit('watch', { code: runner.code }));
-
-  function sendReaction(id: string) {
-    const reaction = { id, code: runner.code, emoji: '👏' };
-    return poll(() =>
-      spectator.socket.timeout(2000).emitWithAck('reaction', reaction),
-    ).toHaveProperty('data');
-  }
-  function uploadBatch(samples: object[]) {
-    return poll(
-      async () => (await runner.api.post(`/runs/${runner.runId}/samples`).send({ samples })).status,
-    ).toBe(204);
-  }
-  return { runner, spectator, sendReaction, uploadBatch };
-}
-
 describe.each([
   ['the server', restartServer],
   ['PostgreSQL', restartDatabase],
 ])('a restart of %s in the middle of a race', (_name, restart) => {
   it('neither loses nor duplicates a message', async () => {
-    const { runner, sendReaction } = await startRecoveringClients();
+    const { runner, sendReaction } = await startRecoveringClients(server);
     const ids = Array.from({ length: 8 }, () => randomUUID());
     for (const [index, id] of ids.entries())
       await Promise.all([sendReaction(id), index === 4 && restart()]);
@@ -75,7 +61,7 @@ describe.each([
   });
 
   it('neither loses nor duplicates a sample', async () => {
-    const { runner, uploadBatch } = await startRecoveringClients();
+    const { runner, uploadBatch } = await startRecoveringClients(server);
     const samples = buildSamples(new Date().toISOString(), 8);
     for (const [index, sample] of samples.entries())
       await Promise.all([uploadBatch([sample]), index === 4 && restart()]);
@@ -83,7 +69,7 @@ describe.each([
   });
 
   it('is followed by positions without a user action', async () => {
-    const { runner, spectator } = await startRecoveringClients();
+    const { runner, spectator } = await startRecoveringClients(server);
     await restart();
     await poll(async () => {
       await runner.sendSample();
@@ -148,6 +134,16 @@ describe('a change that was committed but never announced', () => {
       text: 'Go!',
     });
     await poll(() => runner.getEvents('message')).toMatchObject([{ text: 'Go!' }]);
+  });
+
+  it('still ends access 2 h after the finish when no socket is connected', async () => {
+    const user = await server.signUp();
+    await user.api.put('/shares').send({ raceId: null, isSharing: true }).expect(200);
+    const { id } = await uploadRun(user);
+    const endedAt = new Date(Date.now() - 2 * HOUR_MS);
+    await server.db.update(runs).set({ state: 'finished', endedAt }).where(eq(runs.id, id));
+    await repairLinks(server.dependencies);
+    expect((await user.api.get('/shares')).body).toMatchObject([{ isSharing: false }]);
   });
 
   it('still finishes its run', async () => {

@@ -13,7 +13,7 @@ import {
   startWatchedRun,
   type WatchedRun,
 } from '../live/support.js';
-import { startProxy } from '../support/database-proxy.js';
+import { startProxy } from '../support/proxy.js';
 import { TEST_ENVIRONMENT, createTestServer } from '../support/server.js';
 
 const redis = await startRedis();
@@ -119,6 +119,12 @@ describe('two processes', () => {
       text: 'Go!',
     });
     expect(error.code).toBe('rate_limited');
+  });
+
+  it("close a signed-out session's socket", async () => {
+    const { spectator } = await startSplitRun();
+    await server.api.post('/auth/logout').send({ refreshToken: spectator.refreshToken });
+    await poll(() => spectator.socket.connected).toBe(false);
   });
 
   it('share a squad and its cheers', async () => {

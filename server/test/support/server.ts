@@ -15,7 +15,11 @@ interface TestServerOptions {
   adapters?: Partial<Adapters>;
 }
 
+/** node-postgres takes from these whatever DATABASE_URL omits, also in a child process. */
+const POSTGRES_VARIABLES = Object.entries(process.env).filter(([name]) => /^(PG|USER$)/.test(name));
+
 export const TEST_ENVIRONMENT = {
+  ...Object.fromEntries(POSTGRES_VARIABLES),
   JWT_SECRET: 'a-secret-that-only-the-tests-use',
   HOST: '127.0.0.1',
   PORT: '0',
