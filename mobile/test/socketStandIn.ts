@@ -43,7 +43,12 @@ export function buildSentMessage(fields: Partial<Api.SentMessage>): Api.SentMess
 
 function createResponders(data: StandInData): Responders {
   const acknowledge = () => ({ data: null });
-  const acknowledgeMessage = (fields: { id: string }) => ({ data: buildSentMessage(fields) });
+  const sentMessages = new Map<string, Api.SentMessage>();
+  const acknowledgeMessage = (fields: { id: string }) => {
+    const message = buildSentMessage(fields);
+    sentMessages.set(message.id, message);
+    return { data: message };
+  };
   const getSquad = ({ raceId }: Api.SquadRequest) => ({
     data: {
       raceId,
@@ -64,7 +69,9 @@ function createResponders(data: StandInData): Responders {
     },
     watch({ code }) {
       const snapshot = data.snapshots.find((each) => each.code === code);
-      return snapshot ? { data: { snapshot, messages: [] } } : buildErrorBody('not_found');
+      return snapshot
+        ? { data: { snapshot, messages: [...sentMessages.values()] } }
+        : buildErrorBody('not_found');
     },
     'squad:pin'({ raceId, memberId, isPinned }) {
       data.squadMembers = data.squadMembers.map((member) =>

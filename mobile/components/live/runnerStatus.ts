@@ -51,9 +51,7 @@ export function getRunTitle({ race }: LiveSnapshot): string {
 export function formatStartTime({ race }: LiveSnapshot): string | null {
   if (!race) return null;
   const { date, startsAt } = race;
-  return startsAt
-    ? `${formatDate(startsAt)} at ${formatTimeOfDay(startsAt)} your time`
-    : formatDate(date);
+  return startsAt ? `${formatDate(startsAt)} at ${formatTimeOfDay(startsAt)}` : formatDate(date);
 }
 
 /** "3:49" and "Likely 3:43 to 4:01". A race of under an hour shows minutes and seconds. */

@@ -19,6 +19,10 @@ export function useShare(raceId: string | null): LocalShare {
   return selectShare(useResource(sharesResource).data, raceId);
 }
 
+export function useRefetchShares(): () => Promise<unknown> {
+  return useResource(sharesResource).refetch;
+}
+
 export function useSaveShare(): (update: Api.ShareUpdate) => void {
   const { syncQueue } = useAccountServices();
   return (update) => void syncQueue.enqueueWrite({ kind: 'saveShare', update });

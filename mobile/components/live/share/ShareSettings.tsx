@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Supporter } from '../../../api/types.gen';
-import { useRevokeShareCode, useSaveShare } from '../../../hooks/data/useShares';
+import { useRefetchShares, useRevokeShareCode, useSaveShare } from '../../../hooks/data/useShares';
 import { formatCount, joinDetails } from '../../../lib/format';
 import type { LocalShare } from '../../../services/resources/shares';
 import { colors } from '../../../theme';
@@ -15,7 +15,7 @@ function SquadSwitch({ share: { raceId, isInSquad } }: { share: LocalShare }): R
   return (
     <ListRow
       title="Appear in Squad"
-      subtitle="Runners in this race see your name and place"
+      subtitle="Runners here see where you are"
       trailing={
         <Switch
           label="Appear in Squad"
@@ -63,6 +63,7 @@ function FollowerList({ followers, onBlock }: FollowerListProps): ReactElement {
 /** A row that says who can see the run, and the sheets in which the runner changes that. */
 export function ShareSettings({ share, code }: { share: LocalShare; code: string }): ReactElement {
   const { raceId, followers, isInSquad } = share;
+  const refetchShares = useRefetchShares();
   const revocation = useRevokeShareCode();
   const [openSheet, setOpenSheet] = useState<'settings' | 'newCode' | 'block' | null>(null);
   const [selectedFollower, setSelectedFollower] = useState<Supporter>();
@@ -77,7 +78,10 @@ export function ShareSettings({ share, code }: { share: LocalShare; code: string
           isInSquad && 'Squad',
         )}
         hasDivider={false}
-        onPress={() => setOpenSheet('settings')}
+        onPress={() => {
+          void refetchShares();
+          setOpenSheet('settings');
+        }}
       />
       <Sheet title="Who can see you" isOpen={openSheet === 'settings'} onClose={closeSheet}>
         <View>

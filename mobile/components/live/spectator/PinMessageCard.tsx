@@ -14,17 +14,26 @@ interface PinMessageCardProps {
   course: Course;
 }
 
+interface PinMessageFormProps extends PinMessageCardProps {
+  /** Outlives the sheet, so that closing it by accident loses nothing. */
+  draftText: string;
+  onDraftChange: (text: string) => void;
+  onPinned: () => void;
+}
+
 function PinMessageForm({
   snapshot,
   course,
+  draftText,
+  onDraftChange,
   onPinned,
-}: PinMessageCardProps & { onPinned: () => void }): ReactElement {
+}: PinMessageFormProps): ReactElement {
   const { outbox } = useLiveClient();
   const units = useUnits();
   const giveFeedback = useSendFeedback();
   const coveredM = snapshot.position?.distanceM ?? 0;
   const [distM, setDistM] = useState(getDefaultMarkM(coveredM, course, units));
-  const [typedText, setTypedText] = useState('');
+  const [typedText, setTypedText] = useState(draftText);
   const { text, remainingCount, isSendable } = parseMessageText(typedText);
   const lengthMessage = describeRemainingCount(remainingCount);
   const isPassed = distM <= coveredM;
@@ -48,7 +57,10 @@ function PinMessageForm({
         hint={lengthMessage}
         errorMessage={remainingCount < 0 ? lengthMessage : undefined}
         returnKeyType="done"
-        onChangeText={setTypedText}
+        onChangeText={(newText) => {
+          setTypedText(newText);
+          onDraftChange(newText);
+        }}
       />
       <Button
         label={`Pin to ${formatCourseMark(distM, units).toLowerCase()}`}
@@ -62,6 +74,7 @@ function PinMessageForm({
 export function PinMessageCard(props: PinMessageCardProps): ReactElement {
   const units = useUnits();
   const [isOpen, setIsOpen] = useState(false);
+  const [draftText, setDraftText] = useState('');
   const closeSheet = (): void => setIsOpen(false);
 
   return (
@@ -73,7 +86,15 @@ export function PinMessageCard(props: PinMessageCardProps): ReactElement {
         onPress={() => setIsOpen(true)}
       />
       <Sheet title="Pin a message" isOpen={isOpen} isContentDraggable={false} onClose={closeSheet}>
-        <PinMessageForm {...props} onPinned={closeSheet} />
+        <PinMessageForm
+          {...props}
+          draftText={draftText}
+          onDraftChange={setDraftText}
+          onPinned={() => {
+            setDraftText('');
+            closeSheet();
+          }}
+        />
       </Sheet>
     </>
   );

@@ -78,7 +78,10 @@ function WaitingNotice({ snapshot }: { snapshot: LiveSnapshot }): ReactElement {
   return (
     <View>
       <Text variant="label">{isBeforeStart ? 'Waiting for the start' : 'Under way'}</Text>
-      <Text variant="headline">{startTime ?? 'Their position appears here by itself.'}</Text>
+      <Text variant="headline">
+        {startTime ?? 'Their position appears here by itself.'}
+        {startTime && snapshot.race?.startsAt && ' your time'}
+      </Text>
     </View>
   );
 }

@@ -61,7 +61,7 @@ function SpotForm({ snapshot, course, context, onSave }: SpotFormProps): ReactEl
           {title}
         </Text>
         <Text variant="caption" align="center">
-          {detail}
+          {joinDetails(formatCourseMark(distM, units), detail)}
         </Text>
       </View>
       <Button label="Save my spot" onPress={() => onSave(Math.round(distM))} />

@@ -7,15 +7,17 @@ import { formatCheers } from '../../live/cheers';
 import { Text } from '../../ui';
 
 const SHOWN_TEXT_COUNT = 3;
+/** The newest text gets the lines that the older ones leave. */
+const TEXT_LINE_COUNTS = { compact: 3, regular: 4 } as const;
 
 interface FeedLineProps {
   name: string;
   text: string | null;
   isNewest?: boolean;
+  maxLineCount?: number;
 }
 
-function FeedLine({ name, text, isNewest = false }: FeedLineProps): ReactElement {
-  const isCompact = useIsCompactWindow();
+function FeedLine({ name, text, isNewest = false, maxLineCount = 1 }: FeedLineProps): ReactElement {
   return (
     <View accessible style={styles.line}>
       <Text variant="bodyStrong" color={colors.supporter} numberOfLines={1} style={styles.name}>
@@ -23,7 +25,7 @@ function FeedLine({ name, text, isNewest = false }: FeedLineProps): ReactElement
       </Text>
       <Text
         color={isNewest ? colors.text : colors.textSecondary}
-        numberOfLines={isNewest && !isCompact ? 2 : 1}
+        numberOfLines={maxLineCount}
         style={styles.text}
       >
         {text}
@@ -35,14 +37,24 @@ function FeedLine({ name, text, isNewest = false }: FeedLineProps): ReactElement
 /** The last three texts, newest first, and every cheer on one line. */
 export function SupporterFeed(): ReactElement | null {
   const messages = useReceivedMessages();
+  const lineCount = TEXT_LINE_COUNTS[useIsCompactWindow() ? 'compact' : 'regular'];
   if (messages.length === 0) return null;
   const texts = messages.filter(({ text }) => text !== null).slice(-SHOWN_TEXT_COUNT);
+  const [newestText, ...olderTexts] = texts.reverse();
   const cheers = formatCheers(messages);
 
   return (
     <View role="log" aria-label="Messages from supporters" style={styles.feed}>
-      {texts.reverse().map(({ id, senderName, text }, index) => (
-        <FeedLine key={id} name={senderName} text={text} isNewest={index === 0} />
+      {newestText && (
+        <FeedLine
+          name={newestText.senderName}
+          text={newestText.text}
+          isNewest
+          maxLineCount={lineCount - olderTexts.length}
+        />
+      )}
+      {olderTexts.map(({ id, senderName, text }) => (
+        <FeedLine key={id} name={senderName} text={text} />
       ))}
       {cheers && <FeedLine name="Your crew" text={cheers} />}
     </View>
