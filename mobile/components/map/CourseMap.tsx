@@ -26,6 +26,8 @@ interface CourseMapProps {
   /** Dims the course beyond this distance. */
   coveredDistanceM?: number;
   hasAidMarkers?: boolean;
+  /** False when `route` is only a section of a longer course. */
+  hasEndpoints?: boolean;
   /** Where labels would overlap, earlier markers keep theirs. */
   markers?: CourseMarker[];
   /** Space to leave free for controls that lie on the map. */
@@ -43,6 +45,7 @@ export function CourseMap({
   route,
   coveredDistanceM,
   hasAidMarkers = false,
+  hasEndpoints = true,
   markers = [],
   padding,
   isInteractive = false,
@@ -64,7 +67,7 @@ export function CourseMap({
     lines,
     markers: [
       ...(course && hasAidMarkers ? buildAidMarkers(course) : []),
-      ...buildEndpointMarkers(course?.points ?? route ?? []),
+      ...(hasEndpoints ? buildEndpointMarkers(course?.points ?? route ?? []) : []),
       ...markers,
     ].map(toMapMarker),
     padding: { ...otherPadding, bottom: bottom + (isOutline ? OUTLINE_LABEL_CLEARANCE : 0) },
@@ -74,13 +77,13 @@ export function CourseMap({
 
   return (
     <View style={[styles.map, style]}>
-      {MapView && !hasLoadError ? (
-        <MapView {...viewProps} onLoadError={() => setHasLoadError(true)} />
-      ) : (
-        <View accessible role="img" aria-label={accessibilityLabel} style={StyleSheet.absoluteFill}>
+      <View accessible role="img" aria-label={accessibilityLabel} style={StyleSheet.absoluteFill}>
+        {MapView && !hasLoadError ? (
+          <MapView {...viewProps} onLoadError={() => setHasLoadError(true)} />
+        ) : (
           <SvgMap {...viewProps} />
-        </View>
-      )}
+        )}
+      </View>
       {isOutline && (
         <StatusPill
           label="Outline, not the exact route"
