@@ -1,12 +1,14 @@
 import { DarkTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { colors, fonts } from './index';
 
+/** Paper's Babel plugin cannot resolve MD3DarkTheme, so importing it bundles every component. */
 export const paperTheme: MD3Theme = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
   fonts: configureFonts({ config: { fontFamily: fonts.regular, letterSpacing: 0 } }),
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.primary,
     onPrimary: colors.onAccent,
     background: colors.background,
@@ -14,6 +16,8 @@ export const paperTheme: MD3Theme = {
     surfaceVariant: colors.overlay,
     onSurface: colors.text,
     onSurfaceVariant: colors.textSecondary,
+    surfaceDisabled: colors.border,
+    onSurfaceDisabled: colors.outline,
     outline: colors.outline,
     error: colors.error,
   },
