@@ -13,8 +13,8 @@ import {
 } from 'drizzle-orm/pg-core';
 import type { LatLon } from '../../http/fields.js';
 import type { Route } from '../../modules/courses/route.js';
-import type { CourseContent } from '../../modules/courses/schemas.js';
-import type { AidStation, ProfileRace, Race } from '../../modules/races/schemas.js';
+import type { ProfileRace, Race } from '../../modules/races/schemas.js';
+import type { StoredCourse, StoredStations } from '../../modules/races/stored-formats.js';
 import { timestamptz } from '../columns.js';
 import { users } from './users.js';
 
@@ -35,7 +35,7 @@ export const races = pgTable(
     state: text().notNull(),
     distanceM: doublePrecision().notNull(),
     /** The course before any imported route. The next four columns summarize it for lists. */
-    baseCourse: jsonb().$type<CourseContent>().notNull(),
+    baseCourse: jsonb().$type<StoredCourse>().notNull(),
     baseVersion: text().notNull(),
     thumbnail: jsonb().$type<LatLon[]>().notNull(),
     hasRoute: boolean().notNull(),
@@ -93,7 +93,7 @@ export const profileRaces = pgTable(
     waveStartsAt: timestamptz(),
     runWalk: jsonb().$type<ProfileRace['runWalk']>(),
     /** Null until the runner confirms the stations. */
-    aidStations: jsonb().$type<AidStation[]>(),
+    aidStations: jsonb().$type<StoredStations>(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.raceId] }), index().on(table.raceId)],
 );

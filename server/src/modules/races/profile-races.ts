@@ -74,7 +74,11 @@ export async function confirmAidStations(
   const uniqueStations = new Map(
     stations.map((station) => [`${station.kind}:${station.distM}`, station]),
   );
-  await upsertProfileEntry(db, { userId, raceId, aidStations: [...uniqueStations.values()] });
+  await upsertProfileEntry(db, {
+    userId,
+    raceId,
+    aidStations: { formatVersion: 1, stations: [...uniqueStations.values()] },
+  });
   return getRaceDetail(db, userId, raceId);
 }
 

@@ -6,6 +6,7 @@ import { limitPointCount } from '../courses/polyline.js';
 import type { Route } from '../courses/route.js';
 import type { CourseContent } from '../courses/schemas.js';
 import type { Race } from './schemas.js';
+import type { StoredCourse } from './stored-formats.js';
 
 const MAX_THUMBNAIL_POINT_COUNT = 40;
 
@@ -35,14 +36,15 @@ export function buildRaceRow(
   origin: Race['origin'],
   { facts, course }: RaceDefinition,
 ): typeof races.$inferInsert {
-  const baseVersion = hashContent(course);
+  const baseCourse: StoredCourse = { formatVersion: 1, course };
+  const baseVersion = hashContent(baseCourse);
   const { surface, shade, wind } = course.notes;
   return {
     ...facts,
     origin,
     startsAt: facts.startsAt === null ? null : new Date(facts.startsAt),
     distanceM: course.distanceM,
-    baseCourse: course,
+    baseCourse,
     baseVersion,
     thumbnail: createThumbnail(course.points),
     hasRoute: course.geometry === 'route',

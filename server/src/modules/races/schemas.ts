@@ -75,7 +75,7 @@ export const profileRaceUpdateSchema = raceSetupSchema
   .extend({ raceId: raceIdSchema })
   .meta({ id: 'ProfileRaceUpdate', description: 'An omitted field keeps its value.' });
 
-const aidStationSchema = z
+export const aidStationSchema = z
   .object({ distM: z.number().min(0), kind: z.enum(['water', 'aid', 'toilet']) })
   .meta({ id: 'AidStation', description: 'A stop with water and toilets is two entries.' });
 

@@ -8,6 +8,7 @@ import type { Course, CourseContent, Poi } from '../courses/schemas.js';
 import { applyAidStations, createPreview } from './course-views.js';
 import { findRaceView, listRaceViews, type RaceView } from './queries.js';
 import type { Race, RaceDetail } from './schemas.js';
+import { storedCourseSchema, storedStationsSchema } from './stored-formats.js';
 
 export async function listRaces(db: Database, userId: string): Promise<Race[]> {
   return (await listRaceViews(db, userId)).map((view) => view.race);
@@ -31,7 +32,8 @@ export async function loadCourseContent(
     .leftJoin(raceRoutes, eq(raceRoutes.id, sql`${routeId}`))
     .where(eq(races.id, raceId));
   if (!row) throw new NotFoundError('Race');
-  return row.route ? mergeRoute(row.baseCourse, routeSchema.parse(row.route)) : row.baseCourse;
+  const { course } = storedCourseSchema.parse(row.baseCourse);
+  return row.route ? mergeRoute(course, routeSchema.parse(row.route)) : course;
 }
 
 async function loadCourse(
@@ -39,7 +41,8 @@ async function loadCourse(
   { race, routeId, profileEntry }: RaceView,
 ): Promise<Course> {
   const content = await loadCourseContent(db, race.id, routeId);
-  const stations = profileEntry?.aidStations;
+  const storedStations = profileEntry?.aidStations;
+  const stations = storedStations && storedStationsSchema.parse(storedStations).stations;
   return {
     ...(stations ? applyAidStations(content, stations) : content),
     version: race.courseVersion,
