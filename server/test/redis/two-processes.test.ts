@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { startServerProcess } from '../../bench/live/server-process.js';
 import { startRedis } from '../../dev/redis.js';
@@ -160,6 +161,8 @@ describe('a Redis outage', () => {
     const run = await startSplitRun();
     const socketId = run.spectator.socket.id;
     stopRedis();
+    // The six clients each fail to reconnect about twice.
+    for (let index = 0; index < 12; index++) await once(proxy.listener, 'connection');
     proxy.setDown(false);
     await relayPosition(run, 2);
     expect(run.spectator.socket.id).toBe(socketId);

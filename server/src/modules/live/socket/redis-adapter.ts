@@ -20,8 +20,13 @@ export async function connectRedisAdapter(
 ): Promise<RedisAdapterConnection> {
   // A broadcast reaches local sockets only after its publish settles, so that must fail quickly.
   const publisher = redis.duplicate({ enableOfflineQueue: false });
-  // The adapter does not handle a rejected subscription, so these wait for the connection.
-  const subscriber = redis.duplicate({ commandTimeout: undefined, maxRetriesPerRequest: null });
+  // A rejected subscription is an unhandled rejection in the adapter, so commands never time out.
+  // The ready check would fail, and reject them all, if a room were joined during a reconnection.
+  const subscriber = redis.duplicate({
+    commandTimeout: undefined,
+    maxRetriesPerRequest: null,
+    enableReadyCheck: false,
+  });
   const clients = [publisher, subscriber];
   for (const client of clients) {
     client.on('error', (error) => logger.warn({ err: error }, 'Redis adapter connection failed'));
