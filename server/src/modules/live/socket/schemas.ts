@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { errorBodySchema } from '../../../http/errors.js';
-import { createTextSchema, latLonSchema, raceIdSchema, uuidSchema } from '../../../http/fields.js';
+import { createTextSchema, raceIdSchema, uuidSchema } from '../../../http/fields.js';
 import { distanceSchema } from '../../runs/schemas.js';
 import {
   emojiSchema,
@@ -81,7 +81,6 @@ const squadMemberSchema = z
     displayName: z.string(),
     distanceM: z.number(),
     gapM: z.number().meta({ description: 'Positive when the member is ahead' }),
-    location: latLonSchema.nullable().meta({ description: 'Always null; use distanceM' }),
     receivedAtMs: z.number().nullable().meta({ description: 'Null before the first sample' }),
     isPinned: z.boolean(),
   })

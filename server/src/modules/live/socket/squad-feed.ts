@@ -20,7 +20,6 @@ function toSquadMembers(rows: MemberRow[], viewer: SquadViewer): SquadMember[] {
       displayName,
       distanceM,
       gapM: Math.round(distanceM - viewer.distanceM),
-      location: null,
       receivedAtMs,
       isPinned: viewer.pinnedMemberIds.includes(id),
     }))
