@@ -35,6 +35,7 @@ async function runBuild({ notes, facts, existing }: Inputs = {}) {
       ['Amos Hale House', [10, 500]],
       ['Mill Bridge', [50, 2000]],
       ['Town Hall', [900, 500]],
+      ['Acme Building', [1500, 3010]],
     ]),
     'poi/neighborhoods.geojson': toNeighborhoodGeoJson([
       ['Old Quarter', [-500, -500], [500, 1990]],
@@ -71,7 +72,7 @@ describe('buildCatalog', () => {
     ]);
   });
 
-  it('selects listings beside the route, but no private house', async () => {
+  it('selects listings beside the route, but no private house or minor building', async () => {
     expect((await runBuild()).entry?.registerLandmarks?.items).toMatchObject([
       { title: 'Mill Bridge' },
     ]);
@@ -139,6 +140,11 @@ describe('summarizeSplits', () => {
   it('gives the pace between checkpoints for each finish percentile', () => {
     const { percentiles } = summarizeSplits(['5000,10000', ...rows].join('\n'));
     expect(percentiles).toContainEqual({ percentile: 10, pacesSecPerKm: [220, 240] });
+  });
+
+  it('reads a file whose rows end with separators', () => {
+    const lines = ['5000,10000', ...rows];
+    expect(summarizeSplits(`${lines.join(',,\n')},,`)).toEqual(summarizeSplits(lines.join('\n')));
   });
 
   it('leaves out a finisher who missed a checkpoint', () => {

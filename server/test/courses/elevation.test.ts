@@ -1,6 +1,14 @@
 import { describe, expect, it } from 'vitest';
+import { findHills } from '../../src/modules/courses/hills.js';
 import { importRoute } from '../../src/modules/courses/import-route.js';
-import { createProfile, drawTrack, parseRoute, toGpx } from '../support/route-files.js';
+import { listDistances } from '../../src/modules/courses/series.js';
+import {
+  createProfile,
+  drawTrack,
+  getPosition,
+  parseRoute,
+  toGpx,
+} from '../support/route-files.js';
 
 function createGpx(getElevation?: (distM: number) => number) {
   return toGpx([
@@ -54,6 +62,27 @@ describe('hills', () => {
     ]);
   });
 
+  it('finds a gentle climb of 25 m', async () => {
+    expect(await listHills(createProfile([3000, 100], [4400, 125]))).toMatchObject([
+      { avgGradePct: 1.8 },
+    ]);
+  });
+
+  it('joins a short hill to the long, gentle climb that continues it', async () => {
+    expect(await listHills(createProfile([3000, 100], [3300, 112], [6300, 148]))).toMatchObject([
+      { startDistM: expect.closeTo(3000, -2.5), gainM: expect.closeTo(48, -1) },
+    ]);
+  });
+
+  it('finds no hill where a rise is no larger than the noise around it', async () => {
+    const getElevation = createProfile([4400, 100], [4800, 114]);
+    const distances = listDistances(10_000, 25);
+    const elevation = distances.map((distM) => ({ distM, eleM: getElevation(distM) }));
+    const noise = distances.map((distM) => ({ distM, eleM: 2 * getNoiseM(distM) }));
+    expect(findHills(elevation)).toHaveLength(1);
+    expect(findHills(elevation, noise)).toEqual([]);
+  });
+
   it('finds one climb in a noisy profile', async () => {
     const getTrueElevation = createProfile([3000, 100], [4000, 150]);
     expect(await listHills((distM) => getTrueElevation(distM) + getNoiseM(distM))).toHaveLength(1);
@@ -101,6 +130,32 @@ describe('the profile', () => {
     );
     const { elevation } = await parseRoute(toGpx([loop]));
     expect(elevation.at(-1)?.eleM).toBe(100);
+  });
+});
+
+describe('a drawn line with dense points in its first kilometer', () => {
+  const getElevation = createProfile([2000, 100], [3000, 150], [4000, 100]);
+  const distances = [
+    ...listDistances(980, 20),
+    ...listDistances(9000, 180).map((distM) => 1000 + distM),
+  ];
+  const getEvenDistM = (index: number) => (index * 10_000) / (distances.length - 1);
+
+  async function getFirstCrestM(getSampleDistM: (distM: number, index: number) => number) {
+    const getNorthM = (distM: number) => Math.min(distM, 10_000 - distM);
+    const outAndBack = distances.map((distM, index) => ({
+      ...getPosition([0, getNorthM(distM)]),
+      ele: getElevation(getNorthM(getSampleDistM(distM, index))),
+    }));
+    return (await parseRoute(toGpx([outAndBack]))).hills[0]?.endDistM;
+  }
+
+  it('keeps elevations that belong to their points', async () => {
+    expect(await getFirstCrestM((distM) => distM)).toBeCloseTo(3000, -2.5);
+  });
+
+  it('realigns elevations that were sampled at even distances', async () => {
+    expect(await getFirstCrestM((_, index) => getEvenDistM(index))).toBeCloseTo(3000, -2.5);
   });
 });
 

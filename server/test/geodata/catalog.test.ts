@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
 import { buildCatalog } from '../../src/modules/catalog/build/build-catalog.js';
 import { CATALOG_DIRECTORY, loadCatalog, readEntries } from '../../src/modules/catalog/entries.js';
-import { parseCsv } from '../../src/modules/catalog/file-value.js';
+import { parseCsv } from '../../src/modules/courses/data-files.js';
 import { detectCorrections } from '../../src/modules/course-accuracy/detection.js';
 import {
   MIN_RUN_COUNT,

@@ -49,7 +49,17 @@ describe('published routes', () => {
 
   it('finds no hill where Twin Cities crosses the Mississippi', async () => {
     const route = await readRoute('twin-cities-marathon');
-    expect(listHillsIn(route, { fromM: 25_000, toM: 28_000 })).toEqual([]);
+    expect(listHillsIn(route, { fromM: 25_000, toM: 32_000 })).toEqual([]);
+  });
+
+  it("finds the climb to Summit Avenue as Twin Cities' hardest", async () => {
+    const route = await readRoute('twin-cities-marathon');
+    expect(listHillsIn(route, { fromM: 32_000, toM: 38_000 })).toMatchObject([{ isHardest: true }]);
+  });
+
+  it("finds Honolulu's return over Diamond Head", async () => {
+    const route = await readRoute('honolulu-marathon');
+    expect(listHillsIn(route, { fromM: 37_000, toM: 41_000 })).toHaveLength(1);
   });
 
   it('imports a route for every catalog race, each under 60 kB compressed', async () => {
@@ -82,6 +92,12 @@ describe('import samples', () => {
       stationCount: route.pois.filter(hasWater).length,
       hasElevation: route.elevation.length > 0,
     }).toEqual({ distanceM, stationCount, hasElevation });
+  });
+
+  it("finds no hill outside Newton in a watch's GPS altitude of Boston", async () => {
+    const route = await readSample('boston-marathon-2016.fit');
+    expect(route.hills).not.toEqual([]);
+    expect(listHillsIn(route, NEWTON)).toEqual(route.hills);
   });
 
   it('asks about elevation in feet', async () => {

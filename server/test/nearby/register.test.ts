@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { parseLandmarkFile } from '../../src/modules/nearby/landmark-file.js';
+import { formatNeighborhoodTitle } from '../../src/modules/nearby/neighborhood-names.js';
 import { classifyListing, formatListingTitle } from '../../src/modules/nearby/register-names.js';
 import { toLandmarkCsv } from '../support/geodata.js';
 
@@ -22,6 +23,18 @@ describe('listing names', () => {
     ['Bridge No. 5772', 'private'],
   ])('classifies "%s" as %s', (title, expected) => {
     expect(classifyListing(title)).toBe(expected);
+  });
+});
+
+describe('formatNeighborhoodTitle', () => {
+  it.each([
+    ['Lakeside/Lester Park', 'Lakeside and Lester Park'],
+    ['German Village Commission', 'German Village'],
+    ['Brewery District (including Whittier Peninsula)', 'Brewery District'],
+    ['Mt. Adams', 'Mount Adams'],
+    ['South Captol', 'South Capitol'],
+  ])('formats "%s" as "%s"', (name, expected) => {
+    expect(formatNeighborhoodTitle(name)).toBe(expected);
   });
 });
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { importGeodata } from '../../src/modules/races/geodata-import.js';
 import {
   correctSharedRoute,
@@ -10,6 +10,7 @@ import {
   getSharedRoute,
   savePublicRaces,
 } from '../../src/modules/races/public-races.js';
+import { createDirectory } from '../support/geodata.js';
 import { defineSampleRace } from '../support/races.js';
 import { createMarker, sampleTrack, toGpx } from '../support/route-files.js';
 import { startTestServer } from '../support/server.js';
@@ -19,17 +20,16 @@ const { db } = await startTestServer();
 /** Creates two races, and a directory with the route file of the first. */
 async function setUpDirectory() {
   const raceId = randomUUID();
-  const directory = await mkdtemp(join(tmpdir(), 'geodata-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
+  const directory = createDirectory({ [`routes/${raceId}.gpx`]: toGpx([sampleTrack]) });
   const writeRoute = (id: string, content: string) =>
     writeFile(join(directory, 'routes', `${id}.gpx`), content);
-  await mkdir(join(directory, 'routes'));
-  await writeRoute(raceId, toGpx([sampleTrack]));
   await savePublicRaces(db, 'catalog', [
     defineSampleRace({ raceId }),
     defineSampleRace({ raceId: 'other' }),
   ]);
-  return { raceId, writeRoute, runImport: () => importGeodata(db, directory, () => undefined) };
+  const lines: string[] = [];
+  const runImport = () => importGeodata(db, directory, (line) => lines.push(line));
+  return { raceId, writeRoute, runImport, lines };
 }
 
 describe('importGeodata', () => {
@@ -38,6 +38,16 @@ describe('importGeodata', () => {
     await writeRoute('other', '');
     expect((await runImport()).failures).toEqual(['other.gpx: This file is empty.']);
     expect((await getSharedCourse(db, raceId))?.geometry).toBe('route');
+  });
+
+  it('counts every file and names those without a catalog entry', async () => {
+    const { writeRoute, runImport, lines } = await setUpDirectory();
+    await writeRoute('unlisted-5k', toGpx([sampleTrack]));
+    await runImport();
+    expect(lines).toEqual([
+      'Routes: 2 files, 1 imported, 0 unchanged, 1 skipped, 0 failed',
+      'Skipped, because catalog/races/ has no entry: unlisted-5k',
+    ]);
   });
 
   it('gives a course a new version when its file changes', async () => {

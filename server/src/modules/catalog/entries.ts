@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { readJsonFile } from './file-value.js';
+import { readJsonFile } from '../courses/data-files.js';
 import type { CatalogEntry } from './schemas.js';
 import { catalogEntrySchema } from './validation.js';
 

@@ -1,9 +1,8 @@
 import type { CorrectionRow } from '../../db/schema/course-accuracy.js';
-import { getMedian } from '../courses/median.js';
 import { findPasses, getDistanceM, getPositionAt } from '../courses/polyline.js';
 import type { RoutePoint } from '../courses/route.js';
 import type { CourseContent } from '../courses/schemas.js';
-import { getClamped, sortByDistance, sumValues } from '../courses/series.js';
+import { getClamped, getMedian, sortByDistance, sumValues } from '../courses/series.js';
 import { isStation } from '../courses/waypoints.js';
 import { MIN_RUN_COUNT, OBSERVATION_SPACING_M, type Observation } from './observations.js';
 

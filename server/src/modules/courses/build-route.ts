@@ -1,3 +1,4 @@
+import { alignElevation } from './elevation-alignment.js';
 import { buildElevationProfile } from './elevation.js';
 import { findHills } from './hills.js';
 import { addDistances, getDistanceM, getPositionAt, simplifyLine } from './polyline.js';
@@ -26,7 +27,9 @@ interface ScaledLine {
   rawElevation: ElevationSample[];
 }
 
-function filterUsableElevation(samples: ElevationSample[], distanceM: number): ElevationSample[] {
+/** Returns samples that end at the finish, or none if too few of the values are real. */
+function prepareElevation(samples: ElevationSample[], points: RoutePoint[]): ElevationSample[] {
+  const distanceM = getClamped(points, Infinity).distM;
   const nonZeroSamples = samples.filter(({ eleM }) => eleM !== 0);
   const reachesSeaLevel = nonZeroSamples.some(({ eleM }) => eleM < SEA_LEVEL_BAND_M);
   const known = reachesSeaLevel ? samples : nonZeroSamples;
@@ -34,7 +37,7 @@ function filterUsableElevation(samples: ElevationSample[], distanceM: number): E
   const last = known.at(-1);
   if (!first || !last || known.every(({ eleM }) => eleM === first.eleM)) return [];
   if (last.distM - first.distM < distanceM * MIN_ELEVATION_COVERAGE) return [];
-  return [...known, { distM: distanceM, eleM: last.eleM }];
+  return [...alignElevation(known, points), { distM: distanceM, eleM: last.eleM }];
 }
 
 /** Works in sections, because simplifying the whole line would erase laps of a straight road. */
@@ -65,13 +68,13 @@ export function scaleLine(positions: LinePosition[], distanceM: number): ScaledL
       ? []
       : { distM: interpolateAt(distanceMap, distM, (entry) => entry.scaledDistM), eleM: elevation },
   );
-  return { distanceM, points, rawElevation: filterUsableElevation(samples, distanceM) };
+  return { distanceM, points, rawElevation: prepareElevation(samples, points) };
 }
 
 export function buildRoute(line: ScaledLine, waypoints: Waypoint[]): Route {
   const { distanceM, points } = line;
   const startToFinishM = getDistanceM(getClamped(points, 0), getClamped(points, Infinity));
-  const elevation = buildElevationProfile(line.rawElevation, startToFinishM);
+  const { elevation, noise } = buildElevationProfile(line.rawElevation, startToFinishM);
   const turns = nameTurns(findTurns(points), findTurnCues(points, waypoints), CUE_TOLERANCE_M);
   return {
     formatVersion: 1,
@@ -81,7 +84,7 @@ export function buildRoute(line: ScaledLine, waypoints: Waypoint[]): Route {
       ...getPositionAt(points, distM),
     })),
     elevation,
-    hills: findHills(elevation),
+    hills: findHills(elevation, noise),
     pois: sortByDistance([...turns, ...findStations(points, waypoints)]),
   };
 }

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { getElevationAt, sumElevationGain } from './elevation.js';
-import { markHardest } from './hills.js';
+import { getOverlapM, markHardest } from './hills.js';
 import { findPasses, getDistanceM, getPositionAt } from './polyline.js';
 import type { Route, RouteHill, RoutePoi } from './route.js';
 import type { Course, CourseContent, CoursePoint, CourseSource, Hill, Poi } from './schemas.js';
@@ -51,10 +51,6 @@ function mergePoints(base: CourseContent, route: Route): CoursePoint[] {
     const eleM = elevation.length > 0 ? roundTo(getElevationAt(elevation, distM), 1) : null;
     return { raceId: base.raceId, seq, distM, lat, lon, eleM, surface, shadePct, windExposure };
   });
-}
-
-function getOverlapM(hill: RouteHill, other: RouteHill): number {
-  return Math.min(hill.endDistM, other.endDistM) - Math.max(hill.startDistM, other.startDistM);
 }
 
 function findLargestOverlap<Item extends RouteHill>(

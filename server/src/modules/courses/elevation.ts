@@ -4,6 +4,7 @@ import {
   applyMedianFilter,
   getClamped,
   interpolateAt,
+  listDifferences,
   listDistances,
   roundTo,
   sumValues,
@@ -31,6 +32,12 @@ const MAX_LOOP_GAP_M = 500;
 const MAX_LOOP_GAP_GRADE = 0.02;
 const END_ZONE_M = 500;
 
+interface ElevationProfile {
+  elevation: ElevationSample[];
+  /** What the filters removed at each distance. */
+  noise: ElevationSample[];
+}
+
 export function getElevationAt(samples: readonly ElevationSample[], distM: number): number {
   return interpolateAt(samples, distM, ({ eleM }) => eleM);
 }
@@ -40,10 +47,6 @@ function resample(samples: readonly ElevationSample[], stepM: number): Elevation
     distM,
     eleM: getElevationAt(samples, distM),
   }));
-}
-
-function listRises(elevations: readonly number[]): number[] {
-  return elevations.slice(1).map((eleM, index) => eleM - getClamped(elevations, index));
 }
 
 function sumGain(elevations: readonly number[]): number {
@@ -62,14 +65,16 @@ export function sumElevationGain(samples: readonly ElevationSample[]): number {
 }
 
 export function isSteeperThanRoad(samples: readonly ElevationSample[]): boolean {
-  const rises = listRises(resample(samples, SUSTAINED_GRADE_LENGTH_M).map(({ eleM }) => eleM));
+  const rises = listDifferences(
+    resample(samples, SUSTAINED_GRADE_LENGTH_M).map(({ eleM }) => eleM),
+  );
   const maxRiseM = MAX_SUSTAINED_ROAD_GRADE * SUSTAINED_GRADE_LENGTH_M;
   const steepCount = rises.filter((riseM) => Math.abs(riseM) > maxRiseM).length;
   return steepCount > rises.length * MAX_STEEP_FRACTION;
 }
 
 function drawDeck(span: readonly number[]): number[] {
-  const riseM = sumValues(listRises(span)) / (span.length - 1);
+  const riseM = sumValues(listDifferences(span)) / (span.length - 1);
   return span.map((_, index) => getClamped(span, 0) + riseM * index);
 }
 
@@ -84,7 +89,7 @@ function isBridgeSpan(span: readonly number[]): boolean {
 /** Terrain data follows the ground under a bridge: down one steep bank and up the other. */
 function levelBridges(elevations: readonly number[]): number[] {
   const levelled = [...elevations];
-  const rises = listRises(elevations);
+  const rises = listDifferences(elevations);
   const farBankIndexes = rises.flatMap((riseM, index) => (riseM >= BANK_STEP_M ? index + 1 : []));
   rises.forEach((riseM, start) => {
     if (riseM > -BANK_STEP_M || levelled[start] !== elevations[start]) return;
@@ -102,7 +107,7 @@ function levelBridges(elevations: readonly number[]): number[] {
  * the end values, so everything beyond a jump near either end is flattened.
  */
 function removeEndJumps(elevations: readonly number[]): number[] {
-  const isJump = listRises(elevations).map((riseM) => Math.abs(riseM) > BANK_STEP_M);
+  const isJump = listDifferences(elevations).map((riseM) => Math.abs(riseM) > BANK_STEP_M);
   const zoneSize = END_ZONE_M / FILTER_STEP_M;
   const firstIndex = isJump.lastIndexOf(true, zoneSize - 1) + 1;
   const lastIndex = [...isJump, true].indexOf(true, -zoneSize);
@@ -113,7 +118,7 @@ function removeEndJumps(elevations: readonly number[]): number[] {
 /** A loop ends at about the height where it starts; any excess is barometer drift. */
 function removeDrift(elevations: number[], startToFinishM: number): number[] {
   if (startToFinishM > MAX_LOOP_GAP_M) return elevations;
-  const netRiseM = sumValues(listRises(elevations));
+  const netRiseM = sumValues(listDifferences(elevations));
   const excessM = Math.max(0, Math.abs(netRiseM) - startToFinishM * MAX_LOOP_GAP_GRADE);
   const driftPerStepM = (Math.sign(netRiseM) * excessM) / (elevations.length - 1);
   return elevations.map((eleM, index) => eleM - driftPerStepM * index);
@@ -136,21 +141,19 @@ function removeNoise(elevations: readonly number[]): number[] {
 export function buildElevationProfile(
   rawSamples: readonly ElevationSample[],
   startToFinishM: number,
-): ElevationSample[] {
-  if (rawSamples.length === 0) return [];
+): ElevationProfile {
+  if (rawSamples.length === 0) return { elevation: [], noise: [] };
   const samples = resample(rawSamples, FILTER_STEP_M);
+  const createSamples = (values: number[]): ElevationSample[] =>
+    samples.map(({ distM }, index) => ({ distM, eleM: getClamped(values, index) }));
   const raw = samples.map((sample) => sample.eleM);
   // On a mountain trail, steep banks and short sharp climbs are the course itself.
-  const cleaned = isSteeperThanRoad(samples)
-    ? smooth(raw, FILTER_RADIUS_M)
-    : removeNoise(removeEndJumps(levelBridges(raw)));
-  const elevations = removeDrift(cleaned, startToFinishM);
-  const profile = samples.map(({ distM }, index) => ({
-    distM,
-    eleM: getClamped(elevations, index),
-  }));
-  return resample(profile, PROFILE_STEP_M).map(({ distM, eleM }) => ({
-    distM,
-    eleM: roundTo(eleM, 1),
-  }));
+  const isTrail = isSteeperThanRoad(samples);
+  const levelled = isTrail ? raw : levelBridges(raw);
+  const filtered = isTrail ? smooth(raw, FILTER_RADIUS_M) : removeNoise(removeEndJumps(levelled));
+  const profile = resample(createSamples(removeDrift(filtered, startToFinishM)), PROFILE_STEP_M);
+  return {
+    elevation: profile.map(({ distM, eleM }) => ({ distM, eleM: roundTo(eleM, 1) })),
+    noise: createSamples(levelled.map((eleM, index) => eleM - getClamped(filtered, index))),
+  };
 }

@@ -1,17 +1,16 @@
 import { existsSync } from 'node:fs';
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { basename, join, parse } from 'node:path';
-import { decode } from 'whatwg-encoding';
 import { z } from 'zod';
-import { unwrapQueryError } from '../../db/errors.js';
+import { getErrorMessage, readJsonFile } from './data-files.js';
 import { createImportPool } from './import-pool.js';
 import type { RouteImporter } from './import-route.js';
 import { importOptionsSchema, type ImportOptions } from './import-schemas.js';
+import { isRouteFileName } from './readers/archive.js';
 import type { Route } from './route.js';
 
 const MANIFEST_FILE_NAME = 'manifest.json';
-const ROUTE_FILE_NAME = /^[^.].*\.(gpx|kml|kmz|geojson|tcx|fit)$/i;
 const MAX_THREAD_COUNT = 4;
 
 const manifestEntrySchema = importOptionsSchema.extend({
@@ -34,27 +33,16 @@ export function getRaceIdFromPath(path: string): string {
   return parse(path).name.toLowerCase();
 }
 
-function describeError(error: unknown): string {
-  if (error instanceof z.ZodError) return z.prettifyError(error);
-  const cause = unwrapQueryError(error);
-  return cause instanceof Error ? cause.message : String(cause);
-}
-
 async function readManifest(directory: string): Promise<ManifestEntry[]> {
   const path = join(directory, MANIFEST_FILE_NAME);
-  if (!existsSync(path)) return [];
-  try {
-    return z.array(manifestEntrySchema).parse(JSON.parse(decode(await readFile(path), 'UTF-8')));
-  } catch (error) {
-    throw new Error(`${path}: ${describeError(error)}`, { cause: error });
-  }
+  return existsSync(path) ? readJsonFile(path, z.array(manifestEntrySchema)) : [];
 }
 
 /** Lists the manifest's files, then the other route files, whose name is their race id. */
 export async function listRouteEntries(directory: string): Promise<RouteEntry[]> {
   const manifest = await readManifest(directory);
   const unlisted = (await readdir(directory))
-    .filter((file) => ROUTE_FILE_NAME.test(file) && !manifest.some((entry) => entry.file === file))
+    .filter((file) => isRouteFileName(file) && !manifest.some((entry) => entry.file === file))
     .map((file): ManifestEntry => ({ file }));
   return [...manifest, ...unlisted].map(({ file, raceSlug, source, courseYear, ...options }) => ({
     path: join(directory, file),
@@ -76,7 +64,7 @@ export async function processRouteDirectory(
   const consumeEntries = async (): Promise<void> => {
     for (const entry of pendingEntries) {
       await processEntry(entry, pool.importRoute).catch((error: unknown) => {
-        failures.push(`${basename(entry.path)}: ${describeError(error)}`);
+        failures.push(`${basename(entry.path)}: ${getErrorMessage(error)}`);
       });
     }
   };

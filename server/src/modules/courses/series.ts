@@ -14,6 +14,17 @@ export function sumValues(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
+/** Returns the upper of the two middle values when their count is even. */
+export function getMedian(values: readonly number[]): number {
+  const sorted = values.toSorted((a, b) => a - b);
+  return getClamped(sorted, Math.floor(sorted.length / 2));
+}
+
+/** Returns the change from each value to the next. */
+export function listDifferences(values: readonly number[]): number[] {
+  return values.slice(1).map((value, index) => value - getClamped(values, index));
+}
+
 export function findMinBy<Item>(
   items: readonly Item[],
   getValue: (item: Item) => number,
@@ -74,8 +85,5 @@ export function applyMeanFilter(values: readonly number[], radius: number): numb
 }
 
 export function applyMedianFilter(values: readonly number[], radius: number): number[] {
-  return mapWindows(values, radius, (window) => {
-    const sorted = window.toSorted((a, b) => a - b);
-    return getClamped(sorted, (sorted.length - 1) / 2);
-  });
+  return mapWindows(values, radius, getMedian);
 }

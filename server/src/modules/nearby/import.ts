@@ -4,15 +4,14 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { ne, sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
-import { unwrapQueryError } from '../../db/errors.js';
 import { selectRows } from '../../db/select-rows.js';
 import { landmarks, nearbyImports, neighborhoods } from '../../db/schema/nearby.js';
-import { decodeText, getErrorMessage } from '../catalog/file-value.js';
+import { decodeText, getErrorMessage } from '../courses/data-files.js';
 import { LANDMARK_FILE_NAME, parseLandmarkFile } from './landmark-file.js';
 import { NEIGHBORHOOD_FILE_NAME, parseNeighborhoodFile } from './neighborhood-file.js';
 
 /** Increment when the parsers' output changes, so that unchanged files are imported again. */
-const IMPORT_VERSION = 1;
+const PARSER_REVISION = 2;
 
 const PLACE_FILES = [
   { fileName: LANDMARK_FILE_NAME, table: landmarks, parseFile: parseLandmarkFile },
@@ -23,7 +22,7 @@ type PlaceFile = (typeof PLACE_FILES)[number];
 
 /** Returns whether the hash changed. The row lock makes a concurrent import wait for this one. */
 async function saveContentHash(db: Database, fileName: string, bytes: Buffer): Promise<boolean> {
-  const contentHash = createHash('sha256').update(`${IMPORT_VERSION}`).update(bytes).digest('hex');
+  const contentHash = createHash('sha256').update(`${PARSER_REVISION}`).update(bytes).digest('hex');
   const changedRows = await db
     .insert(nearbyImports)
     .values({ fileName, contentHash })
@@ -61,7 +60,7 @@ export async function importNearbyPlaces(
     try {
       onProgress(`${file.fileName}: ${await importPlaceFile(db, file, await readFile(filePath))}`);
     } catch (error) {
-      failures.push(`${file.fileName}: ${getErrorMessage(unwrapQueryError(error))}`);
+      failures.push(`${file.fileName}: ${getErrorMessage(error)}`);
     }
   }
   return { failures };

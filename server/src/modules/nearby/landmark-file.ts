@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, type LatLon } from '../../http/fields.js';
-import { parseCsv, parseFileValue } from '../catalog/file-value.js';
+import { parseCsv, parseFileValue } from '../courses/data-files.js';
 import { classifyListing, formatListingTitle, type ListingType } from './register-names.js';
 import { latTextSchema, lonTextSchema } from './schemas.js';
 
@@ -17,6 +17,11 @@ export interface Landmark extends LatLon {
   title: string;
   fact: string;
   notability: number;
+}
+
+/** True for a public place or a National Historic Landmark. */
+export function isNotable({ notability }: Landmark): boolean {
+  return notability >= NOTABILITY_BY_TYPE.public;
 }
 
 /** Only the year is read, so the order of day and month does not matter. */

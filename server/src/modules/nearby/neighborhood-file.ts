@@ -1,14 +1,13 @@
 import { z } from 'zod';
 import { createTextSchema, latSchema, lonSchema } from '../../http/fields.js';
-import { parseFileValue } from '../catalog/file-value.js';
+import { parseFileValue } from '../courses/data-files.js';
 import { limitPointCount } from '../courses/polyline.js';
 import { getBounds, type Neighborhood } from './boundary.js';
+import { formatNeighborhoodTitle } from './neighborhood-names.js';
 
 export const NEIGHBORHOOD_FILE_NAME = 'poi/neighborhoods.geojson';
 
 const MAX_NAME_LENGTH = 200;
-/** Joins the names of a combined area, as in "Lakeside/Lester Park". */
-const NAME_SEPARATOR_PATTERN = / - | ?\/ ?/g;
 /** Bounds the size of a response, which carries the rings to the phone. */
 const MAX_RING_POINT_COUNT = 100;
 
@@ -33,7 +32,7 @@ export function parseNeighborhoodFile(text: string): Neighborhood[] {
     const boundary = rings
       .map((ring) => ring.map(([lon, lat]) => ({ lat, lon })))
       .map((ring) => limitPointCount(ring, MAX_RING_POINT_COUNT));
-    const title = properties.name.replaceAll(NAME_SEPARATOR_PATTERN, ' and ');
+    const title = formatNeighborhoodTitle(properties.name);
     return { id: index, title, boundary, ...getBounds(boundary.flat()) };
   });
 }

@@ -1,5 +1,6 @@
 import { and, between, sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
+import { cachePreparedQuery } from '../../db/prepared-query.js';
 import { createBox, landmarks, neighborhoods } from '../../db/schema/nearby.js';
 import type { LatLon } from '../../http/fields.js';
 import { getDistanceM } from '../courses/polyline.js';
@@ -9,10 +10,9 @@ import {
   getBounds,
   getCenter,
   sortByProximity,
-  type Bounds,
   type Neighborhood,
 } from './boundary.js';
-import { NOTABILITY_BY_TYPE, type Landmark } from './landmark-file.js';
+import { isNotable, type Landmark } from './landmark-file.js';
 import type { Nearby, NearbyLandmark, NearbyNeighborhood } from './schemas.js';
 import { listNearestTowns, TOWN_RADIUS_M } from './towns.js';
 
@@ -25,49 +25,61 @@ const MIN_RANKED_DISTANCE_M = 200;
 /** Closer listings are one place under two names, or too close to announce separately. */
 const MIN_LANDMARK_SPACING_M = 40;
 
-function selectLandmarks(db: Database, bounds: Bounds): Promise<Landmark[]> {
-  return db
+const BOUNDS = {
+  west: sql.placeholder('west'),
+  south: sql.placeholder('south'),
+  east: sql.placeholder('east'),
+  north: sql.placeholder('north'),
+};
+
+const getLandmarkQuery = cachePreparedQuery((db) =>
+  db
     .select()
     .from(landmarks)
     .where(
       and(
-        between(landmarks.lat, bounds.south, bounds.north),
-        between(landmarks.lon, bounds.west, bounds.east),
+        between(landmarks.lat, BOUNDS.south, BOUNDS.north),
+        between(landmarks.lon, BOUNDS.west, BOUNDS.east),
       ),
-    );
-}
+    )
+    .prepare('list_nearby_landmarks'),
+);
 
-function selectNeighborhoods(db: Database, bounds: Bounds): Promise<Neighborhood[]> {
-  return db
+const getNeighborhoodQuery = cachePreparedQuery((db) =>
+  db
     .select()
     .from(neighborhoods)
-    .where(sql`${createBox(neighborhoods)} && ${createBox(bounds)}`);
-}
+    .where(sql`${createBox(neighborhoods)} && ${createBox(BOUNDS)}`)
+    .prepare('list_nearby_neighborhoods'),
+);
 
-function isSamePlace(a: NearbyLandmark, b: NearbyLandmark): boolean {
+function isSamePlace(a: Landmark, b: Landmark): boolean {
   return a.title === b.title || getDistanceM(a, b) < MIN_LANDMARK_SPACING_M;
 }
 
 /** Notable landmarks come first. Within each group, notability shortens the distance. */
-function rankLandmarks(candidates: Landmark[], position: LatLon): NearbyLandmark[] {
-  const ranked = candidates
-    .map(({ notability, ...landmark }) => {
-      const distanceM = Math.round(getDistanceM(position, landmark));
-      const isNotable = notability >= NOTABILITY_BY_TYPE.public;
-      return {
-        landmark: { ...landmark, distanceM, isNotable },
-        cost: Math.max(distanceM, MIN_RANKED_DISTANCE_M) / 2 ** notability,
-      };
-    })
-    .filter(({ landmark }) => landmark.distanceM <= SEARCH_RADIUS_M)
-    .sort((a, b) => Number(b.landmark.isNotable) - Number(a.landmark.isNotable) || a.cost - b.cost);
+function getRankCost(landmark: Landmark, position: LatLon): number {
+  const distanceM = Math.max(getDistanceM(position, landmark), MIN_RANKED_DISTANCE_M);
+  return (isNotable(landmark) ? 0 : SEARCH_RADIUS_M) + distanceM / 2 ** landmark.notability;
+}
 
-  const selected: NearbyLandmark[] = [];
+function selectLandmarks(candidates: Landmark[], position: LatLon): Landmark[] {
+  const ranked = candidates
+    .filter((landmark) => getDistanceM(position, landmark) <= SEARCH_RADIUS_M)
+    .map((landmark) => ({ landmark, cost: getRankCost(landmark, position) }))
+    .sort((a, b) => a.cost - b.cost);
+  const selected: Landmark[] = [];
   for (const { landmark } of ranked) {
     if (!selected.some((other) => isSamePlace(landmark, other))) selected.push(landmark);
     if (selected.length === MAX_LANDMARK_COUNT) break;
   }
   return selected;
+}
+
+function convertLandmark(landmark: Landmark, position: LatLon): NearbyLandmark {
+  const { id, title, fact, lat, lon } = landmark;
+  const distanceM = Math.round(getDistanceM(position, landmark));
+  return { id, title, fact, lat, lon, distanceM, isNotable: isNotable(landmark) };
 }
 
 function convertNeighborhoods(candidates: Neighborhood[], position: LatLon): NearbyNeighborhood[] {
@@ -97,14 +109,16 @@ export async function findNearbyPlaces(db: Database, position: LatLon): Promise<
   const bounds = getBounds([position], SEARCH_RADIUS_M);
   const [catalogLandmarks, importedLandmarks, importedNeighborhoods] = await Promise.all([
     listCatalogLandmarks(bounds),
-    selectLandmarks(db, bounds),
-    selectNeighborhoods(db, bounds),
+    getLandmarkQuery(db).execute({ ...bounds }),
+    getNeighborhoodQuery(db).execute({ ...bounds }),
   ]);
   const areas = convertNeighborhoods(importedNeighborhoods, position);
   const towns = areas.some(({ isCurrent }) => isCurrent) ? [] : await findTowns(position);
   return {
     radiusM: SEARCH_RADIUS_M,
-    landmarks: rankLandmarks([...catalogLandmarks, ...importedLandmarks], position),
+    landmarks: selectLandmarks([...catalogLandmarks, ...importedLandmarks], position).map(
+      (landmark) => convertLandmark(landmark, position),
+    ),
     neighborhoods: sortByProximity([...areas, ...towns], position)
       .sort((a, b) => Number(b.isCurrent) - Number(a.isCurrent))
       .slice(0, MAX_NEIGHBORHOOD_COUNT),

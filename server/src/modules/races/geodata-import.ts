@@ -11,10 +11,10 @@ import { importNearbyPlaces } from '../nearby/import.js';
 import { upsertRoute } from './rows.js';
 
 /** Increase this when the importer's output changes, so that unchanged files are imported again. */
-const IMPORTER_REVISION = 2;
+const IMPORTER_REVISION = 3;
 const PROGRESS_INTERVAL = 25;
 
-type Outcome = 'imported' | 'unchanged' | 'unlisted';
+type ImportOutcome = 'imported' | 'unchanged';
 
 interface StoredRace {
   id: string;
@@ -36,7 +36,7 @@ async function importEntry(
   race: StoredRace,
   entry: RouteEntry,
   importRoute: RouteImporter,
-): Promise<Outcome> {
+): Promise<ImportOutcome> {
   const options = { ...entry.options, distanceM: race.distanceM };
   const bytes = await readRouteBytes(entry.path);
   const settings = JSON.stringify([IMPORTER_REVISION, options, entry.origin]);
@@ -53,19 +53,28 @@ export async function importRoutes(
   onProgress: (line: string) => void,
 ): Promise<string[]> {
   const publicRaces = await listPublicRaces(db);
-  const counts: Record<Outcome, number> = { imported: 0, unchanged: 0, unlisted: 0 };
+  const counts: Record<ImportOutcome, number> = { imported: 0, unchanged: 0 };
+  const skippedIds: string[] = [];
   const failures = await processRouteDirectory(directory, async (entry, importRoute) => {
     const race = publicRaces.get(entry.raceId);
-    const outcome = race ? await importEntry(db, race, entry, importRoute) : 'unlisted';
+    if (!race) {
+      skippedIds.push(entry.raceId);
+      return;
+    }
+    const outcome = await importEntry(db, race, entry, importRoute);
     counts[outcome] += 1;
     if (outcome === 'imported' && counts.imported % PROGRESS_INTERVAL === 0) {
       onProgress(`Routes: ${counts.imported} imported so far`);
     }
   });
+  const fileCount = counts.imported + counts.unchanged + skippedIds.length + failures.length;
   onProgress(
-    `Routes: ${counts.imported} imported, ${counts.unchanged} unchanged, ` +
-      `${counts.unlisted} without a catalog race, ${failures.length} failed`,
+    `Routes: ${fileCount} files, ${counts.imported} imported, ${counts.unchanged} unchanged, ` +
+      `${skippedIds.length} skipped, ${failures.length} failed`,
   );
+  if (skippedIds.length > 0) {
+    onProgress(`Skipped, because catalog/races/ has no entry: ${skippedIds.sort().join(', ')}`);
+  }
   return failures;
 }
 

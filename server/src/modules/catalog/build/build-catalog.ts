@@ -3,9 +3,10 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { getPositionAt } from '../../courses/polyline.js';
 import { readRouteFile } from '../../courses/route-file.js';
-import { getErrorMessage, parseFileValue, readJsonFile } from '../file-value.js';
+import { getErrorMessage, parseFileValue, readJsonFile } from '../../courses/data-files.js';
 import { catalogEntryFieldsSchema, type CatalogEntry } from '../schemas.js';
 import { catalogEntrySchema } from '../validation.js';
+import { EXCLUDED_RACES } from './exclusions.js';
 import { buildFactLayers, buildSchedule, mergeSchedules } from './facts.js';
 import { formatSource, readGeodata, type Geodata, type RouteListing } from './geodata.js';
 import { positionLandmarks, selectRegisterLandmarks } from './landmarks.js';
@@ -70,6 +71,7 @@ async function updateEntryFile(
   now: Date,
 ): Promise<string | undefined> {
   if (UNTRUSTWORTHY_ROUTE_PATTERN.test(listing.notes)) return 'the route is marked as doubtful';
+  if (EXCLUDED_RACES.has(listing.raceSlug)) return EXCLUDED_RACES.get(listing.raceSlug);
   const filePath = path.join(outputDirectory, `${listing.raceSlug}.json`);
   const existing = existsSync(filePath)
     ? await readJsonFile(filePath, catalogEntryFieldsSchema)

@@ -8,7 +8,7 @@ import {
   type Landmark,
 } from '../../nearby/landmark-file.js';
 import { NEIGHBORHOOD_FILE_NAME, parseNeighborhoodFile } from '../../nearby/neighborhood-file.js';
-import { readJsonFile, readTextFile } from '../file-value.js';
+import { readJsonFile, readTextFile } from '../../courses/data-files.js';
 
 const routeListingSchema = z.object({
   file: z.string(),

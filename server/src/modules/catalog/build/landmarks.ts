@@ -2,9 +2,10 @@ import { findPasses, getDistanceM, type Pass } from '../../courses/polyline.js';
 import type { Route } from '../../courses/route.js';
 import { findMinBy, roundTo, sortByDistance } from '../../courses/series.js';
 import { getBounds, isInBounds } from '../../nearby/boundary.js';
-import { NOTABILITY_BY_TYPE, type Landmark } from '../../nearby/landmark-file.js';
+import { isNotable, NOTABILITY_BY_TYPE, type Landmark } from '../../nearby/landmark-file.js';
 import { classifyListing } from '../../nearby/register-names.js';
 import type { CatalogEntry, CatalogLandmark } from '../schemas.js';
+import { EXCLUDED_LISTING_TITLES } from './exclusions.js';
 
 const REGISTER_ORIGIN = {
   source: 'National Register of Historic Places, through Historic Places Atlas',
@@ -46,8 +47,10 @@ function findFirstClosePass(route: Route, landmark: Landmark): Pass | undefined 
 function listCandidates(register: Landmark[], route: Route): CatalogLandmark[] {
   const bounds = getBounds(route.points, MAX_REGISTER_OFFSET_M);
   return register
-    .filter((landmark) => isInBounds(landmark, bounds))
-    .filter(({ title }) => classifyListing(title) !== 'private')
+    .filter((landmark) => isInBounds(landmark, bounds) && isNotable(landmark))
+    .filter(
+      ({ title }) => classifyListing(title) !== 'private' && !EXCLUDED_LISTING_TITLES.has(title),
+    )
     .flatMap((landmark) => {
       const pass = findFirstClosePass(route, landmark);
       return pass && pass.distM < route.distanceM ? { ...landmark, ...pass } : [];
@@ -63,7 +66,7 @@ function listCandidates(register: Landmark[], route: Route): CatalogLandmark[] {
     }));
 }
 
-/** Fills the gaps between the written landmarks with listings other than private houses. */
+/** Fills the gaps between the written landmarks with notable listings. */
 export function selectRegisterLandmarks(
   register: Landmark[],
   route: Route,

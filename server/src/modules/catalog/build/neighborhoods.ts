@@ -68,12 +68,13 @@ function getEndDistM({ points }: Visit): number {
   return getClamped(points, Infinity).distM;
 }
 
+/** An area is named again only after another area and a long absence. */
 function removeRevisits(visits: Visit[]): Visit[] {
   const kept: Visit[] = [];
   for (const visit of visits) {
     const previous = kept.findLast(({ title }) => title === visit.title);
-    if (!previous || getStartDistM(visit) - getEndDistM(previous) >= MIN_REVISIT_GAP_M)
-      kept.push(visit);
+    const gapM = previous ? getStartDistM(visit) - getEndDistM(previous) : Infinity;
+    if (gapM >= MIN_REVISIT_GAP_M && visit.title !== kept.at(-1)?.title) kept.push(visit);
   }
   return kept;
 }

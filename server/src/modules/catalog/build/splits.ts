@@ -1,7 +1,6 @@
 import path from 'node:path';
-import { getMedian } from '../../courses/median.js';
-import { findMinBy, getClamped } from '../../courses/series.js';
-import { parseCsv, readTextFile } from '../file-value.js';
+import { findMinBy, getClamped, getMedian, listDifferences } from '../../courses/series.js';
+import { parseCsv, readTextFile } from '../../courses/data-files.js';
 import type { CatalogEntry } from '../schemas.js';
 import type { Geodata } from './geodata.js';
 
@@ -12,17 +11,17 @@ const COHORT_RADIUS_PCT = 2.5;
 
 type SplitSummary = Omit<NonNullable<CatalogEntry['splits']>, 'source' | 'year'>;
 
-function listDifferences(totals: number[]): number[] {
-  return totals.map((total, index) => total - (totals[index - 1] ?? 0));
+function listIntervals(totals: number[]): number[] {
+  return listDifferences([0, ...totals]);
 }
 
 function isIncreasing(totals: number[]): boolean {
-  return listDifferences(totals).every((difference) => difference > 0);
+  return listIntervals(totals).every((difference) => difference > 0);
 }
 
 function getMedianPaces(cohort: number[][], checkpointsM: number[]): number[] {
-  const durationRows = cohort.map(listDifferences);
-  return listDifferences(checkpointsM).map((lengthM, index) => {
+  const durationRows = cohort.map(listIntervals);
+  return listIntervals(checkpointsM).map((lengthM, index) => {
     const durationSec = getMedian(durationRows.map((row) => getClamped(row, index)));
     return Math.round((durationSec / lengthM) * 1000);
   });

@@ -2,7 +2,9 @@ import { unzipSync, type UnzipFileInfo } from 'fflate';
 import { MAX_ROUTE_FILE_BYTES, RouteFileError } from '../route-file-error.js';
 
 /** Excludes dotfiles, which macOS adds to an archive beside each real file. */
-const ROUTE_FILE_NAME = /(^|\/)[^./][^/]*\.(kml|gpx|tcx|fit|geojson)$/i;
+export function isRouteFileName(path: string): boolean {
+  return /(^|\/)[^./][^/]*\.(gpx|kml|kmz|geojson|tcx|fit)$/i.test(path);
+}
 
 /** Returns the route files in a KMZ or ZIP archive. Sizes are checked before inflating. */
 export function extractRouteFiles(bytes: Uint8Array): Uint8Array[] {
@@ -12,7 +14,7 @@ export function extractRouteFiles(bytes: Uint8Array): Uint8Array[] {
     if (expandedBytes > MAX_ROUTE_FILE_BYTES) {
       throw new RouteFileError('This archive expands past 25 MB, the limit for a route file.');
     }
-    return ROUTE_FILE_NAME.test(file.name);
+    return isRouteFileName(file.name) && !/\.kmz$/i.test(file.name);
   };
   try {
     return Object.values(unzipSync(bytes, { filter }));

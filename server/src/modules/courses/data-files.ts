@@ -1,20 +1,24 @@
 import { readFile } from 'node:fs/promises';
 import { parse } from 'csv-parse/sync';
 import type { z } from 'zod';
+import { unwrapQueryError } from '../../db/errors.js';
 import { parseInput } from '../../http/validation.js';
 
-/** Accepts the separators, line endings and empty rows that spreadsheets write. */
+/** Accepts the separators, line endings, empty rows and unnamed last columns that spreadsheets write. */
 export function parseCsv(text: string): string[][] {
-  return parse(text, {
+  const rows = parse(text, {
     delimiter: /[,;\t]/.exec(text)?.[0] ?? ',',
     record_delimiter: ['\r\n', '\n', '\r'],
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
     trim: true,
   });
+  const columnCount = (rows[0] ?? []).findLastIndex((name) => name !== '') + 1;
+  return rows.map((row) => row.slice(0, columnCount));
 }
 
-export function getErrorMessage(error: unknown): string {
+export function getErrorMessage(thrown: unknown): string {
+  const error = unwrapQueryError(thrown);
   return error instanceof Error ? error.message : String(error);
 }
 
