@@ -63,8 +63,10 @@ export function RaceCatalogScreen({ navigation }: TabScreenProps<'RaceCatalog'>)
       {catalog.isError && <ErrorState title="Couldn't load races" onRetry={catalog.refetch} />}
       {catalog.data && (
         <CatalogList
+          // Each search gets its own list. FlashList mutates its layouts while it renders, so a
+          // deferred render that React discards would corrupt the list that is on screen.
+          key={JSON.stringify([deferredQuery, filter])}
           items={items}
-          scrollResetKey={JSON.stringify([deferredQuery, filter])}
           onRefresh={catalog.refetch}
           onImport={openRouteImport}
           emptyState={

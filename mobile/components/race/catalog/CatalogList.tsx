@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { useUnits } from '../../../hooks/data/useAccount';
 import { useScreenInsets } from '../../../hooks/useLayout';
@@ -11,8 +11,6 @@ import type { CatalogItem } from './catalogItems';
 
 interface CatalogListProps {
   items: CatalogItem[];
-  /** The list returns to its top when this changes. */
-  scrollResetKey: string;
   emptyState: ReactElement;
   onRefresh: () => Promise<unknown>;
   onImport: () => void;
@@ -20,7 +18,6 @@ interface CatalogListProps {
 
 export function CatalogList({
   items,
-  scrollResetKey,
   emptyState,
   onRefresh,
   onImport,
@@ -29,10 +26,6 @@ export function CatalogList({
   const units = useUnits();
   const { bottom } = useScreenInsets();
   useScrollToTop(listRef);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollResetKey]);
 
   const importRow = (
     <ListRow
