@@ -43,7 +43,7 @@ export async function startPreview(
     synthesizer: createAudibleSynthesizer(fakePlatform.synthesizer, () => isAudible()),
   };
 
-  const services = createServices(platform, { apiUrl: getApiUrl() });
+  const services = createServices(platform, { apiUrl: defaults?.apiUrl ?? getApiUrl() });
   const simulator = createSimulator(fakePlatform, services, snapshot?.state ?? defaults?.controls);
   await services.restored;
   persistSnapshots(simulator, fakePlatform);

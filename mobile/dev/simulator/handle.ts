@@ -23,6 +23,8 @@ export interface SimulatorHandle extends Crowd {
 export interface SimulatorDefaults {
   controls?: Partial<SimulatorControls>;
   conditions?: Partial<DeviceConditions>;
+  /** Lets one web export reach a server on any port. Applies on every launch. */
+  apiUrl?: string;
 }
 
 declare global {
