@@ -1,9 +1,13 @@
 import { spawnSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { addHours } from 'date-fns/addHours';
 import { eq } from 'drizzle-orm';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { courseObservations } from '../../src/db/schema/course-accuracy.js';
+import { runs } from '../../src/db/schema/runs.js';
+import { users } from '../../src/db/schema/users.js';
 import { aggregateCourseData } from '../../src/modules/course-accuracy/aggregation.js';
+import { listPendingRaceDays } from '../../src/modules/course-accuracy/collection.js';
 import {
   applyCorrection,
   listPendingCorrections,
@@ -139,6 +143,25 @@ describe('observations', () => {
     await finishField(server, raceId, 5);
     await runJob();
     expect(await countRuns(raceId)).toBe(10);
+  });
+
+  it('come from at most 1,000 runs of a race day in one job', async () => {
+    const raceId = await createRace(server);
+    const ids = Array.from({ length: 1001 }, () => randomUUID());
+    const run = {
+      raceId,
+      mode: 'race',
+      state: 'finished',
+      isComplete: true,
+      title: 'Race',
+      startedAt: new Date(),
+    } as const;
+    await db.insert(users).values(ids.map((id) => ({ id, displayName: 'Runner' })));
+    await db.insert(runs).values(ids.map((id) => ({ ...run, id, userId: id })));
+    onTestFinished(async () => void (await db.delete(runs).where(eq(runs.raceId, raceId))));
+
+    const raceDays = await listPendingRaceDays(db, addHours(new Date(), 1));
+    expect(raceDays.find((raceDay) => raceDay.raceId === raceId)?.pendingRuns).toHaveLength(1000);
   });
 
   it('come only from catalog races', async () => {

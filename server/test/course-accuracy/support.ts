@@ -4,6 +4,7 @@ import { getClamped } from '../../src/modules/courses/series.js';
 import { buildRaceRow, upsertRoute } from '../../src/modules/races/rows.js';
 import { races } from '../../src/db/schema/races.js';
 import type { TrackSample } from '../../src/modules/runs/schemas.js';
+import { splitIntoChunks } from '../../src/split-into-chunks.js';
 import { defineSampleRace } from '../support/races.js';
 import { getPosition, parseRoute, sampleTrack, toGpx } from '../support/route-files.js';
 import { uploadRun } from '../support/runs.js';
@@ -80,8 +81,7 @@ export async function createRace(server: TestServer, origin: 'catalog' | 'demo' 
 
 export async function finishRace(user: TestUser, raceId: string, samples: TrackSample[]) {
   const run = await uploadRun(user, { raceId, state: 'finished', startedAt: STARTED_AT });
-  for (let index = 0; index < samples.length; index += MAX_BATCH_SAMPLE_COUNT) {
-    const batch = samples.slice(index, index + MAX_BATCH_SAMPLE_COUNT);
+  for (const batch of splitIntoChunks(samples, MAX_BATCH_SAMPLE_COUNT)) {
     await user.api.post(`/runs/${run.id}/samples`).send({ samples: batch }).expect(204);
   }
   return run;

@@ -15,6 +15,8 @@ import { MIN_RUN_COUNT, observeRun, sumObservations, type Observation } from './
 const UPLOAD_GRACE_MINUTES = 30;
 const MAX_RUN_AGE_DAYS = 7;
 const MAX_BATCH_RUN_COUNT = 100;
+/** A random sample of this size bounds the job: a field of 60,000 would take an hour of CPU. */
+const MAX_RUN_COUNT_PER_JOB = 1000;
 
 export interface RaceDay {
   raceId: string;
@@ -64,11 +66,12 @@ export function listPendingRaceDays(
       ),
     )
     .as('pending');
+  const shuffledRuns = sql`array_agg(${pending.run} order by random())`;
   return db
     .select({
       raceId: pending.raceId,
       raceDate: pending.raceDate,
-      pendingRuns: sql<PendingRun[]>`json_agg(${pending.run} order by random())`,
+      pendingRuns: sql<PendingRun[]>`to_json((${shuffledRuns})[:${MAX_RUN_COUNT_PER_JOB}])`,
     })
     .from(pending)
     .groupBy((columns) => [columns.raceId, columns.raceDate]);
