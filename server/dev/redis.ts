@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import net, { type AddressInfo } from 'node:net';
 import { createInterface } from 'node:readline';
 
-export interface RedisServer {
+interface RedisServer {
   url: string;
   stop(): Promise<void>;
 }

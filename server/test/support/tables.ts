@@ -6,12 +6,13 @@ export async function readAllRows(db: Database) {
   const tables = await db.execute<{ name: string }>(
     sql`select tablename as name from pg_tables where schemaname = 'public' order by name`,
   );
-  const rowsByTable = new Map<string, string[]>();
-  for (const { name } of tables.rows) {
-    const { rows } = await db.execute<{ json: string }>(
-      sql`select to_jsonb(stored_row)::text as json from ${sql.identifier(name)} stored_row`,
-    );
-    rowsByTable.set(name, rows.map((row) => row.json).sort());
-  }
-  return rowsByTable;
+  const columns = tables.rows.map(
+    ({ name }) =>
+      sql`array(select to_jsonb(stored_row)::text from ${sql.identifier(name)} stored_row order by 1)
+        as ${sql.identifier(name)}`,
+  );
+  const { rows } = await db.execute<Record<string, string[]>>(
+    sql`select ${sql.join(columns, sql`, `)}`,
+  );
+  return new Map(Object.entries(rows[0]));
 }
