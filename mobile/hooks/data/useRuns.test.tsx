@@ -37,6 +37,16 @@ describe('useRuns', () => {
     expect(list.current.hasNextPage).toBe(false);
   });
 
+  it('loads a page that is requested during a refetch', async () => {
+    const runs = Array.from({ length: 45 }, () => buildRunDetail());
+    const list = await renderRunList(await launchApp({ data: { runs } }));
+
+    void list.current.refetch();
+    list.current.fetchNextPage();
+
+    await waitFor(() => expect(list.current.data).toHaveLength(45));
+  });
+
   it('refetches at most three pages', async () => {
     const runs = Array.from({ length: 120 }, () => buildRunDetail());
     const list = await renderRunList(await launchApp({ data: { runs } }));

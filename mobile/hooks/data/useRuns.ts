@@ -39,6 +39,14 @@ export function useRuns(): RunListResult {
   const pages = useOptimisticData(runListQuery, query.data);
   const runs = useMemo(() => pages && flattenRunPages(pages), [pages]);
 
+  async function fetchNextPage(): Promise<void> {
+    const state = resourceCache.queryClient.getQueryState(runListQuery.queryKey);
+    const isRefetching = state?.fetchStatus === 'fetching' && !query.isFetchingNextPage;
+    // React Query drops a page request that it receives during a refetch.
+    const { hasNextPage } = isRefetching ? await query.refetch({ cancelRefetch: false }) : query;
+    if (hasNextPage) await query.fetchNextPage({ cancelRefetch: false });
+  }
+
   // Pages are refetched one by one, so a refresh would otherwise slow down with each loaded page.
   function refetchNewestPages(): Promise<unknown> {
     if (networkStore.getState().isOnline) {
@@ -55,9 +63,7 @@ export function useRuns(): RunListResult {
     hasNextPage: query.hasNextPage,
     isFetchingNextPage: query.isFetchingNextPage,
     isFetchNextPageError: query.isFetchNextPageError,
-    fetchNextPage() {
-      if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
-    },
+    fetchNextPage: () => void fetchNextPage(),
   };
 }
 
