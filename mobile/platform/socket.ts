@@ -1,4 +1,4 @@
-export interface SocketListener {
+interface SocketListener {
   /** Called before each handshake. Must not reject. */
   getToken(): Promise<string | undefined>;
   onConnect(): void;
@@ -8,7 +8,7 @@ export interface SocketListener {
   onEvent(eventName: string, payload: unknown): void;
 }
 
-export interface RealtimeSocket {
+interface RealtimeSocket {
   /** Abandons any connection or attempt and connects again. Needs no JavaScript timer. */
   openConnection(): void;
   closeConnection(): void;

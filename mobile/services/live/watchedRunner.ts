@@ -6,7 +6,7 @@ const STALE_AFTER_MS = 60_000;
 const MIN_TRAIL_STEP_M = 15;
 const MAX_TRAIL_POINT_COUNT = 2000;
 
-export function isInProgress({ state }: LiveSnapshot): boolean {
+function isInProgress({ state }: LiveSnapshot): boolean {
   return state === 'running' || state === 'stopped' || state === 'stale';
 }
 

@@ -40,6 +40,7 @@ export function RunnerMap({
       coveredDistanceM={
         position ? Math.round(position.distanceM / COVERED_STEP_M) * COVERED_STEP_M : undefined
       }
+      hasEndpoints={course !== undefined}
       markers={markers}
       accessibilityLabel={`Map of ${runnerName}’s run`}
       {...mapProps}

@@ -51,7 +51,9 @@ export function SquadMap({ course, members }: SquadMapProps): ReactElement {
   return (
     <View>
       <CourseMap
-        {...(isZoomed ? { route: section, hasEndpoints: false } : { course })}
+        course={isZoomed ? null : course}
+        route={section}
+        hasEndpoints={!isZoomed}
         markers={markers}
         isInteractive
         accessibilityLabel="Squad map"
