@@ -7,6 +7,8 @@ import { type Candidate, findBestCandidate } from './candidates';
 import type { RoutePoint } from './lookup';
 
 const WINDOW_MARGIN_M = 60;
+/** Noise delays the heading at a turnaround, which leaves the return leg farther ahead. */
+const WINDOW_MARGIN_PER_NOISE_M = 15;
 /** A larger difference between the route and the GPS distance means that the course is reordered. */
 const MAX_CORRECTION_M = 1500;
 /** The same limit before the first match, where no detour can explain a difference. */
@@ -14,13 +16,14 @@ const MAX_FIRST_CORRECTION_M = 500;
 const MAX_OFF_COURSE_MARGIN_M = 3000;
 /** Meters of margin per unconfirmed meter: after an early turnaround the error grows this fast. */
 const WINDOW_GROWTH_RATE = 3;
-const MAX_GAP_SPEED_MPS = 7;
+const MAX_RUNNING_SPEED_MPS = 7;
 const MAX_OFFSET_M = 55;
 const OFFSET_PER_NOISE_M = 5;
 /** The cosine of 60 degrees. */
 const MIN_ALIGNMENT = 0.5;
 /** A difference between the estimate and the route is removed in about this time. */
-const CORRECTION_TIME_SEC = 6;
+const CORRECTION_TIME_SEC = 5;
+const CORRECTION_TIME_PER_NOISE_SEC = 3;
 const OFF_COURSE_DISTANCE_M = 150;
 const REJOIN_DISTANCE_M = 80;
 const SHIFTED_REJOIN_DISTANCE_M = 1000;
@@ -48,7 +51,7 @@ interface MatchInput {
   /** GPS distance and time since the previous fix. */
   stepM: number;
   stepSec: number;
-  /** The likely distance since the previous fix, which exceeds `stepM` after a signal gap. */
+  /** The likely distance along the route; it differs from `stepM` where GPS is poor or absent. */
   expectedStepM: number;
 }
 
@@ -79,7 +82,7 @@ export function isOnRoute({ status, hasMatched, contraryM, shiftM }: CourseMatch
 export function widenMatchWindow(match: CourseMatch, gapSec: number): CourseMatch {
   return {
     ...match,
-    aheadM: match.aheadM + gapSec * MAX_GAP_SPEED_MPS,
+    aheadM: match.aheadM + gapSec * MAX_RUNNING_SPEED_MPS,
     status: match.status === 'offCourse' ? 'offCourse' : 'reacquiring',
     contraryM: 0,
   };
@@ -95,11 +98,15 @@ export function matchCoursePosition(
     heading: input.heading,
     expectedDistM: match.distM + input.expectedStepM,
     minDistM: match.distM - match.behindM,
-    maxDistM: match.distM + input.stepM + match.aheadM,
+    maxDistM: match.distM + input.stepM + match.aheadM + WINDOW_MARGIN_PER_NOISE_M * input.noiseM,
     maxOffsetM: MAX_OFFSET_M + OFFSET_PER_NOISE_M * input.noiseM,
   });
   if (match.status === 'offCourse') return updateOffCourse(match, candidate, input);
   if (!candidate) return updateUnmatched(match, input.stepM);
+  return updateMatched(match, candidate, { ...input, stepM: input.expectedStepM });
+}
+
+function updateMatched(match: CourseMatch, candidate: Candidate, input: MatchInput): CourseMatch {
   if (isAligned(candidate)) return confirmCandidate(match, candidate, input);
   if (candidate.alignment === null || match.status === 'reacquiring') {
     return followCandidate(match, candidate, input);
@@ -115,7 +122,8 @@ function isAligned({ alignment }: Candidate): boolean {
 
 function getCorrectedDistM(match: CourseMatch, candidate: Candidate, input: MatchInput): number {
   if (match.status === 'reacquiring' || match.status === 'offCourse') return candidate.distM;
-  const gain = Math.min(input.stepSec / CORRECTION_TIME_SEC, 1);
+  const correctionSec = CORRECTION_TIME_SEC + CORRECTION_TIME_PER_NOISE_SEC * input.noiseM;
+  const gain = Math.min(input.stepSec / correctionSec, 1);
   return interpolate(match.distM + input.stepM, candidate.distM, gain);
 }
 

@@ -5,7 +5,7 @@ import { getRaceDistanceM, matchCoursePosition, widenMatchWindow } from '../cour
 import type { RunContext } from './context';
 import type { Fix } from './sampleFilter';
 import { isActive, type TrackingState } from './state';
-import { getHeading } from './track';
+import { getHeading, isNoisy } from './track';
 import type { TrackingDraft } from './types';
 
 /** The distance converges to the course position, at no less than this share of the runner's speed. */
@@ -63,18 +63,24 @@ function shiftDistance(state: TrackingState, changeM: number): void {
   if (state.pause?.cause !== 'manual') state.distanceM = Math.max(state.distanceM + changeM, 0);
 }
 
+/** In heavy noise the odometer stalls and leaps, and across a gap it sees only a straight line. */
+function estimateStepM({ lastTotals, movement }: TrackingState, step: Step): number {
+  const atAverageSpeedM =
+    (lastTotals.distanceM / Math.max(lastTotals.timerSec, 1)) * step.durationSec;
+  if (step.endsSignalGap) return Math.max(step.distanceM, atAverageSpeedM);
+  return isNoisy(movement.track) ? atAverageSpeedM : step.distanceM;
+}
+
 function advanceOnRoute(state: TrackingState, step: Step, route: readonly RoutePoint[]): void {
-  const { match: previous, lastTotals } = state;
+  const previous = state.match;
   const { track } = state.movement;
-  const averageSpeedMps = lastTotals.distanceM / Math.max(lastTotals.timerSec, 1);
-  const gapEstimateM = step.endsSignalGap ? averageSpeedMps * step.durationSec : 0;
   const input = {
     position: step.fix,
     heading: getHeading(track),
     noiseM: track.noiseM,
     stepM: step.distanceM,
     stepSec: step.durationSec,
-    expectedStepM: Math.max(step.distanceM, gapEstimateM),
+    expectedStepM: estimateStepM(state, step),
   };
   state.match = matchCoursePosition(previous, input, route);
   if (state.pause?.cause === 'manual') return;

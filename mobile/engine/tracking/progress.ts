@@ -16,7 +16,7 @@ import { isRunComplete } from './lifecycle';
 import { getCurrentSpeedMps } from './movement';
 import { isActive, type TrackingState } from './state';
 import { STOP_SPEED_MPS } from './stops';
-import { SIGNAL_TIMEOUT_MS } from './track';
+import { isNoisy, SIGNAL_TIMEOUT_MS } from './track';
 import type {
   CourseProgress,
   PacingProgress,
@@ -26,7 +26,6 @@ import type {
 } from './types';
 
 const WEAK_SIGNAL_ACCURACY_M = 20;
-const WEAK_SIGNAL_NOISE_M = 2;
 const MIN_AVERAGE_PACE_DISTANCE_M = 50;
 
 export function getRunProgress(
@@ -122,9 +121,7 @@ function getSignalQuality({ filter, movement }: TrackingState, nowMs: number): S
   const { lastFix } = filter;
   if (!lastFix) return 'searching';
   if (nowMs - lastFix.timestampMs > SIGNAL_TIMEOUT_MS) return 'lost';
-  const isWeak =
-    (lastFix.accuracyM ?? 0) > WEAK_SIGNAL_ACCURACY_M ||
-    movement.track.noiseM > WEAK_SIGNAL_NOISE_M;
+  const isWeak = (lastFix.accuracyM ?? 0) > WEAK_SIGNAL_ACCURACY_M || isNoisy(movement.track);
   return isWeak ? 'weak' : 'good';
 }
 

@@ -10,6 +10,7 @@ export const MAX_GRACE_PERIOD_MS = 25_000;
 /** A longer interval between fixes is a signal gap. */
 export const SIGNAL_TIMEOUT_MS = 20_000;
 const INITIAL_NOISE_M = 0.3;
+const HEAVY_NOISE_M = 2;
 const NOISE_SMOOTHING = 0.1;
 const HEADING_BASELINE_M = 10;
 const HEADING_BASELINE_PER_NOISE_M = 10;
@@ -29,6 +30,10 @@ export type Track = z.infer<typeof trackSchema>;
 
 export function createTrack(): Track {
   return { points: [], noiseM: INITIAL_NOISE_M };
+}
+
+export function isNoisy({ noiseM }: Track): boolean {
+  return noiseM > HEAVY_NOISE_M;
 }
 
 /** With more noise it takes longer to tell standing from moving. */
