@@ -5,68 +5,65 @@ import type { RemarkKey } from '../coach/phrases/types';
 import type { Candidate, Situation } from '../coach/situation';
 import { formatSentence } from '../coach/speech/sentences';
 import type { CoachState } from '../coach/state';
-import { BODY_PART } from './distress';
-import { createPhrasePattern, normalizeTranscript } from './normalize';
+import { normalizeTranscript } from './normalize';
 import { parseIntent } from './parseIntent';
+import { createPhraseMatcher, findMatchingKey, type PhraseMatcher } from './phraseMatcher';
 import { parseStatement } from './statements';
+import { BODY_PART } from './symptoms';
 
 export type Reply = Omit<Candidate, 'kind'>;
 
-const ACCEPTANCE_PATTERN = createPhrasePattern(
-  'yes|yeah|yea|yep|yup|sure|ok|okay|fine|alright|deal|accept|do it|sounds good|take it',
+const ACCEPTANCE = createPhraseMatcher(
+  'yes, yeah, yea, yep, yup, sure, ok, fine, alright, deal, accept, do it, sounds good, take it',
 );
-const REFUSAL_PATTERN = createPhrasePattern('no|nope|nah|not|never|dont|keep (my|the) goal');
-const UNMUTE_PATTERN = createPhrasePattern(
-  'unmute|talk|talking|speak|come back|(voice|sound|back) on',
+const REFUSAL = createPhraseMatcher('no, nope, nah, not, never, dont, keep (my|the) goal');
+const UNMUTE_REQUEST = createPhraseMatcher(
+  'unmute, talk, talking, speak, come back, (voice|sound|back) on',
 );
-const DISCOMFORT_PATTERN = createPhrasePattern(
-  'cramp\\w*|stitch|blisters?|chaf\\w+|hurt|sore|ach(es?|ing)',
-);
+const DISCOMFORT = createPhraseMatcher('cramp*, stitch, blister, chaf*, hurt, sore, ache, aching');
 
-/** A remark about the runner's own state that the parser did not understand is never answered with a joke. */
-const BODILY_PATTERN = createPhrasePattern(
-  `(i|im) (\\w+ )?feel|^(im|ive|i (cant|keep|think i))|my ${BODY_PART}`,
+/** A remark about the runner's own state is never answered with a joke unless it is understood. */
+const REMARK_ABOUT_SELF = createPhraseMatcher(
+  `(i|im) [*] feel, ^(im|ive|i cant|i keep|i think i), my (${BODY_PART}|back)`,
 );
 const CAUTION_REPLY: Reply = {
   fact: 'Go gently. If you feel unwell, stop and find medical staff.',
 };
 
-const NOTE_TOPICS: [keyof CourseNotes, RegExp][] = [
-  ['wind', createPhrasePattern('(head|tail)?windy?')],
-  ['shade', createPhrasePattern('shade|shady|shaded')],
-  ['crowds', createPhrasePattern('crowds?|spectators')],
-  ['surface', createPhrasePattern('surface|gravel|paved|pavement|cobble\\w*')],
+const NOTE_TOPICS: [keyof CourseNotes, PhraseMatcher][] = [
+  ['wind', createPhraseMatcher('wind, windy, headwind, tailwind')],
+  ['shade', createPhraseMatcher('shade, shady, shaded')],
+  ['crowds', createPhraseMatcher('crowd, spectators')],
+  ['surface', createPhraseMatcher('surface, gravel, paved, pavement, cobble*')],
 ];
-const QUESTION_PATTERN = createPhrasePattern('^(is|are|will|does|any|hows?|whens?|wheres?|whats?)');
+const QUESTION = createPhraseMatcher('^(is|are|will|does|any|how|when|where|what)');
 
-const MOODS: [RemarkKey, RegExp][] = [
+const MOODS: [RemarkKey, PhraseMatcher][] = [
   [
     'replyThanks',
-    createPhrasePattern('thanks?|appreciate|cheers|love you|youre (the best|great|awesome)'),
+    createPhraseMatcher('thank, appreciate, cheers, love you, youre (the best|great|awesome)'),
   ],
   [
     'replyTired',
-    createPhrasePattern(
-      'tired|exhausted|dying|dead|killing|hard|tough|brutal|sucks?|hate|heavy|toast|cooked|gassed|spent|burning|on fire',
-      'struggling|bonk\\w*|the wall|quit|give up|cant (do|go|keep)|why (am|did|do) i|motivat\\w+|pep talk|encourag\\w+|(hype|pump) me',
+    createPhraseMatcher(
+      'tired, exhausted, dying, dead, toast, cooked, gassed, spent, heavy, burning, on fire',
+      'killing, hard, tough, brutal, suck, hate, struggling, bonk*, the wall',
+      'quit, give up, cant (do|go|keep), why (am|did|do) i',
+      'motivat*, pep talk, encourag*, (hype|pump) me',
     ),
   ],
   [
     'replyUpbeat',
-    createPhrasePattern(
-      '(feel|im|doing|this is) (\\w+ )?(great|good|amazing|awesome|strong|fantastic|fun|fine)',
-      'lets go|woo+\\w*|got this|crush\\w+|nailed|love this',
+    createPhraseMatcher(
+      '(feel|im|doing|this is) [*] (great|good|amazing|awesome|strong|fantastic|fun|fine|ok)',
+      'lets go, woo, wooo*, woohoo, got this, crushed, crushing, nailed, love this',
     ),
   ],
 ];
 
 export function isGoalAcceptance(transcript: string): boolean {
   const text = normalizeTranscript(transcript);
-  return (
-    ACCEPTANCE_PATTERN.test(text) &&
-    !REFUSAL_PATTERN.test(text) &&
-    parseIntent(transcript) === 'other'
-  );
+  return ACCEPTANCE.matches(text) && !REFUSAL.matches(text) && parseIntent(transcript) === 'other';
 }
 
 function acknowledgeStatement(fact: Fact, coach: CoachState): Reply {
@@ -78,10 +75,10 @@ function acknowledgeStatement(fact: Fact, coach: CoachState): Reply {
 
 function replyToCommand(text: string, situation: Situation): Reply | null {
   const { coach } = situation;
-  if (coach.isMuted && UNMUTE_PATTERN.test(text)) {
+  if (coach.isMuted && UNMUTE_REQUEST.matches(text)) {
     return { fact: "I'm back.", stateUpdate: { isMuted: false } };
   }
-  if (coach.goalOffer && REFUSAL_PATTERN.test(text)) {
+  if (coach.goalOffer && REFUSAL.matches(text)) {
     const { notices } = removeNotices(coach, 'goal_offer');
     return { fact: "The goal stays, and I won't nag.", stateUpdate: { goalOffer: null, notices } };
   }
@@ -90,8 +87,8 @@ function replyToCommand(text: string, situation: Situation): Reply | null {
 }
 
 function replyFromCourseNotes(text: string, { course }: Situation): Reply | null {
-  const topic = NOTE_TOPICS.find(([, pattern]) => pattern.test(text))?.[0];
-  if (!topic || !QUESTION_PATTERN.test(text)) return null;
+  const topic = findMatchingKey(NOTE_TOPICS, text);
+  if (!topic || !QUESTION.matches(text)) return null;
   return { fact: formatSentence(course?.notes[topic] ?? `I don't know about the ${topic} here`) };
 }
 
@@ -104,10 +101,10 @@ export function replyToConversation(transcript: string, situation: Situation): R
   if (situation.coach.hasReportedDistress) return CAUTION_REPLY;
   const statedFact = parseStatement(text);
   if (statedFact) return acknowledgeStatement(statedFact, situation.coach);
-  if (DISCOMFORT_PATTERN.test(text)) {
+  if (DISCOMFORT.matches(text)) {
     return { fact: "Ease off and shorten your stride. If it's sharp or getting worse, stop." };
   }
-  const remarkKey = MOODS.find(([, pattern]) => pattern.test(text))?.[0];
-  if (!remarkKey && BODILY_PATTERN.test(text)) return CAUTION_REPLY;
+  const remarkKey = findMatchingKey(MOODS, text);
+  if (!remarkKey && REMARK_ABOUT_SELF.matches(text)) return CAUTION_REPLY;
   return { fact: '', remarkKey: remarkKey ?? 'replyUnknown' };
 }

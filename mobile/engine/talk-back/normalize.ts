@@ -12,11 +12,24 @@ const VARIANTS_BY_WORD: Record<string, string[]> = {
   uphill: ['up hill'],
   downhill: ['down hill'],
   climb: ['clime', 'clim'],
-  pace: ['paste', 'pase', 'pays', 'pacing', 'paced', 'paces'],
+  pace: ['paste', 'pase', 'pays', 'pacing', 'paced', 'paces', 'goal pace', 'mile pace'],
+  split: ['mile split', 'mile time', 'mile times', 'kilometer time', 'kilometer split', 'k time'],
+  pr: ['p r', 'pb', 'p b', 'pee r', 'pee b'],
+  bq: ['b q'],
   heart: ['hart', 'hearth', 'hearts', 'ticker'],
-  'heart rate': [
-    ...['heartrate', 'heartbeat', 'heart beat', 'hr', 'h r', 'bpm', 'b p m', 'pulse', 'pulls rate'],
-    ...['hard rate', 'hot rate', 'art rate', 'hurt rate', 'heart rain', 'heart raid', 'heart ate'],
+  // One word, so that phrases about the heart itself do not match it.
+  heartrate: [
+    ...['heart rate', 'heartbeat', 'heart beat', 'hr', 'h r', 'bpm', 'b p m', 'pulse'],
+    ...[
+      'hart rate',
+      'hearth rate',
+      'hearts rate',
+      'hard rate',
+      'hot rate',
+      'art rate',
+      'hurt rate',
+    ],
+    ...['heart rates', 'heart rain', 'heart raid', 'heart ate', 'pulls rate'],
   ],
   heartbreak: ['heart break'],
   finish: ['finnish', 'finis', 'finishing', 'finished', 'finishes'],
@@ -30,7 +43,7 @@ const VARIANTS_BY_WORD: Record<string, string[]> = {
   porta: ['port a', 'port o', 'porto', 'porter', 'porte', 'portal'],
   pee: ['pea', 'p', 'peeing', 'wee'],
   breathe: ['breath', 'breeth', 'breve'],
-  dizzy: ['dizy', 'dizzie', 'dizziness', 'dizzier'],
+  dizzy: ['dizy', 'dissy', 'dizzie', 'dizziness', 'dizzier'],
   faint: ['feint', 'fainting', 'fainted'],
   pain: ['pane', 'panes', 'pains', 'painful', 'payne'],
   hurt: ['hurts', 'hertz', 'hurting'],
@@ -44,6 +57,10 @@ const VARIANTS_BY_WORD: Record<string, string[]> = {
   'going to': ['gonna', 'gunna', 'bout to', 'about to', 'finna'],
   'got to': ['gotta'],
   'want to': ['wanna'],
+  repeat: ['re pete', 're peat', 'repete'],
+  ok: ['okay'],
+  // An exclamation, which must not look like a question.
+  'such a': ['what a'],
   until: ['til', 'till'],
   unmute: ['un mute', 'off mute'],
   you: ['u', 'ya'],
@@ -56,8 +73,15 @@ const WORD_BY_VARIANT = new Map(
 );
 const LONGEST_VARIANTS_FIRST = [...WORD_BY_VARIANT.keys()].sort((a, b) => b.length - a.length);
 const VARIANT_PATTERN = new RegExp(`\\b(?:${LONGEST_VARIANTS_FIRST.join('|')})\\b`, 'g');
-const FILLER_PATTERN =
-  /\b(?:u+h+|u+m+|ah+|oh+|ugh+|hm+|hey|yo|please|just|actually|kinda|kind of|sorta|sort of|dude|coach|blaze|sarge|willow|roxy|alistair|(?:fr[ei]a?[ck]+|fuck|eff)ing?|damn|the (?:hell|heck|fuck)(?= (?:is|am|are|do)\b))\b/g;
+const HESITATION = /\b(?:u+h+|u+m+|ah+|oh+|ugh+|hm+)\b/;
+const PADDING = /\b(?:hey|yo|please|just|actually|kinda|kind of|sorta|sort of)\b/;
+const FORM_OF_ADDRESS = /\b(?:dude|coach|blaze|sarge|willow|roxy|alistair)\b/;
+const EXPLETIVE =
+  /\b(?:(?:freak|frick|fuck|eff)ing?|damn|the (?:hell|heck|fuck)(?= (?:is|am|are|do)\b))\b/;
+const FILLER_PATTERN = new RegExp(
+  [HESITATION, PADDING, FORM_OF_ADDRESS, EXPLETIVE].map(({ source }) => source).join('|'),
+  'g',
+);
 
 /** Lower-case words in standard form, without punctuation, fillers or stammered repeats. */
 export function normalizeTranscript(transcript: string): string {
@@ -71,13 +95,4 @@ export function normalizeTranscript(transcript: string): string {
     .replace(VARIANT_PATTERN, (variant) => WORD_BY_VARIANT.get(variant) ?? variant)
     .replace(/\b(\w+)(?: \1\b)+/g, '$1')
     .trim();
-}
-
-/**
- * Matches any of the `phrases` as whole words of a normalized transcript. Each is a regular
- * expression in which ` ... ` stands for up to five words. A plural or a contracted "is" matches too.
- */
-export function createPhrasePattern(...phrases: string[]): RegExp {
-  const source = phrases.join('|').replaceAll(' ... ', '(?: \\w+){0,5} ');
-  return new RegExp(`\\b(?:${source})s?\\b`);
 }
