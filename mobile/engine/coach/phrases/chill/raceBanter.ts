@@ -104,7 +104,7 @@ export const raceBanter: RaceBanter = {
   ahead: [
     "You're ahead of the plan. Let that loosen your shoulders.",
     "There's time in your pocket. No need to count it.",
-    "A little ahead. Float, don't press.",
+    "You're early, so float. Don't press.",
   ],
   fading: [
     "The pace has eased. You haven't failed anything.",

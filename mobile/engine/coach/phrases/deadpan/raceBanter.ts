@@ -13,7 +13,7 @@ export const raceBanter: RaceBanter = {
     "Being overtaken by a costume is no disgrace. It's merely permanent.",
     'Do thank the marshals. They could have been in bed.',
     "Take the inside of the bends. It's not cheating, it's geometry.",
-    'The first chap to do this sort of thing at least had a message.',
+    'Somebody measured all this with a bicycle. One feels obliged to use it.',
     "There's said to be a banana at the end. Try to stay calm.",
     "You'll be mentioning this at parties. I'd keep it under an hour.",
     'Safety pins. All that technology, and it comes down to safety pins.',

@@ -8,7 +8,7 @@ export const remarks: Remarks = {
   ],
   startRace: [
     "Well. That's torn it.",
-    'Off we go. No need to make a scene.',
+    'Off we go, with a minimum of fuss.',
     'Do start gently. People are watching.',
   ],
   startQuickRun: [
@@ -128,8 +128,8 @@ export const remarks: Remarks = {
     'Life goes on.',
     'Riveting.',
     'I shall inform the palace.',
-    'Much like the last, in length.',
-    'Another for the archives.',
+    'It was the usual length.',
+    'One for the archives.',
     "We'll always have the memory.",
     'Contain yourself.',
   ],
@@ -206,7 +206,7 @@ export const remarks: Remarks = {
   ],
   crowdDense: [
     'There may be whooping. I apologize.',
-    'Strangers may use your name. Be brave.',
+    'There may be eye contact. Be brave.',
     'Enthusiasm. Try not to catch it.',
   ],
   crowdThin: ['At last.', 'One can hear oneself regret.', 'I shall supply the atmosphere.'],

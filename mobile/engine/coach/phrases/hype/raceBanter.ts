@@ -93,7 +93,7 @@ export const raceBanter: RaceBanter = {
   ],
   closing: [
     "It's happening! It's really happening!",
-    'That match we saved? Light it!',
+    'Got a spark left? Make it a bonfire!',
     'Get your finish face ready!',
     'Remember this! Every second of it!',
     'Nothing left to save! Spend it all!',
@@ -115,7 +115,7 @@ export const raceBanter: RaceBanter = {
   climbing: [
     'Up is just forward with ambition!',
     'This hill is getting shorter and you are not!',
-    'Chop it up! Little steps, giant spirit!',
+    "Chop it into pieces! You're the chef!",
     "You're rising! Literally! I love when it's literal!",
   ],
   quiet: [

@@ -94,7 +94,7 @@ export const generalBanter: GeneralBanter = {
     'Finish with something left. We train again soon.',
   ],
   recovering: [
-    'Breathing first. Get it in order.',
+    'Slow the breath. Count it in and out.',
     'Head up. Arms working.',
     'Stay tall. Stay organized.',
     'Use this time. Check your kit.',
