@@ -46,6 +46,7 @@ export function ToastHost(): ReactElement | null {
   return (
     <Animated.View
       key={toast.message}
+      testID="toast"
       entering={FadeInUp.duration(motion.normalMs)}
       style={[styles.toast, { top }]}
     >

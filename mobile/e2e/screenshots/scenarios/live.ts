@@ -1,0 +1,85 @@
+import {
+  followRunner,
+  openRaceSetup,
+  runToFinishLine,
+  setGoal,
+  shareRace,
+  startRace,
+} from '../../support/steps';
+import {
+  advanceSeconds,
+  advanceToDistance,
+  fillField,
+  pressButtons,
+  runSteps,
+  scrollToText,
+  setConditions,
+  waitForText,
+} from '../actions';
+import { LONG_MESSAGE, LONG_NAME } from '../sampleData';
+import type { Scenario, Step } from '../scenario';
+
+function actAsRunner(...steps: Step[]): Step {
+  return async (_phone, context) => runSteps(...steps)(await context.getOtherPhone(), context);
+}
+
+const followSharedRace: Step = async (phone, { getOtherPhone }) => {
+  const runnerPhone = await getOtherPhone();
+  await openRaceSetup(runnerPhone);
+  await setGoal(runnerPhone, '53:20');
+  await followRunner(phone, await shareRace(runnerPhone));
+  await phone.getByText('Not started').waitFor();
+};
+
+export const LIVE_SCENARIOS: Scenario[] = [
+  {
+    name: 'spectator',
+    otherAccountFields: { displayName: 'Test Runner' },
+    steps: {
+      'spectator-not-started': followSharedRace,
+      'spectator-pin-sheet': runSteps(
+        pressButtons(/^Pin a message/),
+        fillField('Message to pin', 'You trained for this!'),
+      ),
+      'spectator-spot-sheet': runSteps(
+        pressButtons(/^Pin to/),
+        actAsRunner(startRace, advanceToDistance(4200)),
+        waitForText(/^2\.6\d$/),
+        pressButtons(/^Pick your spot/),
+      ),
+      spectator: pressButtons('Save my spot'),
+      'spectator-long-message': fillField('Message', LONG_MESSAGE),
+      'spectator-sent-messages': runSteps(pressButtons('Send message'), scrollToText('Splits')),
+      'spectator-menu-sheet': pressButtons('More options'),
+      live: pressButtons('Close', 'Back'),
+      'spectator-finished': runSteps(
+        pressButtons(/^Test Runner/),
+        actAsRunner((phone) => runToFinishLine(phone)),
+        waitForText('Finished'),
+      ),
+    },
+  },
+  {
+    name: 'spectator of a runner with a long name',
+    otherAccountFields: { displayName: LONG_NAME },
+    steps: {
+      'spectator-long-name': runSteps(
+        followSharedRace,
+        actAsRunner(startRace, advanceToDistance(890)),
+        waitForText(/^0\.5\d$/),
+      ),
+      'spectator-offline': runSteps(setConditions({ isOnline: false }), advanceSeconds(600)),
+      'live-offline-long-name': pressButtons('Back'),
+      'spectator-sharing-ended': runSteps(
+        setConditions({ isOnline: true }),
+        pressButtons(new RegExp(`^${LONG_NAME}`)),
+        actAsRunner(pressButtons('Run options', /^Stop sharing/)),
+        waitForText('Sharing has ended'),
+      ),
+      'spectator-unknown-link': runSteps(
+        (phone) => phone.launchApp('/live/7KQ4MX92TD'),
+        waitForText('Couldn’t open this link'),
+      ),
+    },
+  },
+];
