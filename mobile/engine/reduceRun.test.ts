@@ -123,7 +123,11 @@ describe('reduceRun', () => {
   });
 
   it("keeps the coach's state under 2 KB over a long run", () => {
-    const { coach } = coachRun({ calloutFrequency: 'high', phases: [runUntil(30_000)] }).state;
+    const { coach } = coachRun({
+      calloutFrequency: 'high',
+      phases: [runUntil(30_000)],
+      sampleIntervalSec: 15,
+    }).state;
 
     expect(JSON.stringify(coach).length).toBeLessThan(2000);
   });

@@ -1,6 +1,7 @@
 import type { Callout } from './coach/callout';
 import type { CoachEvent } from './coach/events';
 import { isCoachDue, reduceCoach } from './coach/reduceCoach';
+import type { Situation } from './coach/situation';
 import type { CoachState } from './coach/state';
 import type { EngineContext, RunState } from './state';
 import { isGoalAcceptance } from './talk-back/conversation';
@@ -61,6 +62,20 @@ function getCoachTimeMs(event: RunEvent, tracking: TrackingState, coach: CoachSt
   return isUsable ? event.timestampMs : observedAtMs;
 }
 
+function createSituation(state: RunState, context: EngineContext, nowMs: number): Situation {
+  const { coach, tracking } = state;
+  const { speedHistory, track } = tracking.movement;
+  return {
+    coach,
+    progress: getRunProgress(tracking, context, nowMs),
+    course: context.course,
+    cues: context.cues,
+    gps: { noiseM: track.noiseM, hasReportedSpeed: speedHistory.reported !== null },
+    units: coach.settings.units,
+    nowMs,
+  };
+}
+
 /** Pure: the same events always give the same run. */
 export function reduceRun(state: RunState, event: RunEvent, context: EngineContext): RunResult {
   const { coach, version } = state;
@@ -81,9 +96,7 @@ export function reduceRun(state: RunState, event: RunEvent, context: EngineConte
     return { state: { version, tracking, coach }, callouts: [], transitions, sample };
   }
 
-  const progress = getRunProgress(tracking, context, nowMs);
-  const { course, cues } = context;
-  const situation = { coach, progress, course, cues, units: coach.settings.units, nowMs };
+  const situation = createSituation({ version, tracking, coach }, context, nowMs);
   const result = reduceCoach(situation, transitions, isForTracking ? null : event);
   return {
     state: { version, tracking, coach: result.state },

@@ -1,5 +1,6 @@
 import type { Course } from '../api/types.gen';
 import { replayRun } from '../dev/replay/replayRun';
+import type { SimulatedSample } from '../dev/simulation/runner';
 import { simulateRun, SIMULATION_START_MS, type RunPhase } from '../dev/simulation/simulateRun';
 import {
   createRun,
@@ -20,6 +21,10 @@ export interface CoachRunOptions extends Partial<Omit<RunOptions, 'settings'> & 
   phases?: RunPhase[];
   events?: RunEvent[];
   noiseSigmaM?: number;
+  /** Whether fixes carry the true speed, as a phone's Doppler measurement nearly does. */
+  reportsSpeed?: boolean;
+  /** The default is 1 with noise and 5 without. A longer one makes a long run cheap to simulate. */
+  sampleIntervalSec?: number;
   /** False leaves the runner in the corral. */
   tapsStart?: boolean;
 }
@@ -56,6 +61,13 @@ export function buildMessage(
   return { type: 'message', message, timestampMs: getTimestampMs(elapsedSec) };
 }
 
+function addReportedSpeed(samples: SimulatedSample[]) {
+  return samples.map((sample, index) => {
+    const previous = samples[index - 1];
+    return { ...sample, speedMps: previous && sample.trueDistM - previous.trueDistM };
+  });
+}
+
 /** Simulates a run through the whole engine. */
 export function coachRun(options: CoachRunOptions) {
   const { course = null, phases = [runUntil(1500)], events = [], tapsStart = true } = options;
@@ -64,6 +76,7 @@ export function coachRun(options: CoachRunOptions) {
     units = 'km',
     calloutFrequency = 'low',
     noiseSigmaM,
+    sampleIntervalSec = noiseSigmaM ? 1 : 5,
     seed = 0,
   } = options;
   const state = createRun({
@@ -77,18 +90,22 @@ export function coachRun(options: CoachRunOptions) {
     seed,
     settings: { coachId, units, calloutFrequency },
   });
-  const rows = simulateRun({
+  const samples = simulateRun({
     points: course?.points ?? QUICK_RUN_POINTS,
     phases,
     noiseSigmaM,
     seed,
   });
+  const rows = (options.reportsSpeed ? addReportedSpeed(samples) : samples).filter(
+    (_sample, index) => index % sampleIntervalSec === 0 || index === samples.length - 1,
+  );
   const start: RunEvent = { type: 'start', timestampMs: SIMULATION_START_MS };
   const replay = replayRun({
     state,
     course,
     rows,
     events: tapsStart ? [start, ...events] : events,
+    tickIntervalMs: sampleIntervalSec * 1000,
   });
   const getCallouts = (...kinds: CalloutKind[]) =>
     replay.callouts.filter(({ kind }) => kinds.includes(kind));

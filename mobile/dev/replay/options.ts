@@ -3,9 +3,11 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
 import { coachSettingsSchema } from '../../engine/coach/state';
+import { SEC_PER_DAY } from '../../lib/units';
 
-const QUESTION_PATTERN = /^\s*(\d+(?:\.\d+)?)\s*:(.*)$/s;
-const GOAL_ERROR = 'expected a positive number of seconds, such as 12600';
+/** Refuses "1:30:pace", where minutes and seconds were meant. */
+const QUESTION_PATTERN = /^\s*(\d+(?:\.\d+)?)\s*:(?!\d+:\D)(.*)$/s;
+const GOAL_ERROR = `expected a positive number of seconds up to ${SEC_PER_DAY}, such as 12600`;
 
 const questionSchema = z
   .string()
@@ -18,7 +20,11 @@ const questionSchema = z
 const optionsSchema = z.object({
   trace: z.string('expected the path of a CSV recording'),
   course: z.string().optional(),
-  'goal-sec': z.coerce.number(GOAL_ERROR).positive(GOAL_ERROR).optional(),
+  'goal-sec': z.coerce
+    .number(GOAL_ERROR)
+    .positive(GOAL_ERROR)
+    .max(SEC_PER_DAY, GOAL_ERROR)
+    .optional(),
   coach: coachSettingsSchema.shape.coachId.default('hype'),
   units: coachSettingsSchema.shape.units.default('km'),
   frequency: coachSettingsSchema.shape.calloutFrequency.default('normal'),

@@ -11,7 +11,7 @@ import {
 } from '../../engine';
 import type { LocationSample, RunSample } from '../../engine/tracking';
 
-const TICK_INTERVAL_MS = 1000;
+const DEFAULT_TICK_INTERVAL_MS = 1000;
 
 export type ReplayRow = LocationSample & { heartRateBpm?: number | null };
 
@@ -22,6 +22,7 @@ interface ReplayInput {
   rows: readonly ReplayRow[];
   /** Button presses, questions and messages, in any order. */
   events: readonly RunEvent[];
+  tickIntervalMs?: number;
 }
 
 export interface Replay {
@@ -34,7 +35,8 @@ export interface Replay {
 }
 
 /** Feeds a recording to the engine as the app would, with clock ticks where fixes are missing. */
-export function replayRun({ state, course, rows, events }: ReplayInput): Replay {
+export function replayRun(input: ReplayInput): Replay {
+  const { state, course, rows, events, tickIntervalMs = DEFAULT_TICK_INTERVAL_MS } = input;
   const context = createEngineContext(course);
   const replay: Replay = { state, context, callouts: [], samples: [], progress: [] };
   const timeline = [...events, ...rows].sort((a, b) => a.timestampMs - b.timestampMs);
@@ -52,14 +54,16 @@ export function replayRun({ state, course, rows, events }: ReplayInput): Replay 
     const { timestampMs } = sample;
     if (heartRateBpm) dispatchEvent({ type: 'heartRate', timestampMs, heartRateBpm });
     dispatchEvent({ type: 'location', ...sample });
-    dispatchEvent({ type: 'tick', timestampMs });
+    // A rejected fix does not advance the engine's time.
+    if (replay.samples.at(-1)?.timestampMs !== timestampMs)
+      dispatchEvent({ type: 'tick', timestampMs });
     replay.progress.push(getRunProgress(replay.state.tracking, context, timestampMs));
   }
 
   for (const entry of timeline) {
-    const lastTickMs = entry.timestampMs - TICK_INTERVAL_MS;
+    const lastTickMs = entry.timestampMs - tickIntervalMs;
     while (clockMs < lastTickMs && replay.state.tracking.endedAtMs === null) {
-      dispatchEvent({ type: 'tick', timestampMs: clockMs + TICK_INTERVAL_MS });
+      dispatchEvent({ type: 'tick', timestampMs: clockMs + tickIntervalMs });
     }
     if ('type' in entry) dispatchEvent(entry);
     else dispatchRow(entry);

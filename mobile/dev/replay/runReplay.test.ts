@@ -70,6 +70,8 @@ describe('the replay command', () => {
     [[...traceArgs, '--coach', 'mean'], '--coach is "mean"'],
     [[...traceArgs, '--goal-sec', '3:30'], '--goal-sec is "3:30"; expected a positive number'],
     [[...traceArgs, '--question', 'pace'], 'expected SEC:TEXT'],
+    [[...traceArgs, '--question', '1:30:pace'], 'expected SEC:TEXT'],
+    [[...traceArgs, '--goal-sec', '12600000'], 'seconds up to 86400'],
     [
       [...traceArgs, '--course', writeFile('route.gpx', '<gpx/>')],
       'route.gpx: expected a UTF-8 JSON file',

@@ -22,11 +22,17 @@ function isGoalOutOfReach(situation: Situation): boolean {
   return deficitSec > Math.max(MIN_DEFICIT_SEC, plannedRemainingSec * MAX_RECOVERABLE_RATIO);
 }
 
-/** The finish time at the last kilometer's pace, limited so that one long stop cannot set it. */
-function extrapolateLastSplitSec(progress: RunProgress): number {
-  const maxPaceSecPerKm = (progress.averagePaceSecPerKm ?? 0) * MAX_SLOWDOWN_RATIO;
-  const paceSecPerKm = Math.min(progress.lastSplit.km?.durationSec ?? 0, maxPaceSecPerKm);
-  return progress.timerSec + convertDistance(progress.remainingDistanceM ?? 0, 'km') * paceSecPerKm;
+/** The slower of the likely finish and the finish at the recent pace. Stops are assumed not to recur. */
+function estimateReachableSec(progress: RunProgress, likelySec: number): number {
+  const { averagePaceSecPerKm, lastSplit, movingTimeSec, paceSecPerKm, timerSec } = progress;
+  const recentPaceSecPerKm = Math.min(
+    lastSplit.km?.durationSec ?? 0,
+    paceSecPerKm ?? Infinity,
+    (averagePaceSecPerKm ?? 0) * MAX_SLOWDOWN_RATIO,
+  );
+  const remainingKm = convertDistance(progress.remainingDistanceM ?? 0, 'km');
+  const likelyRemainingSec = (likelySec - timerSec) * (movingTimeSec / timerSec);
+  return timerSec + Math.max(likelyRemainingSec, remainingKm * recentPaceSecPerKm);
 }
 
 function offerGoal(situation: Situation): CoachState {
@@ -34,7 +40,7 @@ function offerGoal(situation: Situation): CoachState {
   const coach = { ...situation.coach, isGoalOutOfReach: true };
   const hasRoom = (progress.remainingDistanceM ?? 0) >= MIN_OFFER_DISTANCE_M;
   if (!progress.projection || !hasRoom || coach.hasReportedDistress) return coach;
-  const reachableSec = Math.max(progress.projection.likelySec, extrapolateLastSplitSec(progress));
+  const reachableSec = estimateReachableSec(progress, progress.projection.likelySec);
   const goalTimeSec = Math.ceil(reachableSec / SEC_PER_MINUTE) * SEC_PER_MINUTE;
   if (goalTimeSec <= (progress.goalTimeSec ?? 0)) return situation.coach;
   const goal = spellRoundedDuration(goalTimeSec);

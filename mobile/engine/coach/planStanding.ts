@@ -1,5 +1,5 @@
 import { isOnClimb, type Situation } from './situation';
-import { spellRoundedDuration } from './speech/quantities';
+import { spellMargin } from './speech/quantities';
 
 const MIN_TOLERANCE_SEC = 10;
 const TOLERANCE_RATIO = 0.004;
@@ -24,5 +24,5 @@ export function describeMargin(situation: Situation): string | null {
   const marginSec = getReportableMarginSec(situation);
   if (marginSec === null) return null;
   if (Math.abs(marginSec) < MIN_SPOKEN_MARGIN_SEC) return 'Right on plan';
-  return `${spellRoundedDuration(Math.abs(marginSec))} ${marginSec > 0 ? 'ahead' : 'behind'} overall`;
+  return `${spellMargin(marginSec)} ${marginSec > 0 ? 'ahead' : 'behind'} overall`;
 }

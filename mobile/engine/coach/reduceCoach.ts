@@ -5,14 +5,14 @@ import type { CoachEvent } from './events';
 import { updateGoalOffer } from './goalOffer';
 import { updateNearbyPlaces } from './nearby';
 import { addNoticeOnce, removeNotices } from './notices';
-import { updatePaceTrend } from './paceTrend';
+import { findPaceDrift } from './paceDrift';
+import { READING_INTERVAL_MS, updatePaceTrend } from './paceTrend';
 import { selectCallout } from './selection';
 import type { Candidate, Situation } from './situation';
 import type { CoachState } from './state';
 import { reduceSupporters } from './supporters';
 import { applyTransition } from './transitions';
 
-const OBSERVATION_INTERVAL_MS = 10_000;
 /** A longer gap between events means that the app was not running. */
 const MAX_EVENT_GAP_MS = 60_000;
 /** The 8 s recording limit plus recognition, in case the release is never reported. */
@@ -28,9 +28,10 @@ const HEADPHONES_NOTICE: Candidate = {
 
 /** False for most samples and ticks, which then cost the coach three comparisons. */
 export function isCoachDue(coach: CoachState, nowMs: number, courseDistanceM: number): boolean {
+  const readAtMs = coach.paceTrend?.readings.at(-1)?.timestampMs ?? coach.observedAtMs;
   return (
     isSelectionDue(coach, nowMs, courseDistanceM) ||
-    Math.abs(nowMs - coach.observedAtMs) >= OBSERVATION_INTERVAL_MS
+    Math.abs(nowMs - readAtMs) >= READING_INTERVAL_MS
   );
 }
 
@@ -103,6 +104,7 @@ export function reduceCoach(
   const shouldSelect =
     event !== null ||
     transitions.length > 0 ||
-    isSelectionDue(coach, nowMs, progress.courseDistanceM);
+    isSelectionDue(coach, nowMs, progress.courseDistanceM) ||
+    findPaceDrift(situation) !== null;
   return shouldSelect ? selectCallout(situation) : { state: coach, callouts: [] };
 }

@@ -90,6 +90,7 @@ describe('callout selection', () => {
 
   it('resumes when the release of the mic is never reported', () => {
     const run = coachRun({
+      sampleIntervalSec: 1,
       events: [
         { type: 'micHold', isHeld: true, timestampMs: getTimestampMs(30) },
         buildMessage(31, 'Go!'),

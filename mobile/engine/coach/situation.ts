@@ -18,6 +18,8 @@ export interface Situation {
   /** Null in a Quick Run. */
   course: Course | null;
   cues: CourseCues;
+  /** How far the measurements can be trusted. `noiseM` is the jitter between consecutive fixes. */
+  gps: { noiseM: number; hasReportedSpeed: boolean };
   units: Units;
   nowMs: number;
 }

@@ -46,11 +46,15 @@ const supportersSchema = z.object({
   blockedSenderIds: z.array(z.string()),
 });
 
-/** An unbroken period in which the pace has been on one side of the plan, or on it. */
+const marginReadingSchema = z.object({ timestampMs: z.number(), secondsAhead: z.number() });
+
+/** Covers an unbroken period in which pace can be judged. */
 const paceTrendSchema = z.object({
+  /** How the shown pace has compared with the plan since `startedAtMs`. */
   kind: z.enum(['pace_slow', 'pace_fast', 'pace_steady']),
   startedAtMs: z.number(),
-  startDistanceM: z.number(),
+  /** The margin over the plan in the last minutes, oldest first. */
+  readings: z.array(marginReadingSchema).default([]),
 });
 
 const nearbyPlacesSchema = z.object({
@@ -106,6 +110,7 @@ export const coachStateSchema = z.object({
 
 export type CoachSettings = z.infer<typeof coachSettingsSchema>;
 export type CoachState = z.infer<typeof coachStateSchema>;
+export type MarginReading = z.infer<typeof marginReadingSchema>;
 export type NearbyPlaces = z.infer<typeof nearbyPlacesSchema>;
 export type Notice = z.infer<typeof noticeSchema>;
 export type PaceTrend = z.infer<typeof paceTrendSchema>;

@@ -28,10 +28,12 @@ const SIGNAL_NOTICE: Candidate = {
 const RESUME_NOTICE: Candidate = { kind: 'resume', fact: 'Resumed.', remarkKey: 'resume' };
 
 function startCoaching({ coach, course, nowMs }: Situation, fact: string): CoachState {
+  // After a restart the course is announced afresh, except the area that was just introduced.
+  const { neighborhood } = coach.announcedDistM;
   return addNotice(
     {
       ...removeNotices(coach, 'split', 'pause'),
-      announcedDistM: {},
+      announcedDistM: neighborhood === undefined ? {} : { neighborhood },
       paceTrend: null,
       // The first banter comes one whole interval after the start.
       spokenAtMs: { ...coach.spokenAtMs, banter: nowMs },

@@ -23,7 +23,7 @@ const race = { course, goalTimeSec: 3000 };
 
 /** Asks at 1,200 m, six minutes in. */
 function getAnswer(text: string, options: CoachRunOptions) {
-  return coachRun({ events: [buildQuestion(360.1, text)], ...options })
+  return coachRun({ events: [buildQuestion(360.1, text)], sampleIntervalSec: 10, ...options })
     .getCallouts('answer')
     .at(-1);
 }
@@ -99,6 +99,22 @@ describe('answers', () => {
     );
   });
 
+  it('says that a distance dates from before a signal loss', () => {
+    const phases = [runUntil(1000), { ...runUntil(1400), hasSignal: false }];
+
+    expect(getAnswer('next water', { course, phases })?.text).toBe(
+      "Water in one kilometer. That's from before I lost GPS.",
+    );
+  });
+
+  it.each([
+    ['how far to go', "You've finished."],
+    ['finish time', 'You finished in five minutes.'],
+    ['pace', "You've finished. Averaging five minutes per kilometer."],
+  ])('answers "%s" after the finish', (question, expected) => {
+    expect(getAnswer(question, { course: buildCourse({ distanceM: 1000 }) })?.text).toBe(expected);
+  });
+
   it('does not joke about a cramp', () => {
     expect(getAnswer('I have a cramp', { coachId: 'roast' })?.text).toMatch(/^Ease off/);
   });
@@ -114,6 +130,16 @@ describe('repeat', () => {
       callouts[0]?.text,
       callouts[0]?.text,
     ]);
+  });
+
+  it('does not present a passed turn as current', () => {
+    const run = coachRun({
+      course: buildCourse({ pois: [{ kind: 'turn', direction: 'left', distM: 300 }] }),
+      phases: [runUntil(450)],
+      events: [buildQuestion(120, 'say again')],
+    });
+
+    expect(run.getTexts('answer')).toEqual([expect.stringMatching(/^Earlier I said: Left turn/)]);
   });
 
   it('updates a distance that has gone stale', () => {
@@ -145,7 +171,9 @@ describe('distress', () => {
   const events = [buildQuestion(100, 'my chest hurts')];
 
   it.each(COACH_IDS)('gets the same neutral, interrupting answer from the %s coach', (coachId) => {
-    expect(coachRun({ coachId, events }).getCallouts('safety')).toMatchObject([
+    expect(
+      coachRun({ coachId, events, sampleIntervalSec: 10 }).getCallouts('safety'),
+    ).toMatchObject([
       {
         intent: 'distress',
         interrupts: true,

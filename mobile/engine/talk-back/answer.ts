@@ -15,12 +15,19 @@ import {
 
 type Answerer = (situation: Situation) => string;
 
-/** After this long, the distance in a line about aid or a hill is out of date. */
+/** After this long, the distance in a line is out of date. */
 const MAX_VERBATIM_AGE_MS = 30_000;
 const UPDATED_ANSWERS: Partial<Record<CalloutKind, Answerer>> = {
   aid: answerNextAid,
   hill: answerNextHill,
 };
+const OTHER_KINDS_WITH_DISTANCE: CalloutKind[] = [
+  'turn',
+  'hill_climb',
+  'supporter',
+  'milestone',
+  'answer',
+];
 
 const DISTRESS_ANSWER: Candidate = {
   kind: 'safety',
@@ -39,8 +46,12 @@ function repeatLastLine(situation: Situation): string {
   const { lastLine, spokenAtMs } = situation.coach;
   if (!lastLine) return "I haven't said anything yet.";
   const ageMs = situation.nowMs - (spokenAtMs[lastLine.kind] ?? 0);
+  if (ageMs <= MAX_VERBATIM_AGE_MS) return lastLine.text;
   const answerAgain = UPDATED_ANSWERS[lastLine.kind];
-  return answerAgain && ageMs > MAX_VERBATIM_AGE_MS ? answerAgain(situation) : lastLine.text;
+  if (answerAgain) return answerAgain(situation);
+  return OTHER_KINDS_WITH_DISTANCE.includes(lastLine.kind)
+    ? `Earlier I said: ${lastLine.text}`
+    : lastLine.text;
 }
 
 const ANSWERERS: Record<Exclude<Intent, 'distress' | 'mute' | 'other'>, Answerer> = {

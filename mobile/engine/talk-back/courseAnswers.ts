@@ -1,17 +1,23 @@
+import { findCurrentCue } from '../coach/cues/openCues';
 import { describeAidDistance, describeStation } from '../coach/rules/aid';
 import { describeHillAhead, describeSlope } from '../coach/rules/hill';
 import type { Situation } from '../coach/situation';
 import { spellDistance } from '../coach/speech/quantities';
 import { joinSentences } from '../coach/speech/sentences';
+import type { RunProgress } from '../tracking';
 
-const OFF_COURSE_CAVEAT = "That's by my route, which you've left";
+/** Why a distance along the course may be wrong, if there is a reason. */
+export function describePositionCaveat({ isOffCourse, signal }: RunProgress): string | null {
+  if (signal === 'lost') return "That's from before I lost GPS";
+  return isOffCourse ? "That's by my route, which you've left" : null;
+}
 
 export function answerNextAid(situation: Situation): string {
   const { course, cues, progress } = situation;
   if (!course) return "I don't know of any water on a Quick Run.";
   if (progress.nextAid) {
     const station = describeStation(progress.nextAid.poi, course, situation);
-    return joinSentences(station, progress.isOffCourse && OFF_COURSE_CAVEAT);
+    return joinSentences(station, describePositionCaveat(progress));
   }
   return cues.aidStations.length > 0
     ? "I don't know of any more water before the finish."
@@ -24,7 +30,7 @@ export function answerNextToilet(situation: Situation): string {
   if (!course) return "I don't know of any toilets on a Quick Run.";
   if (nextToilet) {
     const distance = describeAidDistance(nextToilet.poi, course, situation);
-    return joinSentences(`Toilets ${distance}`, progress.isOffCourse && OFF_COURSE_CAVEAT);
+    return joinSentences(`Toilets ${distance}`, describePositionCaveat(progress));
   }
   return joinSentences(
     "I don't know of any toilets ahead",
@@ -43,20 +49,24 @@ export function answerNextHill(situation: Situation): string {
     const following = nextHill
       ? describeHillAhead(nextHill.hill, situation)
       : "It's the last hill on my map";
-    return joinSentences(`${distance} to the top`, following);
+    return joinSentences(`${distance} to the top`, describePositionCaveat(progress) ?? following);
   }
   if (nextHill) {
     const { hill } = nextHill;
     const slope = describeSlope(hill, hill.endDistM - hill.startDistM, units);
-    return joinSentences(describeHillAhead(hill, situation), `It's ${slope}`);
+    return joinSentences(
+      describeHillAhead(hill, situation),
+      describePositionCaveat(progress) ?? `It's ${slope}`,
+    );
   }
   return course.elevation.length > 0
     ? 'No more hills on my map.'
     : "I don't know of any hills ahead. I have no elevation for this course.";
 }
 
-export function answerLocation({ coach, cues, progress, units }: Situation): string {
-  const courseArea = cues.neighborhoods.findLast(({ distM }) => distM <= progress.courseDistanceM);
+export function answerLocation(situation: Situation): string {
+  const { coach, cues, progress, units } = situation;
+  const courseArea = findCurrentCue(cues.neighborhoods, situation);
   const area = (progress.isOffCourse ? null : courseArea?.subject) ?? coach.nearby.neighborhood;
   const position =
     progress.distanceM > 0 ? `${spellDistance(progress.distanceM, units)} in` : 'at the start';

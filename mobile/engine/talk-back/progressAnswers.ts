@@ -10,8 +10,10 @@ import {
   spellRoundedDuration,
 } from '../coach/speech/quantities';
 import { joinSentences } from '../coach/speech/sentences';
+import { describePositionCaveat } from './courseAnswers';
 
 const NOT_STARTED_ANSWER = "You haven't started yet.";
+const FINISHED_ANSWER = "You've finished.";
 
 function describeCurrentPace(situation: Situation, paceSecPerKm: number): string {
   const { coach, progress, units } = situation;
@@ -25,6 +27,7 @@ function describeCurrentPace(situation: Situation, paceSecPerKm: number): string
 }
 
 function explainMissingPace({ progress }: Situation): string {
+  if (progress.state === 'finished') return FINISHED_ANSWER;
   if (progress.pauseCause === 'manual') return "You're stopped: the run is paused";
   if (progress.state === 'paused') return "You're stopped";
   if (progress.signal === 'lost') return 'No GPS signal, so no pace right now';
@@ -42,8 +45,10 @@ export function answerPace(situation: Situation): string {
 }
 
 export function answerDistanceLeft({ progress, units }: Situation): string {
+  if (progress.state === 'finished') return FINISHED_ANSWER;
   if (progress.remainingDistanceM !== null) {
-    return joinSentences(`${spellDistance(progress.remainingDistanceM, units)} to go`);
+    const distance = spellDistance(progress.remainingDistanceM, units);
+    return joinSentences(`${distance} to go`, describePositionCaveat(progress));
   }
   return joinSentences(
     'A Quick Run ends when you say so',
@@ -53,6 +58,7 @@ export function answerDistanceLeft({ progress, units }: Situation): string {
 
 export function answerProjectedFinish({ course, progress }: Situation): string {
   if (!course) return "A Quick Run has no finish line, so I can't project a time.";
+  if (progress.state === 'finished') return `You finished in ${spellDuration(progress.timerSec)}.`;
   if (!progress.projection) return "It's too early to project a finish. Ask me again soon.";
   const atPace = spellRoundedDuration(progress.projection.atPaceSec);
   const likely = spellRoundedDuration(progress.projection.likelySec);

@@ -3,7 +3,7 @@ import type { Units } from '../../../lib/units';
 import { createCue, type Cue, type CueWindow } from './cue';
 import { createMilestoneCues, type Milestone } from './milestones';
 import { findSlowdowns, type Slowdown } from './slowdowns';
-import { findStretches, type Stretch } from './stretches';
+import { findStretches, MIN_STRETCH_LENGTH_M, type Stretch } from './stretches';
 
 const TURN_WINDOW: CueWindow = { fromM: -120, untilM: -5 };
 const AID_WINDOW: CueWindow = { fromM: -400, untilM: -10 };
@@ -61,10 +61,11 @@ function classifyShade({ shadePct }: CoursePoint): 'shaded' | 'unshaded' | undef
   return shadePct <= MAX_UNSHADED_PCT ? 'unshaded' : undefined;
 }
 
+/** The surface on which the course begins is not a change. */
 function findSurfaceChanges(points: readonly CoursePoint[]): Stretch<string>[] {
   return findStretches(points, (point) => point.surface).filter(
     (stretch, index, stretches) =>
-      stretch.distM > 0 && stretch.value !== stretches[index - 1]?.value,
+      stretch.distM >= MIN_STRETCH_LENGTH_M && stretch.value !== stretches[index - 1]?.value,
   );
 }
 

@@ -26,6 +26,14 @@ export function findOpenCue<Subject>(
   }
 }
 
+/** The last cue that the runner has reached: for areas, the one that they are in. */
+export function findCurrentCue<Subject>(
+  cues: readonly Cue<Subject>[],
+  { progress }: Situation,
+): Cue<Subject> | undefined {
+  return cues[findIndexAfter(cues, progress.courseDistanceM) - 1];
+}
+
 /** `first` and the cues after it, for as long as each is within `maxGapM` of the previous one. */
 export function collectCluster<Subject>(
   cues: readonly Cue<Subject>[],

@@ -1,6 +1,6 @@
 import type { CoursePoint } from '../../../api/types.gen';
 
-const MIN_STRETCH_LENGTH_M = 200;
+export const MIN_STRETCH_LENGTH_M = 200;
 
 export interface Stretch<Value> {
   value: Value;

@@ -16,7 +16,7 @@ function findRepeats(lines: string[]) {
 
 function buildMarathon(hourCount: number) {
   const phases = [runUntil(MARATHON_M + 20, (hourCount * 3_600_000) / MARATHON_M)];
-  return { course: marathon, calloutFrequency: 'high', phases } as const;
+  return { course: marathon, calloutFrequency: 'high', phases, sampleIntervalSec: 15 } as const;
 }
 
 describe('phrase sets', () => {
@@ -24,6 +24,16 @@ describe('phrase sets', () => {
     const lines = Object.values(PHRASE_SETS).flatMap(({ banter }) => Object.values(banter).flat());
 
     expect(findRepeats(lines)).toEqual([]);
+  });
+
+  it.each(COACH_IDS)('repeat no sentence of four words or more within the %s set', (coachId) => {
+    const { remarks, banter } = PHRASE_SETS[coachId];
+    const sentences = [...Object.values(remarks), ...Object.values(banter)]
+      .flat()
+      .flatMap((phrase) => phrase.split(/[.!?] ?/))
+      .filter((sentence) => sentence.split(' ').length >= 4);
+
+    expect(findRepeats(sentences)).toEqual([]);
   });
 
   it('fit every phrase in a line', () => {
@@ -72,8 +82,10 @@ describe.each(COACH_IDS)('the %s coach', (coachId) => {
 });
 
 describe('banter', () => {
+  const slowMarathon = coachRun(buildMarathon(5));
+
   it('goes quiet in a five-hour marathon rather than repeat', () => {
-    expect(findRepeats(coachRun(buildMarathon(5)).getTexts('banter'))).toEqual([]);
+    expect(findRepeats(slowMarathon.getTexts('banter'))).toEqual([]);
   });
 
   it("uses only the chosen coach's voice and non-race lines in a Quick Run", () => {
@@ -81,6 +93,7 @@ describe('banter', () => {
       coachId: 'strict',
       calloutFrequency: 'high',
       phases: [runUntil(12_000)],
+      sampleIntervalSec: 15,
     });
     const { general, quickRun } = PHRASE_SETS.strict.banter;
 
@@ -88,6 +101,13 @@ describe('banter', () => {
     expect(new Set(run.callouts.map(({ voice }) => voice))).toEqual(
       new Set([COACHES.strict.voice]),
     );
+  });
+
+  it('calls for a last effort only in the last kilometer of a marathon', () => {
+    const { closing } = PHRASE_SETS.strict.banter;
+    const first = slowMarathon.getCallouts('banter').find(({ text }) => closing.includes(text));
+
+    expect(first?.triggerDistM).toBeGreaterThan(MARATHON_M - 1000);
   });
 
   it('differs between runs with different seeds', () => {

@@ -1,5 +1,6 @@
 import { METERS_PER_UNIT } from '../../../lib/units';
 import { findIndexAfter } from '../../course/lookup';
+import { findPaceDrift } from '../paceDrift';
 import { countPhraseUse, getNextBanter, getPhraseCount } from '../phrases/rotation';
 import type { Banter } from '../phrases/types';
 import { getPlanStanding } from '../planStanding';
@@ -24,22 +25,26 @@ export const BANTER_INTERVALS_MS: Record<CoachSettings['calloutFrequency'], numb
 const EARLY_MAX_FRACTION = 0.25;
 const LATE_MIN_FRACTION = 0.7;
 const CLOSING_MIN_FRACTION = 0.95;
+/** Closing lines call for a last effort, which is too early two kilometers from a marathon's end. */
+const CLOSING_MAX_DISTANCE_M = 1000;
 /** Banter waits if a split or a course callout is due within this distance. */
 const CLEARANCE_M = 45;
 const GENERAL_LINES_PER_RACE_LINE = 3;
 /** Quick Runs are frequent and their own pool is small, so it is drawn on sparingly. */
 const LINES_PER_QUICK_RUN_LINE = 4;
 
-function getStagePool(raceFraction: number | null): Pool {
+function getStagePool(situation: Situation): Pool {
+  const raceFraction = getRaceFraction(situation);
   if (raceFraction === null) return 'quickRun';
   if (raceFraction < EARLY_MAX_FRACTION) return 'early';
   if (raceFraction < LATE_MIN_FRACTION) return 'middle';
-  return raceFraction < CLOSING_MIN_FRACTION ? 'late' : 'closing';
+  const isNearFinish = (situation.progress.remainingDistanceM ?? 0) <= CLOSING_MAX_DISTANCE_M;
+  return raceFraction >= CLOSING_MIN_FRACTION && isNearFinish ? 'closing' : 'late';
 }
 
 function listSituationalPools(situation: Situation): Pool[] {
-  const { coach, progress } = situation;
-  const isSlow = coach.paceTrend?.kind === 'pace_slow';
+  const { progress } = situation;
+  const isSlow = findPaceDrift(situation)?.kind === 'pace_slow';
   const raceFraction = getRaceFraction(situation) ?? 0;
   const isAhead = getPlanStanding(situation) === 'ahead' && !isSlow;
   const pools: (Pool | false)[] = [
@@ -55,7 +60,7 @@ function listSituationalPools(situation: Situation): Pool[] {
 function listPools(situation: Situation): Pool[] {
   const { coach, progress } = situation;
   if (isWalkBreak(progress)) return ['recovering'];
-  const stagePool = getStagePool(getRaceFraction(situation));
+  const stagePool = getStagePool(situation);
   const specificPools = [...listSituationalPools(situation), stagePool];
   if (stagePool === 'closing') return [...specificPools, 'late', 'race', 'general'];
 

@@ -1,5 +1,5 @@
 import type { Cue } from '../cues/cue';
-import { findOpenCue } from '../cues/openCues';
+import { findCurrentCue, findOpenCue } from '../cues/openCues';
 import type { Stretch } from '../cues/stretches';
 import type { Candidate, Situation } from '../situation';
 import { spellDistance } from '../speech/quantities';
@@ -23,8 +23,8 @@ function describeStretch(
   return formatSentence(`${condition} for ${spellDistance(remainingM, units)}`);
 }
 
-export function isQuietStretch({ cues, progress }: Situation): boolean {
-  const cue = cues.crowds.findLast(({ distM }) => distM <= progress.courseDistanceM);
+export function isQuietStretch(situation: Situation): boolean {
+  const cue = findCurrentCue(situation.cues.crowds, situation);
   return (cue?.subject.crowdLevel ?? Infinity) < MIN_DENSE_CROWD_LEVEL;
 }
 

@@ -22,6 +22,19 @@ describe('course knowledge', () => {
     ]);
   });
 
+  it('introduces a neighborhood only on the first visit', () => {
+    const area = { kind: 'neighborhood', title: 'Northside', fact: 'It has a mill.' } as const;
+    const pois = [
+      { ...area, distM: 200 },
+      { ...area, distM: 1000 },
+    ];
+
+    expect(coachRun({ course: buildCourse({ pois }) }).getTexts('neighborhood')).toEqual([
+      'This is Northside. It has a mill.',
+      'Back in Northside.',
+    ]);
+  });
+
   it('announces a change in the crowd', () => {
     const course = buildCourse({ pois: [{ kind: 'crowd', distM: 500, crowdLevel: 3 }] });
 
@@ -38,6 +51,15 @@ describe('course knowledge', () => {
     const run = coachRun({ course: buildCourseWithStretch(conditions) });
 
     expect(run.getTexts(kind)).toEqual([expect.stringContaining(fact)]);
+  });
+
+  it('does not announce the opening surface as a change', () => {
+    const course = buildCourse();
+    const points = course.points.map((point, index) =>
+      index === 0 ? point : { ...point, surface: 'Asphalt' },
+    );
+
+    expect(coachRun({ course: { ...course, points } }).getTexts('surface')).toEqual([]);
   });
 
   it('says where past runners slowed', () => {

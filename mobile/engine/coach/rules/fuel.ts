@@ -18,7 +18,7 @@ export function proposeFuel({ course, progress }: Situation): Candidate | null {
   if (!isDue || progress.currentHill) return null;
   return {
     kind: 'fuel',
-    fact: `Fuel check, ${spellRoundedDuration(progress.timerSec)} in.`,
+    fact: `Fuel check at ${spellRoundedDuration(progress.timerSec)}.`,
     remarkKey: 'fuel',
     cooldownMs: FUEL_INTERVAL_MS,
   };

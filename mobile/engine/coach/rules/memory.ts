@@ -1,7 +1,7 @@
 import { convertPace } from '../../../lib/units';
 import { findFact, type Fact } from '../memory/facts';
 import { getRaceFraction, isOnClimb, type Candidate, type Situation } from '../situation';
-import { spellDuration, spellPace, spellRoundedDuration } from '../speech/quantities';
+import { spellDuration, spellMargin, spellPace } from '../speech/quantities';
 
 /** The part of a race, as fractions of its distance, in which each kind of fact is of use. */
 const RACE_WINDOWS: Partial<Record<Fact['type'], [number, number]>> = {
@@ -22,7 +22,7 @@ function compareWithUsualPace(usualSecPerKm: number, situation: Situation): Reco
   const { averagePaceSecPerKm, distanceM } = progress;
   if (course || !averagePaceSecPerKm || distanceM < MIN_PACE_COMPARISON_DISTANCE_M) return null;
   const differenceSec = convertPace(averagePaceSecPerKm - usualSecPerKm, units);
-  const difference = spellRoundedDuration(Math.abs(differenceSec));
+  const difference = spellMargin(differenceSec);
   const comparison =
     Math.abs(differenceSec) < USUAL_PACE_TOLERANCE_SEC
       ? 'right on it'

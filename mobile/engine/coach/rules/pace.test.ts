@@ -20,6 +20,19 @@ describe('pace callouts', () => {
     ]);
   });
 
+  it.each([
+    ['4% with a clean signal', 312, {}],
+    ['10% with a clean signal', 330, {}],
+    ['10% with 3 m of noise', 330, { noiseSigmaM: 3 }],
+    ['6% with 3 m of noise and a reported speed', 318, { noiseSigmaM: 3, reportsSpeed: true }],
+  ])('reminds 60 to 90 s into a drift of %s', (_case, paceSecPerKm, signal) => {
+    const phases = [runUntil(600), runUntil(900, paceSecPerKm)];
+    const [reminder] = coachRun({ ...race, ...signal, phases }).getCallouts('pace_slow');
+
+    expect(getElapsedSec(reminder!) - 180).toBeGreaterThanOrEqual(60);
+    expect(getElapsedSec(reminder!) - 180).toBeLessThanOrEqual(90);
+  });
+
   it('tolerates a drift under 3%', () => {
     expect(coachRun({ ...race, phases: [runUntil(2000, 307)] }).getTexts('pace_slow')).toEqual([]);
   });
@@ -112,6 +125,13 @@ describe('a goal that is out of reach', () => {
 
   it('gets one offer of a new goal', () => {
     expect(ignored.getTexts('goal_offer')).toEqual([expect.stringMatching(/New goal: one hour/)]);
+  });
+
+  it('does not expect a long stop to recur', () => {
+    const phases = [runUntil(2100), { speedMps: 0, durationSec: 240 }, runUntil(2300)];
+    const { goalOffer } = coachRun({ ...race, phases }).state.coach;
+
+    expect(goalOffer?.goalTimeSec).toBeLessThanOrEqual(3000 + 240 + 180);
   });
 
   it('exposes the offer in the state', () => {

@@ -1,12 +1,19 @@
 import { convertPace, MS_PER_MINUTE } from '../../../lib/units';
-import { getSustainedTrend } from '../paceTrend';
-import { getRaceFraction, getSpokenCount, type Candidate, type Situation } from '../situation';
-import { spellPace, spellRoundedDuration } from '../speech/quantities';
+import { findPaceDrift } from '../paceDrift';
+import {
+  getRaceFraction,
+  getSpokenCount,
+  isLateInRace,
+  type Candidate,
+  type Situation,
+} from '../situation';
+import { spellMargin, spellPace } from '../speech/quantities';
 import { joinSentences } from '../speech/sentences';
 import type { CoachState } from '../state';
 
 const FIRST_REMINDER_INTERVAL_MS = 2 * MS_PER_MINUTE;
 const MAX_REMINDER_INTERVAL_MS = 32 * MS_PER_MINUTE;
+const MIN_STEADY_DURATION_MS = MS_PER_MINUTE;
 const FAST_START_MAX_FRACTION = 0.15;
 /** From here on there is nothing left to save energy for. */
 const FINISHING_KICK_MIN_FRACTION = 0.9;
@@ -23,22 +30,23 @@ function getReminderIntervalMs(coach: CoachState, kind: 'pace_slow' | 'pace_fast
 export function describePaceDrift({ progress, units }: Situation, paceSecPerKm: number): string {
   const plannedPaceSecPerKm = progress.plannedPaceSecPerKm ?? paceSecPerKm;
   const driftSec = convertPace(paceSecPerKm - plannedPaceSecPerKm, units);
-  const drift = `${spellRoundedDuration(Math.abs(driftSec))} ${driftSec > 0 ? 'slower' : 'faster'}`;
+  const drift = `${spellMargin(driftSec)} ${driftSec > 0 ? 'slower' : 'faster'}`;
   return `${spellPace(paceSecPerKm, units)}, ${drift} than plan`;
 }
 
 function proposeSlowPace(situation: Situation, paceSecPerKm: number): Candidate | null {
-  const { coach, progress } = situation;
+  const { coach, nowMs, progress } = situation;
   if (progress.distanceM < CROWDED_START_DISTANCE_M) return null;
   const marginSec = progress.secondsAhead ?? 0;
   const hasMargin = marginSec >= COMFORTABLE_MARGIN_SEC;
+  const hasHeardMargin = nowMs - (coach.spokenAtMs.split ?? -Infinity) < MS_PER_MINUTE;
   return {
     kind: 'pace_slow',
     fact: joinSentences(
       describePaceDrift(situation, paceSecPerKm),
-      hasMargin && `Still ${spellRoundedDuration(marginSec)} ahead overall`,
+      hasMargin && !hasHeardMargin && `Still ${spellMargin(marginSec)} ahead overall`,
     ),
-    remarkKey: hasMargin ? undefined : 'paceSlow',
+    remarkKey: hasMargin || isLateInRace(situation) ? undefined : 'paceSlow',
     cooldownMs: getReminderIntervalMs(coach, 'pace_slow'),
   };
 }
@@ -58,25 +66,23 @@ function proposeFastPace(situation: Situation, paceSecPerKm: number): Candidate 
 }
 
 /** Confirms a correction once, after a reminder. */
-function proposeSteadyPace({ coach, units }: Situation, paceSecPerKm: number): Candidate | null {
+function proposeSteadyPace({ coach, nowMs, progress, units }: Situation): Candidate | null {
+  const trend = coach.paceTrend;
+  if (trend?.kind !== 'pace_steady' || !progress.paceSecPerKm) return null;
+  if (nowMs - trend.startedAtMs < MIN_STEADY_DURATION_MS) return null;
   const { pace_slow = 0, pace_fast = 0, pace_steady = 0 } = coach.spokenAtMs;
   if (Math.max(pace_slow, pace_fast) <= pace_steady) return null;
   return {
     kind: 'pace_steady',
-    fact: `Back on pace: ${spellPace(paceSecPerKm, units)}.`,
+    fact: `Back on pace: ${spellPace(progress.paceSecPerKm, units)}.`,
     remarkKey: 'paceRecovered',
   };
 }
 
-const PROPOSERS_BY_TREND = {
-  pace_slow: proposeSlowPace,
-  pace_fast: proposeFastPace,
-  pace_steady: proposeSteadyPace,
-};
-
 export function proposePace(situation: Situation): Candidate | null {
   if (situation.coach.isGoalOutOfReach) return null;
-  const trend = getSustainedTrend(situation);
-  const { paceSecPerKm } = situation.progress;
-  return trend && paceSecPerKm ? PROPOSERS_BY_TREND[trend](situation, paceSecPerKm) : null;
+  const drift = findPaceDrift(situation);
+  if (!drift) return proposeSteadyPace(situation);
+  const propose = drift.kind === 'pace_slow' ? proposeSlowPace : proposeFastPace;
+  return propose(situation, drift.paceSecPerKm);
 }

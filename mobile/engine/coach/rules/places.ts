@@ -1,6 +1,6 @@
 import { MS_PER_MINUTE } from '../../../lib/units';
 import { getDistanceM } from '../../../lib/geo';
-import { findOpenCue } from '../cues/openCues';
+import { findCurrentCue, findOpenCue } from '../cues/openCues';
 import { markPlaceAnnounced } from '../nearby';
 import { getSpokenCount, type Candidate, type Situation } from '../situation';
 import { joinSentences } from '../speech/sentences';
@@ -29,14 +29,21 @@ function composePlace(
 export function proposeNeighborhood(situation: Situation): Candidate | null {
   const cue = findOpenCue(situation.cues.neighborhoods, 'neighborhood', situation);
   if (!cue) return null;
-  const candidate = composePlace('neighborhood', 'This is', cue.subject, situation.coach);
+  const isReturn = situation.cues.neighborhoods.some(
+    ({ distM, subject }) => distM < cue.distM && subject.title === cue.subject.title,
+  );
+  const candidate = isReturn
+    ? { kind: 'neighborhood' as const, fact: `Back in ${cue.subject.title}.` }
+    : composePlace('neighborhood', 'This is', cue.subject, situation.coach);
   return { ...candidate, announcedDistM: cue.distM };
 }
 
 export function proposeLandmark(situation: Situation): Candidate | null {
   const cue = findOpenCue(situation.cues.landmarks, 'landmark', situation);
   if (!cue) return null;
-  const candidate = composePlace('landmark', 'Coming up,', cue.subject, situation.coach);
+  const area = findCurrentCue(situation.cues.neighborhoods, situation)?.subject;
+  const introduction = area?.title === cue.subject.title ? 'More about' : 'Coming up,';
+  const candidate = composePlace('landmark', introduction, cue.subject, situation.coach);
   return { ...candidate, announcedDistM: cue.distM };
 }
 

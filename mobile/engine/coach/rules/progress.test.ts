@@ -67,8 +67,8 @@ describe('fuel reminders', () => {
     });
 
     expect(run.getTexts('fuel')).toEqual([
-      expect.stringContaining('thirty-five minutes in'),
-      expect.stringMatching(/one hour (ten|eleven) in/),
+      expect.stringContaining('at thirty-five minutes'),
+      expect.stringMatching(/at one hour (ten|eleven)/),
     ]);
   });
 

@@ -1,3 +1,4 @@
+import { METERS_PER_UNIT } from '../../../lib/units';
 import type { CompletedSplit } from '../../tracking';
 import { classifyPace } from '../paceTrend';
 import type { RemarkKey } from '../phrases/types';
@@ -22,7 +23,10 @@ function selectPlanRemark(split: CompletedSplit, situation: Situation): RemarkKe
 
 /** Every second split has a remark, and every second remark is about the plan. */
 function selectRemark(split: CompletedSplit, situation: Situation): RemarkKey | undefined {
-  if (split.index % SPLITS_PER_REMARK === 0) return undefined;
+  const { progress, units } = situation;
+  // Remarks look ahead to the next split.
+  const isLast = (progress.remainingDistanceM ?? Infinity) < METERS_PER_UNIT[units];
+  if (isLast || split.index % SPLITS_PER_REMARK === 0) return undefined;
   const isAboutPlan = Math.floor(split.index / SPLITS_PER_REMARK) % 2 === 1;
   return (isAboutPlan && selectPlanRemark(split, situation)) || 'split';
 }

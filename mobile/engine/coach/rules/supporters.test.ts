@@ -29,7 +29,9 @@ describe('messages', () => {
   });
 
   it('speaks queued messages in order, 45 s apart', () => {
-    const callouts = coachRun({ events: buildBacklog(3) }).getCallouts('message');
+    const callouts = coachRun({ sampleIntervalSec: 1, events: buildBacklog(3) }).getCallouts(
+      'message',
+    );
 
     expect(callouts.map(({ messageId }) => messageId)).toEqual(['Go 0', 'Go 1', 'Go 2']);
     expect(getGapsSec(callouts)).toEqual([45, 45]);
@@ -113,7 +115,9 @@ describe('reactions', () => {
   });
 
   it('speaks a lone emoji within 10 s, with its sender', () => {
-    const [callout] = coachRun({ events: [buildReaction(40)] }).getCallouts('reaction');
+    const [callout] = coachRun({ sampleIntervalSec: 1, events: [buildReaction(40)] }).getCallouts(
+      'reaction',
+    );
 
     expect(callout?.text).toMatch(/^A cheer from Mom\./);
     expect(getElapsedSec(callout!)).toBeLessThanOrEqual(50);

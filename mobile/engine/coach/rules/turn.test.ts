@@ -49,6 +49,18 @@ describe('turn callouts', () => {
     expect(getTurnTexts([{ ...left, distM: 600, angleDeg: 25 }])).toEqual([]);
   });
 
+  it('describes the last turn in full with the one just before it', () => {
+    const turns = [
+      { ...right, distM: 900 },
+      { ...left, distM: 1090, street: 'Main Street' },
+    ];
+
+    expect(getTurnTexts(turns, 2000)).toEqual([
+      expect.stringContaining('Then the last turn, a left onto Main Street.'),
+      expect.stringContaining('Left turn onto Main Street in one hundred meters. Last turn.'),
+    ]);
+  });
+
   it('marks the last turn before the finish', () => {
     expect(getTurnTexts([{ ...left, distM: 1400 }], 2000)[0]).toContain('Last turn.');
   });

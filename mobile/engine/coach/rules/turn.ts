@@ -15,10 +15,14 @@ const LAST_TURN_MAX_REMAINING_M = 1500;
 /** A city course has dozens of turns, and most need only the direction. */
 const TURNS_PER_REMARK = 5;
 
-function describeFirstTurn({ direction, street, title }: Poi, distance: string): string {
-  if (!direction) return `${title} in ${distance}`;
-  if (direction === 'u-turn') return `U-turn in ${distance}`;
-  return `${direction} turn ${street ? `onto ${street} ` : ''}in ${distance}`;
+function describeStreet({ street }: Poi): string {
+  return street ? ` onto ${street}` : '';
+}
+
+function describeFirstTurn(turn: Poi, distance: string): string {
+  if (!turn.direction) return `${turn.title} in ${distance}`;
+  if (turn.direction === 'u-turn') return `U-turn in ${distance}`;
+  return `${turn.direction} turn${describeStreet(turn)} in ${distance}`;
 }
 
 function describeFollowingTurns(turns: readonly Poi[]): string {
@@ -27,24 +31,39 @@ function describeFollowingTurns(turns: readonly Poi[]): string {
     : turns.map(({ direction = 'another' }) => `, then ${direction}`).join('');
 }
 
+function isLastTurn(distM: number, { course, cues }: Situation): boolean {
+  const remainingM = (course?.distanceM ?? Infinity) - distM;
+  return distM === cues.turns.at(-1)?.distM && remainingM < LAST_TURN_MAX_REMAINING_M;
+}
+
+/**
+ * The last turn is described in full, because its own line is lost if the position leaves the route
+ * between the two corners, as it often does among the tall buildings around a finish.
+ */
+function previewNextTurn(afterDistM: number, situation: Situation): string | null {
+  const { turns } = situation.cues;
+  const next = turns[findIndexAfter(turns, afterDistM)]?.subject;
+  if (!next?.direction || next.distM - afterDistM > MAX_PREVIEW_GAP_M) return null;
+  return isLastTurn(next.distM, situation)
+    ? `Then the last turn, a ${next.direction}${describeStreet(next)}`
+    : `A ${next.direction} follows`;
+}
+
 export function proposeTurn(situation: Situation): Candidate | null {
-  const { coach, course, cues, progress, units } = situation;
+  const { coach, cues, progress, units } = situation;
   const cue = progress.isOnRoute && findOpenCue(cues.turns, 'turn', situation);
-  if (!cue || !course) return null;
+  if (!cue) return null;
 
   const { subjects, endDistM } = collectCluster(cues.turns, cue, MAX_MERGED_GAP_M);
   const distance = spellDistance(cue.distM - progress.courseDistanceM, units);
-  const next = cues.turns[findIndexAfter(cues.turns, endDistM)];
-  const previewedDirection =
-    next && next.distM - endDistM <= MAX_PREVIEW_GAP_M && next.subject.direction;
-  const isLast = !next && course.distanceM - endDistM < LAST_TURN_MAX_REMAINING_M;
+  const isLast = isLastTurn(endDistM, situation);
   const routineRemarkKey: RemarkKey | undefined =
     getSpokenCount(coach, 'turn') % TURNS_PER_REMARK === 0 ? 'turn' : undefined;
   return {
     kind: 'turn',
     fact: joinSentences(
       describeFirstTurn(cue.subject, distance) + describeFollowingTurns(subjects.slice(1)),
-      previewedDirection && `A ${previewedDirection} follows`,
+      previewNextTurn(endDistM, situation),
       isLast && (subjects.length > 1 ? 'Last turns' : 'Last turn'),
     ),
     remarkKey: isLast ? 'lastTurn' : routineRemarkKey,

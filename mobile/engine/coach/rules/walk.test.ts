@@ -18,6 +18,10 @@ describe('walk remarks', () => {
   it.each([
     ['at an aid station', { course: buildCourse({ pois: [{ kind: 'water', distM: 1220 }] }) }],
     [
+      '300 m from a station that is only expected',
+      { course: buildCourse({ aidStatus: 'expected', pois: [{ kind: 'water', distM: 980 }] }) },
+    ],
+    [
       'on a climb',
       { course: buildCourse({ hills: [{ startDistM: 1100, endDistM: 1500, avgGradePct: 5 }] }) },
     ],

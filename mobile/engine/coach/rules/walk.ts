@@ -2,20 +2,23 @@ import { MS_PER_SEC, MS_PER_MINUTE } from '../../../lib/units';
 import { findFact } from '../memory/facts';
 import { hasUnusedRemark } from '../phrases/rotation';
 import { isOnClimb, isWalkBreak, type Candidate, type Situation } from '../situation';
+import { isAidExpected } from './aid';
 
 const MIN_WALK_DURATION_SEC = 25;
 const MIN_RUNNING_TIME_SEC = 300;
 const WALK_REMARK_INTERVAL_MS = 8 * MS_PER_MINUTE;
 const AID_ZONE_RADIUS_M = 200;
+/** A station whose position comes from old data may really stand this far away. */
+const EXPECTED_AID_ZONE_RADIUS_M = 400;
 
-function isWalkExpected({ coach, cues, progress }: Situation): boolean {
+function isWalkExpected({ coach, course, cues, progress }: Situation): boolean {
+  const aidRadiusM =
+    course && isAidExpected(course) ? EXPECTED_AID_ZONE_RADIUS_M : AID_ZONE_RADIUS_M;
   return (
     progress.hasWalkRunPattern ||
     Boolean(findFact(coach.rememberedFacts, 'run_walk')?.intervals) ||
     isOnClimb(progress) ||
-    cues.aidStations.some(
-      ({ distM }) => Math.abs(distM - progress.courseDistanceM) < AID_ZONE_RADIUS_M,
-    )
+    cues.aidStations.some(({ distM }) => Math.abs(distM - progress.courseDistanceM) < aidRadiusM)
   );
 }
 

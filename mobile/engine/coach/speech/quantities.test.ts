@@ -1,5 +1,11 @@
 import { spellNumerals } from './numbers';
-import { spellDistance, spellDuration, spellPace, spellRoundedDuration } from './quantities';
+import {
+  spellDistance,
+  spellDuration,
+  spellMargin,
+  spellPace,
+  spellRoundedDuration,
+} from './quantities';
 
 describe('spellDistance', () => {
   it.each([
@@ -45,6 +51,17 @@ describe('durations', () => {
     [13_750, 'three hours forty-nine'],
   ])('rounds %d s to "%s"', (durationSec, expected) => {
     expect(spellRoundedDuration(durationSec)).toBe(expected);
+  });
+});
+
+describe('spellMargin', () => {
+  it.each([
+    [-45, 'forty-five seconds'],
+    [118, 'two minutes'],
+    [161, 'two minutes forty'],
+    [700, 'twelve minutes'],
+  ])('spells %d s as "%s"', (marginSec, expected) => {
+    expect(spellMargin(marginSec)).toBe(expected);
   });
 });
 

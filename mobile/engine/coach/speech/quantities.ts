@@ -18,6 +18,9 @@ const MILE_FRACTIONS = [
   { miles: 0.5, words: 'half a mile' },
   { miles: 0.75, words: 'three quarters of a mile' },
 ];
+const MAX_SPELLED_SECONDS = 100;
+const MAX_PRECISE_MARGIN_SEC = 300;
+const MARGIN_STEP_SEC = 10;
 
 /** Rounds meters or yards to the precision that GPS supports and a listener can use. */
 function roundShortDistance(length: number): number {
@@ -68,12 +71,22 @@ export function spellDuration(durationSec: number): string {
 
 /** Seconds below 100, otherwise whole minutes: "eight minutes", "three hours forty-nine". */
 export function spellRoundedDuration(durationSec: number): string {
-  if (durationSec < 100) return spellCount(Math.round(durationSec), 'second');
+  if (durationSec < MAX_SPELLED_SECONDS) return spellCount(Math.round(durationSec), 'second');
   const totalMinutes = Math.round(durationSec / 60);
   const minutes = totalMinutes % 60;
   return totalMinutes > 60 && minutes >= 10
     ? `${spellCount(Math.floor(totalMinutes / 60), 'hour')} ${spellInteger(minutes)}`
     : spellDuration(totalMinutes * 60);
+}
+
+/** A difference from the plan: "ninety seconds", "two minutes forty", "twelve minutes". */
+export function spellMargin(marginSec: number): string {
+  const absoluteSec = Math.abs(marginSec);
+  if (absoluteSec < MAX_SPELLED_SECONDS || absoluteSec > MAX_PRECISE_MARGIN_SEC) {
+    return spellRoundedDuration(absoluteSec);
+  }
+  const roundedSec = Math.round(absoluteSec / MARGIN_STEP_SEC) * MARGIN_STEP_SEC;
+  return spellDuration(roundedSec).replace(' seconds', '');
 }
 
 /** A split or pace as runners say it: "five thirty", "five oh eight", "six minutes". */
