@@ -1,34 +1,45 @@
-import { buildRouteCourse, getGeodataPath, listRoutes } from '../../dev/data/geodata';
-import { readTrace } from '../../dev/data/readTrace';
-import { replayRun } from '../../dev/replay/replayRun';
-import { createRun } from '../../engine';
-import { COACH_IDS, type CoachId } from '../../engine/coach/roster';
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
 
-const course = buildRouteCourse(
-  listRoutes().find(({ raceSlug }) => raceSlug === 'boston-marathon')!,
-);
-const rows = readTrace(getGeodataPath('traces', 'boston-marathon-2016.csv'));
+import { getGeodataPath } from '../../dev/data/geodata';
+import type { Report } from '../../dev/replay/report';
+import { runReplay } from '../../dev/replay/runReplay';
+import { COACH_IDS } from '../../engine/coach/roster';
+import { fitsInLine } from '../../engine/coach/speech/sentences';
+import { MARATHON_M } from '../../lib/units';
 
-function replayBoston(coachId: CoachId) {
-  const state = createRun({
-    mode: 'race',
-    goalTimeSec: 13_500,
-    pacingStrategy: 'even',
-    runWalk: null,
-    settings: { coachId, units: 'mi', calloutFrequency: 'high' },
-    race: null,
-    memory: [],
-    seed: 1,
+function runScript(...args: string[]) {
+  return execFileSync('npm', ['run', '-s', ...args], {
+    cwd: resolve(__dirname, '../../..'),
+    encoding: 'utf8',
+    maxBuffer: Infinity,
   });
-  const events = [{ type: 'start' as const, timestampMs: rows[0]!.timestampMs }];
-  return replayRun({ state, course, rows, events }).callouts;
 }
 
-describe('the Boston Marathon recording', () => {
-  const callouts = replayBoston('strict');
+const directory = mkdtempSync(join(tmpdir(), 'milecall-replay-'));
+afterAll(() => rmSync(directory, { recursive: true }));
+
+const coursePath = join(directory, 'course.json');
+const routePath = getGeodataPath('routes', 'boston-marathon.gpx');
+const tracePath = getGeodataPath('traces', 'boston-marathon-2016.csv');
+const replayArgs = ['--trace', tracePath, '--course', coursePath, '--json'];
+
+describe('the Boston Marathon recording, replayed on the output of course:build', () => {
+  let report: Report;
+
+  beforeAll(() => {
+    writeFileSync(coursePath, runScript('course:build', '--prefix', 'server', '--', routePath));
+    report = JSON.parse(runScript('replay', '--', ...replayArgs));
+  });
+
+  it('measures within 0.2% of a marathon', () => {
+    expect(Math.abs(report.distanceM / MARATHON_M - 1)).toBeLessThan(0.002);
+  });
 
   it('announces the four Newton hills', () => {
-    const hills = callouts.filter(
+    const hills = report.callouts.filter(
       ({ kind, triggerDistM }) => kind === 'hill' && triggerDistM > 24_000 && triggerDistM < 34_000,
     );
 
@@ -36,22 +47,22 @@ describe('the Boston Marathon recording', () => {
   });
 
   it('announces the last right and left', () => {
-    const turns = callouts.filter(
+    const turns = report.callouts.filter(
       ({ kind, triggerDistM }) => kind === 'turn' && triggerDistM > 40_500,
     );
 
-    expect(turns.map(({ text }) => text).join(' ')).toMatch(/right.*left/i);
+    expect(turns.map(({ text }) => text).join(' ')).toMatch(/Right turn.*the last turn, a left/);
   });
 
   it('is coached to the finish', () => {
-    expect(callouts.at(-1)?.kind).toBe('finish');
+    expect(report.state).toBe('finished');
+    expect(report.callouts.at(-1)?.kind).toBe('finish');
   });
 
   it.each(COACH_IDS)('has only short lines without digits from the %s coach', (coachId) => {
-    const faulty = replayBoston(coachId).filter(
-      ({ text, estimatedDurationMs }) => estimatedDurationMs >= 8000 || /\d/.test(text),
-    );
+    const options = `--coach ${coachId} --goal-sec 13500 --units mi --frequency high`.split(' ');
+    const { callouts }: Report = JSON.parse(runReplay([...replayArgs, ...options]));
 
-    expect(faulty).toEqual([]);
+    expect(callouts.filter(({ text }) => !fitsInLine(text) || /\d/.test(text))).toEqual([]);
   });
 });
