@@ -42,8 +42,10 @@ export function useRuns(): RunListResult {
   async function fetchNextPage(): Promise<void> {
     const state = resourceCache.queryClient.getQueryState(runListQuery.queryKey);
     const isRefetching = state?.fetchStatus === 'fetching' && !query.isFetchingNextPage;
-    // React Query drops a page request that it receives during a refetch.
-    const { hasNextPage } = isRefetching ? await query.refetch({ cancelRefetch: false }) : query;
+    // During a refetch, a page request only waits for that refetch, so it is made again.
+    const { hasNextPage } = isRefetching
+      ? await query.fetchNextPage({ cancelRefetch: false })
+      : query;
     if (hasNextPage) await query.fetchNextPage({ cancelRefetch: false });
   }
 
