@@ -85,11 +85,11 @@ export function formatHoursMinutes(durationSec: number): string {
   return `${Math.floor(roundedSec / SEC_PER_HOUR)}:${padTwoDigits(minutes)}`;
 }
 
-/** "8:35", or "–:––" when there is no pace. */
+/** "8:35", or "–" when there is no pace. */
 export function formatPaceValue(paceSecPerKm: number | null, units: Units): string {
   const paceSecPerUnit = convertPace(paceSecPerKm ?? 0, units);
   const isKnown = paceSecPerUnit > 0 && paceSecPerUnit <= MAX_PACE_SEC_PER_UNIT;
-  return isKnown ? formatDuration(paceSecPerUnit) : '–:––';
+  return isKnown ? formatDuration(paceSecPerUnit) : UNKNOWN_VALUE;
 }
 
 /** "8:35 /mi". */

@@ -48,7 +48,7 @@ export function CoachMemoryScreen({ navigation }: RootScreenProps<'CoachMemory'>
         title="Coach memory"
         subtitle={`What all six coaches know about you. They keep the ${MAX_FACT_COUNT} most recent facts.`}
       />
-      <OfflineBanner />
+      {memory && <OfflineBanner />}
       {isPending && <SkeletonRows rowCount={5} />}
       {isError && <ErrorState title="Couldn’t load coach memory" onRetry={refetch} />}
       {memory?.length === 0 && (

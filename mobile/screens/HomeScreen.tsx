@@ -50,7 +50,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
           <CoachChip coachId={coachId} onPress={() => navigation.navigate('CoachPicker')} />
         }
       />
-      <OfflineBanner message="You're offline. You can still run with your coach." />
+      <OfflineBanner message="You're offline. Your coach still works." />
       {profileRaces.isPending && <Skeleton height={RACE_CARD_HEIGHT} radius={radii.card} />}
       {profileRaces.isError && (
         <Banner

@@ -38,7 +38,7 @@ export function LiveScreen({ navigation }: TabScreenProps<'Live'>): ReactElement
   return (
     <Screen onRefresh={refetch}>
       <ScreenTitle title="Live" subtitle="Follow a runner and cheer in their ear." />
-      <OfflineBanner message="You’re offline. Showing the last known positions." />
+      {data && <OfflineBanner message="You’re offline. Positions may be old." />}
       <CodeForm onFollowed={openRunner} />
       {(isPending || follows.length > 0) && <SectionHeader title="Following" />}
       {isPending && <SkeletonRows rowCount={3} />}

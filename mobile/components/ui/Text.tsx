@@ -44,5 +44,6 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  tabular: { fontVariant: ['tabular-nums'] },
+  // Tabular figures fill their cells, so tight tracking would make them touch.
+  tabular: { fontVariant: ['tabular-nums'], letterSpacing: 0 },
 });
