@@ -1,4 +1,4 @@
-import type { Request } from '@playwright/test';
+import { expect, type Request } from '@playwright/test';
 
 import type { DeviceConditions } from '../../dev/fakes/device';
 import type { SimulatorControls } from '../../dev/simulator/controls';
@@ -23,6 +23,14 @@ export function pressButtons(...names: Name[]): Step {
 
 export function fillField(name: Name, text: string): Step {
   return (phone) => phone.fillField(name, text);
+}
+
+/** Waits for the sheet to focus its field; an earlier focus would scroll the opening sheet. */
+export function fillSheetField(name: Name, text: string): Step {
+  return async (phone) => {
+    await expect(phone.getByRole('textbox', name)).toBeFocused();
+    await phone.fillField(name, text);
+  };
 }
 
 export function openTab(name: TabName): Step {

@@ -2,7 +2,7 @@ import { DEMO_10K } from '../../support/demoRaces';
 import { openRaceSetup, runToFinishLine, setGoal, startRace } from '../../support/steps';
 import {
   failRequests,
-  fillField,
+  fillSheetField,
   openTab,
   pressButtons,
   runSteps,
@@ -23,8 +23,8 @@ const RACE_SEGMENTS = [
 ];
 
 const completeRace: Step = async (phone) => {
-  await openRaceSetup(phone);
-  await setGoal(phone, '50:00');
+  await phone.pressButton(new RegExp(DEMO_10K.name));
+  await phone.pressButton('Set up race');
   await startRace(phone);
   for (const { endDistM, ...controls } of RACE_SEGMENTS) {
     await phone.setControls(controls);
@@ -37,16 +37,19 @@ export const HISTORY_SCENARIOS: Scenario[] = [
   {
     name: 'account with runs',
     steps: {
-      'summary-10k': runSteps(
+      home: runSteps(
         (_phone, { account }) => uploadTrainingRuns(account),
         (phone) => phone.launchApp(),
-        completeRace,
+        (phone) => openRaceSetup(phone),
+        (phone) => setGoal(phone, '50:00'),
+        pressButtons('Back', 'Back'),
+        openTab('Home'),
       ),
+      'summary-10k': completeRace,
       history: pressButtons('Save run'),
       badges: pressButtons('Badges'),
       'badges-sheet': pressButtons(/^First race/),
-      home: runSteps(pressButtons('Close', 'Back'), openTab('Home')),
-      you: openTab('You'),
+      you: runSteps(pressButtons('Close', 'Back'), openTab('You')),
       'coach-memory': pressButtons(/^Coach memory/),
       'coach-memory-reset-sheet': pressButtons('Reset memory'),
       'summary-menu-sheet': runSteps(
@@ -56,7 +59,7 @@ export const HISTORY_SCENARIOS: Scenario[] = [
       ),
       'summary-rename-sheet': runSteps(
         pressButtons('Rename'),
-        fillField('Run name', LONG_RACE_NAME),
+        fillSheetField('Run name', LONG_RACE_NAME),
       ),
       'summary-long-name': pressButtons('Save name'),
       'summary-delete-sheet': pressButtons('Run options', 'Delete'),

@@ -37,18 +37,20 @@ export const LIVE_SCENARIOS: Scenario[] = [
     otherAccountFields: { displayName: 'Test Runner' },
     steps: {
       'spectator-not-started': followSharedRace,
-      'spectator-pin-sheet': runSteps(
-        pressButtons(/^Pin a message/),
-        fillField('Message to pin', 'You trained for this!'),
-      ),
       'spectator-spot-sheet': runSteps(
-        pressButtons(/^Pin to/),
         actAsRunner(startRace, advanceToDistance(4200)),
         waitForText(/^2\.6\d$/),
         pressButtons(/^Pick your spot/),
       ),
       spectator: pressButtons('Save my spot'),
-      'spectator-long-message': fillField('Message', LONG_MESSAGE),
+      'spectator-pin-sheet': runSteps(
+        pressButtons(/^Pin a message/),
+        fillField('Message to pin', 'You trained for this!'),
+      ),
+      'spectator-long-message': runSteps(
+        pressButtons(/^Pin to/),
+        fillField('Message', LONG_MESSAGE),
+      ),
       'spectator-sent-messages': runSteps(pressButtons('Send message'), scrollToText('Splits')),
       'spectator-menu-sheet': pressButtons('More options'),
       live: pressButtons('Close', 'Back'),

@@ -55,6 +55,7 @@ export const RACE_SCENARIOS: Scenario[] = [
         fillField('Water (miles)', 'every 2 miles'),
         fillField('Toilets (miles)', '4, 31'),
         pressButtons('Confirm stations'),
+        scrollToText('At every water stop'),
       ),
       'aid-stations-discard-sheet': pressButtons('Back'),
       'race-setup-long-name': pressButtons(

@@ -11,7 +11,7 @@ import {
 import {
   advanceSeconds,
   advanceToDistance,
-  fillField,
+  fillSheetField,
   openTab,
   pressButtons,
   runCrowdActions,
@@ -30,11 +30,11 @@ export const RUN_SCENARIOS: Scenario[] = [
       'race-setup-empty': (phone) => openRaceSetup(phone, DEMO_MARATHON.name),
       'race-setup-goal-sheet': runSteps(
         pressButtons('Set a goal'),
-        fillField('Finish time', '3:45'),
+        fillSheetField('Finish time', '3:45'),
       ),
       'race-setup-bib-sheet': runSteps(
         pressButtons('Set goal', 'Add bib'),
-        fillField('Bib number', '18204'),
+        fillSheetField('Bib number', '18204'),
       ),
       'race-setup-run-walk-sheet': pressButtons('Save bib', 'Run/walk'),
       'race-setup-squad-sheet': runSteps(pressButtons('Close'), (phone) =>
@@ -88,7 +88,7 @@ export const RUN_SCENARIOS: Scenario[] = [
         (phone) => openRaceSetup(phone),
         (phone) => setGoal(phone, '44:00'),
         startRace,
-        advanceToDistance(1200),
+        advanceToDistance(1550),
       ),
       'active-run-paused': pressButtons('Pause'),
       'active-run-signal-lost': runSteps(
