@@ -1,7 +1,6 @@
 export type { Callout, CalloutKind } from './coach/callout';
-export type { CoachEvent, Question } from './coach/events';
-export type { CoachSettings, SupporterMessage, SupporterSpot } from './coach/state';
-export { reduceRun, type RunEvent, type RunResult } from './reduceRun';
+export type { CoachSettings, SupporterMessage } from './coach/state';
+export { reduceRun, type RunEvent } from './reduceRun';
 export { reviewRun } from './reviewRun';
 export {
   createEngineContext,

@@ -16,7 +16,7 @@ import {
 
 export type RunEvent = TrackingEvent | CoachEvent;
 
-export interface RunResult {
+interface RunResult {
   state: RunState;
   callouts: Callout[];
   transitions: TrackingTransition[];

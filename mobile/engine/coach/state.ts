@@ -112,7 +112,6 @@ export type CoachSettings = z.infer<typeof coachSettingsSchema>;
 export type CoachState = z.infer<typeof coachStateSchema>;
 export type MarginReading = z.infer<typeof marginReadingSchema>;
 export type NearbyPlaces = z.infer<typeof nearbyPlacesSchema>;
-export type Notice = z.infer<typeof noticeSchema>;
 export type PaceTrend = z.infer<typeof paceTrendSchema>;
 export type SupporterMessage = z.infer<typeof supporterMessageSchema>;
 export type Supporters = z.infer<typeof supportersSchema>;
