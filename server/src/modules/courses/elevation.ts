@@ -42,7 +42,7 @@ export function getElevationAt(samples: readonly ElevationSample[], distM: numbe
   return interpolateAt(samples, distM, ({ eleM }) => eleM);
 }
 
-function resample(samples: readonly ElevationSample[], stepM: number): ElevationSample[] {
+function resampleElevation(samples: readonly ElevationSample[], stepM: number): ElevationSample[] {
   return listDistances(getClamped(samples, Infinity).distM, stepM).map((distM) => ({
     distM,
     eleM: getElevationAt(samples, distM),
@@ -66,20 +66,20 @@ export function sumElevationGain(samples: readonly ElevationSample[]): number {
 
 export function isSteeperThanRoad(samples: readonly ElevationSample[]): boolean {
   const rises = listDifferences(
-    resample(samples, SUSTAINED_GRADE_LENGTH_M).map(({ eleM }) => eleM),
+    resampleElevation(samples, SUSTAINED_GRADE_LENGTH_M).map(({ eleM }) => eleM),
   );
   const maxRiseM = MAX_SUSTAINED_ROAD_GRADE * SUSTAINED_GRADE_LENGTH_M;
   const steepCount = rises.filter((riseM) => Math.abs(riseM) > maxRiseM).length;
   return steepCount > rises.length * MAX_STEEP_FRACTION;
 }
 
-function drawDeck(span: readonly number[]): number[] {
+function interpolateDeck(span: readonly number[]): number[] {
   const riseM = sumValues(listDifferences(span)) / (span.length - 1);
   return span.map((_, index) => getClamped(span, 0) + riseM * index);
 }
 
 function isBridgeSpan(span: readonly number[]): boolean {
-  const deck = drawDeck(span);
+  const deck = interpolateDeck(span);
   if (span.some((eleM, index) => eleM > getClamped(deck, index) + GAIN_HYSTERESIS_M)) return false;
   if (span.length * FILTER_STEP_M <= MAX_RAVINE_SPAN_M) return true;
   const middleHalf = span.slice(Math.floor(span.length / 4), -Math.floor(span.length / 4));
@@ -97,7 +97,7 @@ function levelBridges(elevations: readonly number[]): number[] {
       .filter((end) => end > start && (end - start) * FILTER_STEP_M <= MAX_WATER_SPAN_M)
       .map((end) => elevations.slice(start, end + 1))
       .findLast(isBridgeSpan);
-    if (span) levelled.splice(start, span.length, ...drawDeck(span));
+    if (span) levelled.splice(start, span.length, ...interpolateDeck(span));
   });
   return levelled;
 }
@@ -124,17 +124,20 @@ function removeDrift(elevations: number[], startToFinishM: number): number[] {
   return elevations.map((eleM, index) => eleM - driftPerStepM * index);
 }
 
-function smooth(elevations: readonly number[], radiusM: number): number[] {
+function smoothElevations(elevations: readonly number[], radiusM: number): number[] {
   const radius = Math.round(radiusM / FILTER_STEP_M);
   return applyMeanFilter(applyMedianFilter(elevations, radius), radius);
 }
 
 /** Noise is the gain that the narrowest filter removes. The filter widens in proportion to it. */
 function removeNoise(elevations: readonly number[]): number[] {
-  const noiseM = sumGain(elevations) - sumGain(smooth(elevations, FILTER_RADIUS_M));
+  const noiseM = sumGain(elevations) - sumGain(smoothElevations(elevations, FILTER_RADIUS_M));
   const distanceKm = (elevations.length * FILTER_STEP_M) / 1000;
   const radiusM = (noiseM / distanceKm - CLEAN_NOISE_M_PER_KM) * FILTER_RADIUS_M;
-  return smooth(elevations, Math.min(MAX_FILTER_RADIUS_M, Math.max(FILTER_RADIUS_M, radiusM)));
+  return smoothElevations(
+    elevations,
+    Math.min(MAX_FILTER_RADIUS_M, Math.max(FILTER_RADIUS_M, radiusM)),
+  );
 }
 
 /** Turns a file's raw samples, which span the whole course, into an evenly spaced profile. */
@@ -143,15 +146,20 @@ export function buildElevationProfile(
   startToFinishM: number,
 ): ElevationProfile {
   if (rawSamples.length === 0) return { elevation: [], noise: [] };
-  const samples = resample(rawSamples, FILTER_STEP_M);
+  const samples = resampleElevation(rawSamples, FILTER_STEP_M);
   const createSamples = (values: number[]): ElevationSample[] =>
     samples.map(({ distM }, index) => ({ distM, eleM: getClamped(values, index) }));
   const raw = samples.map((sample) => sample.eleM);
   // On a mountain trail, steep banks and short sharp climbs are the course itself.
   const isTrail = isSteeperThanRoad(samples);
   const levelled = isTrail ? raw : levelBridges(raw);
-  const filtered = isTrail ? smooth(raw, FILTER_RADIUS_M) : removeNoise(removeEndJumps(levelled));
-  const profile = resample(createSamples(removeDrift(filtered, startToFinishM)), PROFILE_STEP_M);
+  const filtered = isTrail
+    ? smoothElevations(raw, FILTER_RADIUS_M)
+    : removeNoise(removeEndJumps(levelled));
+  const profile = resampleElevation(
+    createSamples(removeDrift(filtered, startToFinishM)),
+    PROFILE_STEP_M,
+  );
   return {
     elevation: profile.map(({ distM, eleM }) => ({ distM, eleM: roundTo(eleM, 1) })),
     noise: createSamples(levelled.map((eleM, index) => eleM - getClamped(filtered, index))),

@@ -7,7 +7,7 @@ const FLAT_GRADE = 0.015;
 /** A long climb is gentler than a hill, and counts because of its height. */
 const LONG_CLIMB_GRADE = 0.01;
 const MIN_LONG_CLIMB_GAIN_M = 40;
-/** A climb ends once the road falls this far below a line drawn from its crest at minGrade. */
+/** A climb ends once the road falls this far below a line that rises from its crest at minGrade. */
 const MAX_INTERRUPTION_M = 5;
 const MIN_GAIN_M = 10;
 const MIN_GRADE_PCT = 2;

@@ -21,7 +21,7 @@ export type ImportResult = ImportedRoute | { question: ImportQuestion };
 
 export type RouteImporter = typeof importRoute;
 
-function askLine(candidates: CandidateLine[]): ImportQuestion {
+function createLineQuestion(candidates: CandidateLine[]): ImportQuestion {
   const lines = candidates.map(({ id, name, lengthM }) => ({
     id,
     name: name || `Line ${id}`,
@@ -31,7 +31,7 @@ function askLine(candidates: CandidateLine[]): ImportQuestion {
 }
 
 /** Every format specifies meters, so there is a question only when meters look implausible. */
-function askElevationUnit(samples: ElevationSample[]): ImportQuestion | undefined {
+function findElevationUnitQuestion(samples: ElevationSample[]): ImportQuestion | undefined {
   if (samples.length === 0) return undefined;
   const minElevation = Math.round(samples.reduce((min, { eleM }) => Math.min(min, eleM), Infinity));
   const maxElevation = Math.round(
@@ -49,10 +49,10 @@ export async function importRoute(
   const { lines, waypoints } = await readRouteContent(bytes);
   const candidates = listCandidateLines(lines, distanceM);
   const selected = candidates.find(({ id }) => candidates.length === 1 || id === lineId);
-  if (!selected) return { question: askLine(candidates) };
+  if (!selected) return { question: createLineQuestion(candidates) };
 
   const line = scaleLine(selected.positions, resolveRaceDistanceM(selected.lengthM, distanceM));
-  const question = elevationUnit ? undefined : askElevationUnit(line.rawElevation);
+  const question = elevationUnit ? undefined : findElevationUnitQuestion(line.rawElevation);
   if (question) return { question };
 
   const unitM = elevationUnit === 'ft' ? METERS_PER_FOOT : 1;

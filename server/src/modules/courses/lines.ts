@@ -34,7 +34,7 @@ export interface CandidateLine extends Line {
   lengthM: number;
 }
 
-function assertOnEarth({ lat, lon }: LatLon): void {
+function assertValidCoordinates({ lat, lon }: LatLon): void {
   if (Math.abs(lat) > 90 || Math.abs(lon) > 180) {
     throw new RouteFileError(
       `This file has a point at latitude ${lat}, longitude ${lon}. Its coordinates are swapped or not in degrees.`,
@@ -51,7 +51,7 @@ function isOutlier(position: LinePosition, index: number, positions: LinePositio
 }
 
 function createCandidate({ name, positions }: Line, index: number): CandidateLine {
-  positions.forEach(assertOnEarth);
+  positions.forEach(assertValidCoordinates);
   // Devices write 0, 0 while they have no fix.
   const fixes = positions.filter(({ lat, lon }) => lat !== 0 || lon !== 0);
   const inliers = fixes.filter((...entry) => !isOutlier(...entry));

@@ -72,18 +72,21 @@ export async function findFullDetail(
   };
 }
 
+async function getFullDetail(db: Database, userId: string, raceId: string): Promise<RaceDetail> {
+  const detail = await findFullDetail(db, userId, raceId);
+  if (!detail) throw new NotFoundError('Race');
+  return detail;
+}
+
 export async function getRaceDetail(
   db: Database,
   userId: string,
   raceId: string,
 ): Promise<RaceDetail> {
-  const detail = await findFullDetail(db, userId, raceId);
-  if (!detail) throw new NotFoundError('Race');
+  const detail = await getFullDetail(db, userId, raceId);
   return detail.isPreview ? { ...detail, course: createPreview(detail.course) } : detail;
 }
 
 export async function getCourse(db: Database, userId: string, raceId: string): Promise<Course> {
-  const detail = await findFullDetail(db, userId, raceId);
-  if (!detail) throw new NotFoundError('Race');
-  return detail.course;
+  return (await getFullDetail(db, userId, raceId)).course;
 }
