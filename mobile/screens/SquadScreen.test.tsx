@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { CourseMap } from '../components/map/CourseMap';
 import { buildCourse } from '../test/fixtures/courses';
 import { buildShare, buildSquadMember } from '../test/fixtures/live';
 import { renderApp } from '../test/renderApp';
@@ -7,11 +8,12 @@ import { launchWithRace, startRace } from '../test/startRun';
 const COURSE = buildCourse();
 const NEAR_MEMBER = buildSquadMember({ displayName: 'Runner Near', gapM: 300 });
 const FAR_MEMBER = buildSquadMember({ displayName: 'Runner Far', gapM: -1200 });
+const UNLOCATED_MEMBER = buildSquadMember({ displayName: 'Runner New', receivedAtMs: null });
 
 async function renderSquad(isInSquad = true) {
   const shares = [buildShare({ raceId: COURSE.raceId, isInSquad })];
   const launchedApp = await launchWithRace(COURSE, {
-    data: { shares, squadMembers: [NEAR_MEMBER, FAR_MEMBER] },
+    data: { shares, squadMembers: [NEAR_MEMBER, FAR_MEMBER, UNLOCATED_MEMBER] },
   });
   await startRace(launchedApp);
   await launchedApp.getAccount().runController.dispatchEvent({ type: 'start' });
@@ -27,6 +29,16 @@ describe('SquadScreen', () => {
 
     expect(await screen.findByText('300 m ahead')).toBeOnTheScreen();
     expect(screen.getByText('1.2 km behind')).toBeOnTheScreen();
+  });
+
+  it('leaves a member without a position off the map', async () => {
+    await renderSquad();
+    await screen.findByText('No position yet');
+
+    const { markers } = screen.UNSAFE_getByType(CourseMap).props;
+
+    expect(markers).toContainEqual(expect.objectContaining({ id: NEAR_MEMBER.id }));
+    expect(markers).not.toContainEqual(expect.objectContaining({ id: UNLOCATED_MEMBER.id }));
   });
 
   it('sends a cheer with a haptic', async () => {

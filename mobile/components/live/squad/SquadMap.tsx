@@ -31,9 +31,10 @@ export function SquadMap({ course, members }: SquadMapProps): ReactElement {
   const position = useRunValue(({ progress }) => progress.position);
   const ownDistM = useRunValue(({ progress }) => progress.courseDistanceM) ?? 0;
 
+  const locatedMembers = members.filter(({ receivedAtMs }) => receivedAtMs !== null);
   const distancesM = [
     ownDistM,
-    ...members.slice(0, FITTED_MEMBER_COUNT).map(({ distanceM }) => distanceM),
+    ...locatedMembers.slice(0, FITTED_MEMBER_COUNT).map(({ distanceM }) => distanceM),
   ];
   const startDistM = (Math.floor(Math.min(...distancesM) / SECTION_STEP_M) - 1) * SECTION_STEP_M;
   const endDistM = (Math.ceil(Math.max(...distancesM) / SECTION_STEP_M) + 1) * SECTION_STEP_M;
@@ -42,7 +43,7 @@ export function SquadMap({ course, members }: SquadMapProps): ReactElement {
     [course, startDistM, endDistM],
   );
 
-  const markers = members
+  const markers = locatedMembers
     .filter(({ distanceM }) => !isZoomed || (distanceM >= startDistM && distanceM <= endDistM))
     .map((member) => toMarker(course, member));
   if (position)
