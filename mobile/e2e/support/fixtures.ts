@@ -5,6 +5,7 @@ import {
   type ConsoleMessage,
 } from '@playwright/test';
 
+import { deleteAccount } from '../../api/sdk.gen';
 import type { SignUpRequest } from '../../api/types.gen';
 import type { SimulatorDefaults } from '../../dev/simulator/handle';
 import { API_URL, createAccount, type Account } from './accounts';
@@ -34,6 +35,7 @@ function isAppError(message: ConsoleMessage): boolean {
 export const test = baseTest.extend<Fixtures>({
   async createPhone({ browser }, provide) {
     const contexts: BrowserContext[] = [];
+    const accounts = new Set<Account>();
     const pageErrors: string[] = [];
 
     await provide(async (account) => {
@@ -50,6 +52,7 @@ export const test = baseTest.extend<Fixtures>({
       const phone = new Phone(await context.newPage());
       await phone.launchApp();
       if (account) {
+        accounts.add(account);
         await phone.page.evaluate(
           ({ email, password }) => milecallSimulator.signIn(email, password),
           {
@@ -62,6 +65,8 @@ export const test = baseTest.extend<Fixtures>({
     });
 
     await Promise.all(contexts.map((context) => context.close()));
+    // A runner left in a race would appear in the Squad of a later test.
+    await Promise.all([...accounts].map(({ apiOptions }) => deleteAccount(apiOptions)));
     expect(pageErrors, 'errors in the page').toEqual([]);
   },
 
