@@ -51,7 +51,13 @@ export interface Config {
   corsOrigin?: string;
   smtp?: { url: string; from: string };
   google: { iosClientId?: string; webClientId?: string; webClientSecret?: string };
-  apple?: { bundleId?: string; serviceId?: string; teamId: string; keyId: string; privateKey: string };
+  apple?: {
+    bundleId?: string;
+    serviceId?: string;
+    teamId: string;
+    keyId: string;
+    privateKey: string;
+  };
 }
 
 function createConfigError(problems: string[]): Error {
@@ -65,7 +71,9 @@ function parseEnvironment<Output>(schema: z.ZodType<Output>, variables: NodeJS.P
     error: (issue) => (issue.input === undefined ? 'must be set' : undefined),
   });
   if (result.success) return result.data;
-  throw createConfigError(result.error.issues.map((issue) => `${issue.path.join()}: ${issue.message}`));
+  throw createConfigError(
+    result.error.issues.map((issue) => `${issue.path.join()}: ${issue.message}`),
+  );
 }
 
 function assertRequirements(environment: Environment): void {

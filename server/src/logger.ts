@@ -7,7 +7,12 @@ const SENSITIVE_KEYS = ['accessToken', 'refreshToken', 'password', 'shareCode', 
 function serializeError(thrown: unknown): object {
   const error = unwrapQueryError(thrown);
   if (!(error instanceof Error)) return { type: typeof error };
-  return { type: error.name, code: getErrorCode(error), message: error.message, stack: error.stack };
+  return {
+    type: error.name,
+    code: getErrorCode(error),
+    message: error.message,
+    stack: error.stack,
+  };
 }
 
 export function createLogger(level: string, destination?: DestinationStream): Logger {
