@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { startApiStandIn } from '../test/apiStandIn';
 import { buildRaceDetail } from '../test/fixtures/api';
 import { buildOutlineCourse } from '../test/fixtures/courses';
+import { mockHardwareBack } from '../test/hardwareBack';
 import { renderApp } from '../test/renderApp';
 
 const races = [
@@ -65,20 +65,19 @@ describe('RaceCatalogScreen', () => {
   it('filters by state', async () => {
     await renderLoadedCatalog();
 
-    fireEvent.press(screen.getByText('State'));
+    fireEvent.press(screen.getByLabelText('State'));
     fireEvent(await screen.findByLabelText('Show races in'), 'valueChange', 'KS');
 
     expect(getRaceNames()).toEqual(['Prairie 10K']);
   });
 
   it("closes the state sheet on Android's back button", async () => {
+    const pressBack = mockHardwareBack();
     await renderLoadedCatalog();
-    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-    fireEvent.press(screen.getByText('State'));
+    fireEvent.press(screen.getByLabelText('State'));
     await screen.findByText('Filter by state');
-    const [, handleBackPress] = addEventListener.mock.lastCall;
 
-    await act(async () => handleBackPress());
+    pressBack();
 
     expect(screen.queryByText('Filter by state')).toBeNull();
   });

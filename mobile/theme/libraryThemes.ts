@@ -6,7 +6,10 @@ import { colors, fonts } from './index';
 export const paperTheme: MD3Theme = {
   ...DefaultTheme,
   dark: true,
-  fonts: configureFonts({ config: { fontFamily: fonts.regular, letterSpacing: 0 } }),
+  // Each weight is a font family of its own, so `fontWeight` must not ask for another.
+  fonts: configureFonts({
+    config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 },
+  }),
   colors: {
     ...DefaultTheme.colors,
     primary: colors.primary,

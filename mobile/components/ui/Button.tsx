@@ -1,9 +1,20 @@
-import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, opacities, radii, sizes, spacing, withOpacity } from '../../theme';
+import { useContext, type ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Button as PaperButton } from 'react-native-paper';
+import Animated from 'react-native-reanimated';
+import { usePressFeedback } from '../../hooks/usePressFeedback';
+import {
+  colors,
+  MAX_CONTROL_FONT_SCALE,
+  opacities,
+  radii,
+  sizes,
+  spacing,
+  typography,
+  withOpacity,
+} from '../../theme';
 import { Icon, type IconName } from './Icon';
-import { SpringPressable } from './SpringPressable';
-import { Text } from './Text';
+import { TouchTargetContext } from './TouchTargetContext';
 
 export interface Action {
   label: string;
@@ -11,15 +22,19 @@ export interface Action {
   icon?: IconName;
 }
 
-const LABEL_COLORS = {
-  primary: colors.onAccent,
-  secondary: colors.text,
-  destructive: colors.error,
-  link: colors.primary,
+const VARIANT_PROPS = {
+  primary: { mode: 'contained' },
+  secondary: { mode: 'outlined', buttonColor: colors.surface, textColor: colors.text },
+  destructive: {
+    mode: 'contained',
+    buttonColor: withOpacity(colors.error, opacities.tint),
+    textColor: colors.error,
+  },
+  link: { mode: 'text', rippleColor: 'transparent' },
 } as const;
 
 interface ButtonProps extends Action {
-  variant?: keyof typeof LABEL_COLORS;
+  variant?: keyof typeof VARIANT_PROPS;
   size?: 'large' | 'small';
   isLoading?: boolean;
   isDisabled?: boolean;
@@ -39,43 +54,41 @@ export function Button({
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
-  const color = LABEL_COLORS[variant];
+  const touchTargetSize = useContext(TouchTargetContext);
+  const { pressHandlers, scaleStyle } = usePressFeedback({ onPress });
+  const isLarge = size === 'large';
+  const minHeight = Math.max(touchTargetSize, isLarge ? sizes.button : 0);
+
   return (
-    <SpringPressable
-      aria-label={accessibilityLabel}
-      aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
-      style={[styles.button, styles[size], styles[variant], style]}
-    >
-      {isLoading && <ActivityIndicator color={color} />}
-      {icon && !isLoading && <Icon name={icon} color={color} />}
-      <Text
-        variant={size === 'large' ? 'headline' : 'bodyStrong'}
-        color={color}
-        align="center"
-        style={styles.label}
+    <Animated.View style={[style, scaleStyle]}>
+      <PaperButton
+        {...VARIANT_PROPS[variant]}
+        // Without handlers, a loading button ignores presses and keeps its color.
+        {...(!isLoading && pressHandlers)}
+        compact
+        loading={isLoading}
+        disabled={isDisabled}
+        icon={icon && (({ color }) => <Icon name={icon} color={color} />)}
+        accessibilityLabel={accessibilityLabel}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={styles.button}
+        contentStyle={[
+          { minWidth: touchTargetSize, minHeight },
+          variant !== 'link' && styles.padded,
+        ]}
+        labelStyle={[
+          isLarge ? typography.headline : typography.bodyStrong,
+          variant === 'link' && !icon && !isLoading && styles.flushLabel,
+        ]}
       >
         {label}
-      </Text>
-    </SpringPressable>
+      </PaperButton>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    minWidth: sizes.touchTarget,
-    borderRadius: radii.pill,
-  },
-  label: { flexShrink: 1 },
-  large: { minHeight: sizes.button, paddingHorizontal: spacing.xl },
-  small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
-  primary: { backgroundColor: colors.primary },
-  secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
-  destructive: { backgroundColor: withOpacity(colors.error, opacities.tint) },
-  link: { paddingHorizontal: 0 },
+  button: { borderRadius: radii.pill, borderColor: colors.border },
+  padded: { paddingHorizontal: 10 },
+  flushLabel: { marginHorizontal: 0 },
 });

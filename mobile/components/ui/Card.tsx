@@ -36,7 +36,7 @@ export function Card({
     );
   }
   return (
-    <SpringPressable aria-label={accessibilityLabel} onPress={() => onPress()} style={cardStyle}>
+    <SpringPressable aria-label={accessibilityLabel} onPress={onPress} style={cardStyle}>
       {children}
     </SpringPressable>
   );

@@ -1,16 +1,24 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, iconSizes, opacities, radii, sizes, spacing, withOpacity } from '../../theme';
+import { Chip as PaperChip } from 'react-native-paper';
+import Animated from 'react-native-reanimated';
+import { usePressFeedback } from '../../hooks/usePressFeedback';
+import {
+  colors,
+  iconSizes,
+  MAX_CONTROL_FONT_SCALE,
+  opacities,
+  radii,
+  sizes,
+  typography,
+  withOpacity,
+} from '../../theme';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
-import { SpringPressable } from './SpringPressable';
-import { Text } from './Text';
 
 interface ChipProps extends Action {
   isSelected?: boolean;
   trailingIcon?: IconName;
-  /** Use `radio` for one choice of several. */
-  role?: 'button' | 'radio';
   accessibilityLabel?: string;
 }
 
@@ -20,45 +28,47 @@ export function Chip({
   icon,
   trailingIcon,
   isSelected = false,
-  role = 'button',
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
+  const { pressHandlers, scaleStyle } = usePressFeedback({ onPress });
   const color = isSelected ? colors.primary : colors.text;
-  const stateProps =
-    role === 'radio' ? { 'aria-checked': isSelected } : { 'aria-selected': isSelected };
   return (
-    <SpringPressable
-      role={role}
-      aria-label={accessibilityLabel}
-      {...stateProps}
-      onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selected]}
-    >
-      {icon && <Icon name={icon} size={iconSizes.sm} color={color} />}
-      <Text variant="captionStrong" color={color} numberOfLines={1}>
+    <Animated.View style={scaleStyle}>
+      <PaperChip
+        {...pressHandlers}
+        mode="outlined"
+        compact
+        selected={isSelected}
+        showSelectedCheck={false}
+        icon={icon && (() => <Icon name={icon} size={iconSizes.sm} color={color} />)}
+        accessibilityLabel={accessibilityLabel}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={[styles.chip, isSelected && styles.selected]}
+        textStyle={[styles.label, { color }]}
+      >
         {label}
-      </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={iconSizes.sm} color={color} />}
-    </SpringPressable>
+        {trailingIcon && (
+          <>
+            {' '}
+            <Icon name={trailingIcon} size={typography.micro.fontSize} color={color} />
+          </>
+        )}
+      </PaperChip>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    minHeight: sizes.touchTarget,
-    minWidth: sizes.touchTarget,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+  chip: { borderRadius: radii.pill, borderColor: colors.border, backgroundColor: colors.surface },
   selected: {
     borderColor: withOpacity(colors.primary, 0.5),
     backgroundColor: withOpacity(colors.primary, opacities.tint),
+  },
+  // Paper sizes a chip by its label, so the label's size and margins make up the touch target.
+  label: {
+    ...typography.captionStrong,
+    minWidth: sizes.touchTarget / 2,
+    marginVertical: (sizes.touchTarget - typography.captionStrong.lineHeight) / 2,
+    textAlign: 'center',
   },
 });

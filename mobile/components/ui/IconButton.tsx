@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radii, sizes } from '../../theme';
+import { IconButton as PaperIconButton } from 'react-native-paper';
+import Animated from 'react-native-reanimated';
+import { usePressFeedback } from '../../hooks/usePressFeedback';
+import { colors, radii } from '../../theme';
 import { Icon, type IconName } from './Icon';
-import { SpringPressable } from './SpringPressable';
+import { TouchTargetContext } from './TouchTargetContext';
 
-const BACKGROUND_COLORS = {
+const CONTAINER_COLORS = {
   neutral: colors.surfaceRaised,
   primary: colors.primary,
   overlay: colors.overlay,
@@ -18,7 +21,8 @@ interface IconButtonProps {
   /** Read by screen readers. */
   label: string;
   onPress: () => void;
-  variant?: keyof typeof BACKGROUND_COLORS;
+  variant?: keyof typeof CONTAINER_COLORS;
+  /** The diameter; defaults to the minimum touch target. */
   size?: number;
   color?: string;
   isDisabled?: boolean;
@@ -29,23 +33,31 @@ export function IconButton({
   label,
   onPress,
   variant = 'neutral',
-  size = sizes.touchTarget,
+  size,
   color = variant === 'primary' ? colors.onAccent : colors.text,
   isDisabled = false,
 }: IconButtonProps): ReactElement {
-  const backgroundColor = BACKGROUND_COLORS[variant];
+  const touchTargetSize = useContext(TouchTargetContext);
+  const { pressHandlers, scaleStyle } = usePressFeedback({ onPress });
+  const diameter = size ?? touchTargetSize;
+
   return (
-    <SpringPressable
-      aria-label={label}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      style={[styles.button, { width: size, height: size, backgroundColor }]}
-    >
-      <Icon name={icon} size={Math.round(size * ICON_TO_BUTTON_RATIO)} color={color} />
-    </SpringPressable>
+    <Animated.View style={scaleStyle}>
+      <PaperIconButton
+        {...pressHandlers}
+        mode="contained"
+        icon={(iconProps) => <Icon name={icon} size={iconProps.size} color={iconProps.color} />}
+        size={Math.round(diameter * ICON_TO_BUTTON_RATIO)}
+        iconColor={color}
+        containerColor={CONTAINER_COLORS[variant]}
+        disabled={isDisabled}
+        accessibilityLabel={label}
+        style={[styles.button, { width: diameter, height: diameter }]}
+      />
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  button: { margin: 0, borderRadius: radii.pill },
 });

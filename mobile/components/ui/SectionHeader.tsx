@@ -15,7 +15,7 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactEleme
       <Text variant="label" role="heading" style={styles.title}>
         {title}
       </Text>
-      {action && <Button variant="link" style={styles.action} {...action} />}
+      {action && <Button variant="link" {...action} />}
     </View>
   );
 }
@@ -29,5 +29,4 @@ const styles = StyleSheet.create({
     marginTop: spacing.md,
   },
   title: { flex: 1 },
-  action: { justifyContent: 'flex-end' },
 });

@@ -6,47 +6,31 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import { useServices } from '../../hooks/useServices';
-import { motion, opacities } from '../../theme';
+import Animated from 'react-native-reanimated';
+import { usePressFeedback, type PressHandlers } from '../../hooks/usePressFeedback';
+import { opacities } from '../../theme';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-interface SpringPressableProps extends Omit<PressableProps, 'style' | 'children'> {
+interface SpringPressableProps
+  extends Omit<PressableProps, 'style' | 'children' | keyof PressHandlers>, PressHandlers {
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** The base of every control: a button that shrinks while held and taps a light haptic. */
+/** A button with any content, for the controls that Paper has no component for. */
 export function SpringPressable({
   role = 'button',
-  onPress,
-  onPressIn,
-  onPressOut,
   style,
   ...pressableProps
 }: SpringPressableProps): ReactElement {
-  const { haptics } = useServices().platform;
-  const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-
+  const { pressHandlers, scaleStyle } = usePressFeedback(pressableProps);
   return (
     <AnimatedPressable
       role={role}
-      onPress={(event) => {
-        haptics.playPattern('light');
-        onPress?.(event);
-      }}
-      onPressIn={(event) => {
-        scale.set(withSpring(motion.pressedScale, motion.spring));
-        onPressIn?.(event);
-      }}
-      onPressOut={(event) => {
-        scale.set(withSpring(1, motion.spring));
-        onPressOut?.(event);
-      }}
       style={[style, pressableProps.disabled && styles.disabled, scaleStyle]}
       {...pressableProps}
+      {...pressHandlers}
     />
   );
 }

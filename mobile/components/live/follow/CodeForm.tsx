@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useFollowRunner } from '../../../hooks/data/useFollows';
 import { parseShareCode } from '../../../lib/shareCode';
-import { sizes, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { Button, TextField } from '../../ui';
 import { describeFollowError } from '../followErrors';
 
@@ -61,6 +61,6 @@ export function CodeForm({ onFollowed }: { onFollowed: (code: string) => void })
 const styles = StyleSheet.create({
   form: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   field: { flex: 1 },
-  // The margin is the height of the field's label.
-  button: { marginTop: spacing.xl, minHeight: sizes.touchTarget + spacing.xs },
+  // The margin centers the button on the input, below the field's label.
+  button: { marginTop: 26 },
 });

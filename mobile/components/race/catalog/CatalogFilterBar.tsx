@@ -47,7 +47,6 @@ export const CatalogFilterBar = memo(function CatalogFilterBar({
         {CATEGORY_OPTIONS.map((category) => (
           <Chip
             key={category ?? 'All'}
-            role="radio"
             label={category ?? 'All'}
             isSelected={category === filter.category}
             onPress={() => onChange({ ...filter, category })}
@@ -92,7 +91,7 @@ const styles = StyleSheet.create({
   chips: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    gap: 2,
+    gap: spacing.xs,
     paddingHorizontal: spacing.screen,
   },
 });

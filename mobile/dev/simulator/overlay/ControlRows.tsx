@@ -51,7 +51,6 @@ export function ChoiceRow<Value>({
       {Object.entries(options).map(([optionLabel, optionValue]) => (
         <Chip
           key={optionLabel}
-          role="radio"
           label={optionLabel}
           isSelected={optionValue === value}
           onPress={() => onChange(optionValue)}
