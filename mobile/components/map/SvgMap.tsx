@@ -1,13 +1,13 @@
 import { useId, useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Defs, Pattern, Rect } from 'react-native-svg';
-import { useLayoutSize } from '../../hooks/useLayout';
+import { useLayoutSize, type Size } from '../../hooks/useLayout';
 import type { MapMarker, MapViewProps } from '../../platform/map';
 import { colors, radii, spacing } from '../../theme';
 import { mapStyle } from '../../theme/map';
 import { Text } from '../ui';
-import { LABEL_HEIGHT, LABEL_OFFSET, MAX_LABEL_WIDTH, positionLabels } from './labelLayout';
+import { positionLabels } from './labelLayout';
 import { LineShape, MarkerShape } from './MapShapes';
 import { fitProjection, type MapProjection } from './projection';
 
@@ -62,7 +62,7 @@ export function SvgMap({ lines, markers, padding, onPressCoordinate }: MapViewPr
           </Svg>
         )}
         {size && projection && (
-          <MarkerLabels markers={markers} projection={projection} mapWidth={size.width} />
+          <MarkerLabels markers={markers} projection={projection} mapSize={size} />
         )}
       </View>
     </GestureDetector>
@@ -91,33 +91,30 @@ function DottedGround(): ReactElement {
 interface MarkerLabelsProps {
   markers: MapMarker[];
   projection: MapProjection;
-  mapWidth: number;
+  mapSize: Size;
 }
 
-function MarkerLabels({ markers, projection, mapWidth }: MarkerLabelsProps): ReactElement[] {
-  const anchors = markers.flatMap(({ id, label, coordinate }) =>
-    label ? [{ id, text: label, ...projection.toPixel(coordinate) }] : [],
-  );
-  return positionLabels(anchors, mapWidth).map(({ id, text, x, y, side }) => {
-    const edge =
-      side === 'right' ? { left: x + LABEL_OFFSET } : { right: mapWidth - x + LABEL_OFFSET };
-    return (
-      <View key={id} style={[styles.label, edge, { top: y - LABEL_HEIGHT / 2 }]}>
-        <Text variant="micro" color={colors.text} numberOfLines={1}>
-          {text}
-        </Text>
-      </View>
-    );
-  });
+function MarkerLabels({ markers, projection, mapSize }: MarkerLabelsProps): ReactElement[] {
+  const { fontScale } = useWindowDimensions();
+  const anchors = markers.map(({ id, label, coordinate }) => ({
+    id,
+    label,
+    ...projection.toPixel(coordinate),
+  }));
+  return positionLabels(anchors, { ...mapSize, fontScale }).map(({ id, text, bounds }) => (
+    <View key={id} style={[styles.label, bounds]}>
+      <Text variant="micro" color={colors.text} align="center" numberOfLines={1}>
+        {text}
+      </Text>
+    </View>
+  ));
 }
 
 const styles = StyleSheet.create({
   label: {
     position: 'absolute',
     justifyContent: 'center',
-    height: LABEL_HEIGHT,
-    maxWidth: MAX_LABEL_WIDTH,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.overlay,
     pointerEvents: 'none',

@@ -1,14 +1,34 @@
 import { positionLabels } from './labelLayout';
 
-function getSides(xValues: number[]) {
-  const anchors = xValues.map((x, index) => ({ id: String(index), text: 'Runner', x, y: 100 }));
-  return positionLabels(anchors, 390).map(({ side }) => side);
+const MAP = { width: 390, height: 200, fontScale: 1 };
+
+function getLabelBounds(anchors) {
+  const completeAnchors = anchors.map((anchor, index) => ({
+    id: String(index),
+    y: 100,
+    ...anchor,
+  }));
+  return positionLabels(completeAnchors, MAP).map(({ bounds }) => bounds);
 }
 
 it('moves a label to the left of a marker near the right edge', () => {
-  expect(getSides([350])).toEqual(['left']);
+  const [{ left, width }] = getLabelBounds([{ x: 350, label: 'Runner' }]);
+
+  expect(left + width).toBeLessThan(350);
 });
 
-it('uses both sides of coinciding markers and omits further labels', () => {
-  expect(getSides([195, 195, 195])).toEqual(['right', 'left']);
+it('moves a label to the side that has no other marker', () => {
+  const [{ left, width }] = getLabelBounds([{ x: 195, label: 'Runner' }, { x: 230 }]);
+
+  expect(left + width).toBeLessThan(195);
+});
+
+it('moves a label above a marker that has a neighbor on each side', () => {
+  const [{ top, height }] = getLabelBounds([{ x: 195, label: 'Runner' }, { x: 230 }, { x: 160 }]);
+
+  expect(top + height).toBeLessThan(100);
+});
+
+it('omits a label when all four sides of its marker are taken', () => {
+  expect(getLabelBounds(Array(5).fill({ x: 195, label: 'Runner' }))).toHaveLength(4);
 });

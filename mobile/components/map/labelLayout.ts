@@ -1,41 +1,82 @@
 import type { Vector } from '../../lib/geo';
 
-export const LABEL_HEIGHT = 26;
-export const MAX_LABEL_WIDTH = 120;
+const LABEL_HEIGHT = 26;
+const LABEL_PADDING = 10;
+const MAX_LABEL_WIDTH = 120;
+/** An upper estimate for a name or a distance in the `micro` text variant. */
+const CHARACTER_WIDTH = 7.5;
 /** From a marker's center to the near edge of its label. */
-export const LABEL_OFFSET = 18;
+const LABEL_OFFSET = 14;
+const MARKER_RADIUS = 8;
+
+interface Rectangle {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
 
 interface LabelAnchor extends Vector {
   id: string;
+  label?: string;
+}
+
+interface PositionedLabel {
+  id: string;
   text: string;
+  bounds: Rectangle;
 }
 
-interface PositionedLabel extends LabelAnchor {
-  side: 'left' | 'right';
+interface LayoutOptions {
+  width: number;
+  height: number;
+  fontScale: number;
 }
 
-function getLeftEdge({ x, side }: PositionedLabel): number {
-  return side === 'right' ? x + LABEL_OFFSET : x - LABEL_OFFSET - MAX_LABEL_WIDTH;
-}
-
-function isOverlapping(a: PositionedLabel, b: PositionedLabel): boolean {
+function isOverlapping(a: Rectangle, b: Rectangle): boolean {
   return (
-    Math.abs(a.y - b.y) < LABEL_HEIGHT &&
-    Math.abs(getLeftEdge(a) - getLeftEdge(b)) < MAX_LABEL_WIDTH
+    a.left < b.left + b.width &&
+    b.left < a.left + a.width &&
+    a.top < b.top + b.height &&
+    b.top < a.top + a.height
   );
 }
 
-/** Puts each label on a free side of its marker, in order, and omits one with no free side. */
-export function positionLabels(anchors: LabelAnchor[], mapWidth: number): PositionedLabel[] {
-  const labels: PositionedLabel[] = [];
-  const isFree = (candidate: PositionedLabel): boolean =>
-    getLeftEdge(candidate) >= 0 &&
-    getLeftEdge(candidate) + MAX_LABEL_WIDTH <= mapWidth &&
-    !labels.some((label) => isOverlapping(label, candidate));
+function isInsideMap({ left, top, width, height }: Rectangle, map: LayoutOptions): boolean {
+  return left >= 0 && top >= 0 && left + width <= map.width && top + height <= map.height;
+}
 
-  for (const anchor of anchors) {
-    const label = (['right', 'left'] as const).map((side) => ({ ...anchor, side })).find(isFree);
-    if (label) labels.push(label);
+function getMarkerBounds({ x, y }: Vector): Rectangle {
+  const size = 2 * MARKER_RADIUS;
+  return { left: x - MARKER_RADIUS, top: y - MARKER_RADIUS, width: size, height: size };
+}
+
+/** To the right of the marker, to its left, above it and below it. */
+function getCandidateBounds({ x, y }: Vector, width: number): Rectangle[] {
+  return [
+    { left: x + LABEL_OFFSET, top: y - LABEL_HEIGHT / 2 },
+    { left: x - LABEL_OFFSET - width, top: y - LABEL_HEIGHT / 2 },
+    { left: x - width / 2, top: y - LABEL_OFFSET - LABEL_HEIGHT },
+    { left: x - width / 2, top: y + LABEL_OFFSET },
+  ].map((corner) => ({ ...corner, width, height: LABEL_HEIGHT }));
+}
+
+/** Positions labels in order so that none covers a marker or another label, and omits the rest. */
+export function positionLabels(anchors: LabelAnchor[], options: LayoutOptions): PositionedLabel[] {
+  const occupiedBounds = anchors.map(getMarkerBounds);
+  const isFree = (candidate: Rectangle): boolean =>
+    isInsideMap(candidate, options) &&
+    !occupiedBounds.some((bounds) => isOverlapping(bounds, candidate));
+  const labels: PositionedLabel[] = [];
+
+  for (const { id, label: text, ...center } of anchors) {
+    if (!text) continue;
+    const textWidth = text.length * CHARACTER_WIDTH * options.fontScale;
+    const width = Math.min(textWidth + 2 * LABEL_PADDING, MAX_LABEL_WIDTH);
+    const bounds = getCandidateBounds(center, width).find(isFree);
+    if (!bounds) continue;
+    occupiedBounds.push(bounds);
+    labels.push({ id, text, bounds });
   }
   return labels;
 }
