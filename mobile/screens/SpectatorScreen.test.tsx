@@ -67,6 +67,14 @@ describe('SpectatorScreen', () => {
     await expectMessageStatus(/Spoken at \d+:\d\d/);
   });
 
+  it('says that a message sent after the finish goes to the summary', async () => {
+    await renderSpectator({ state: 'finished' });
+
+    sendText('Well run!');
+
+    await expectMessageStatus(/In their summary/);
+  });
+
   it('returns a rejected text to the message box', async () => {
     const { server } = await renderSpectator();
     server.sockets.responders.message = (request) => ({

@@ -38,7 +38,11 @@ export function MessageComposer({ code, hasFinished }: MessageComposerProps): Re
 
   return (
     <>
-      <NewestMessageStatus code={code} onEdit={text === '' ? editRejectedText : undefined} />
+      <NewestMessageStatus
+        code={code}
+        hasFinished={hasFinished}
+        onEdit={text === '' ? editRejectedText : undefined}
+      />
       <EmojiRow onSelect={(emoji) => giveFeedback(outbox.sendReaction({ code, emoji }))} />
       <View style={styles.row}>
         <View style={styles.field}>

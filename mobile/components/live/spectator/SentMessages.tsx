@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUnits } from '../../../hooks/data/useAccount';
 import { useLiveClient, useOutgoingMessages } from '../../../hooks/live/useLiveClient';
-import type { OutgoingMessage } from '../../../services/live/outgoingMessage';
 import { colors, iconSizes, spacing } from '../../../theme';
 import { useExpandableList } from '../../race/detail/useExpandableList';
 import { Button, Icon, IconButton, SectionHeader, Text } from '../../ui';
@@ -11,8 +10,13 @@ import { describeMessageStatus, groupMessages, type MessageGroup } from './messa
 
 const COLLAPSED_GROUP_COUNT = 3;
 
-function MessageStatus({ message }: { message: OutgoingMessage }): ReactElement {
-  const { label, icon, color } = describeMessageStatus(message, useUnits());
+interface GroupProps {
+  group: MessageGroup;
+  hasFinished: boolean;
+}
+
+function GroupStatus({ group, hasFinished }: GroupProps): ReactElement {
+  const { label, icon, color } = describeMessageStatus(group[0], useUnits(), hasFinished);
   return (
     <View style={styles.status}>
       <Icon name={icon} size={iconSizes.sm} color={color} />
@@ -23,14 +27,14 @@ function MessageStatus({ message }: { message: OutgoingMessage }): ReactElement 
   );
 }
 
-function GroupRow({ group }: { group: MessageGroup }): ReactElement {
+function GroupRow({ group, hasFinished }: GroupProps): ReactElement {
   const { outbox } = useLiveClient();
   const [message] = group;
   return (
     <View style={styles.row}>
       <View accessible style={styles.fill}>
         <Text selectable>{message.text ?? formatCheers(group)}</Text>
-        <MessageStatus message={message} />
+        <GroupStatus group={group} hasFinished={hasFinished} />
       </View>
       {message.status === 'rejected' && (
         <IconButton
@@ -45,7 +49,12 @@ function GroupRow({ group }: { group: MessageGroup }): ReactElement {
   );
 }
 
-export function SentMessages({ code }: { code: string }): ReactElement | null {
+interface SentMessagesProps {
+  code: string;
+  hasFinished: boolean;
+}
+
+export function SentMessages({ code, hasFinished }: SentMessagesProps): ReactElement | null {
   const groups = groupMessages(useOutgoingMessages(code));
   const { visibleItems, toggleAction } = useExpandableList(
     groups,
@@ -57,14 +66,13 @@ export function SentMessages({ code }: { code: string }): ReactElement | null {
     <View>
       <SectionHeader title="Your messages" action={toggleAction} />
       {visibleItems.map((group) => (
-        <GroupRow key={group[0].id} group={group} />
+        <GroupRow key={group[0].id} group={group} hasFinished={hasFinished} />
       ))}
     </View>
   );
 }
 
-interface NewestMessageStatusProps {
-  code: string;
+interface NewestMessageStatusProps extends SentMessagesProps {
   /** Offered for a rejected text. */
   onEdit?: (id: string, text: string) => void;
 }
@@ -72,6 +80,7 @@ interface NewestMessageStatusProps {
 /** One line beside the message box, where the list is often scrolled out of view. */
 export function NewestMessageStatus({
   code,
+  hasFinished,
   onEdit,
 }: NewestMessageStatusProps): ReactElement | null {
   const [group] = groupMessages(useOutgoingMessages(code));
@@ -83,7 +92,7 @@ export function NewestMessageStatus({
         <Text variant="captionStrong" numberOfLines={1} style={styles.fill}>
           {text ?? formatCheers(group)}
         </Text>
-        <MessageStatus message={group[0]} />
+        <GroupStatus group={group} hasFinished={hasFinished} />
       </View>
       {status === 'rejected' && text !== null && onEdit && (
         <Button label="Edit" variant="link" onPress={() => onEdit(id, text)} />

@@ -34,6 +34,7 @@ interface SpectatorViewProps {
 /** The map stays behind the header, and the panel scrolls up over it. */
 export function SpectatorView({ snapshot, trail }: SpectatorViewProps): ReactElement {
   const { code, position, state } = snapshot;
+  const hasFinished = state === 'finished';
   const insets = useScreenInsets();
   const { data: course, isError, refetch } = useFollowedCourse(snapshot);
   const isDisconnected = useIsDisconnected();
@@ -86,19 +87,19 @@ export function SpectatorView({ snapshot, trail }: SpectatorViewProps): ReactEle
                 action={{ label: 'Retry', onPress: refetch }}
               />
             )}
-            {course && state !== 'finished' && (
+            {course && !hasFinished && (
               <View style={styles.cards}>
                 <SpotCard snapshot={snapshot} course={course} />
                 <PinMessageCard snapshot={snapshot} course={course} />
               </View>
             )}
           </View>
-          <SentMessages code={code} />
+          <SentMessages code={code} hasFinished={hasFinished} />
           {position && <LiveSplits position={position} />}
         </View>
       </ScrollView>
       <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
-        <MessageComposer code={code} hasFinished={state === 'finished'} />
+        <MessageComposer code={code} hasFinished={hasFinished} />
       </View>
     </KeyboardAvoidingView>
   );

@@ -18,10 +18,18 @@ interface StatusLine {
   color: string;
 }
 
-export function describeMessageStatus(message: OutgoingMessage, units: Units): StatusLine {
+export function describeMessageStatus(
+  message: OutgoingMessage,
+  units: Units,
+  hasFinished: boolean,
+): StatusLine {
   const { status, pendingRequest, pinnedDistM, rejectionReason, spokenAt } = message;
   const pin =
     pinnedDistM !== null && `plays at ${formatCourseMark(pinnedDistM, units).toLowerCase()}`;
+  const isAwaitingSpeech = status === 'delivered' || (status === 'queued' && !pendingRequest);
+  if (hasFinished && isAwaitingSpeech)
+    return { label: 'In their summary', icon: 'checkmark-done', color: colors.success };
+
   switch (status) {
     case 'queued':
       return pendingRequest
