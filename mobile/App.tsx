@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Portal, ThemeProvider } from 'react-native-paper';
+import { ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashFallback } from './components/app/CrashFallback';
 import { SyncNoticeToasts } from './components/app/SyncNoticeToasts';
@@ -48,9 +48,7 @@ function AppContent(): ReactElement | null {
 
   return (
     <NavigationContainer theme={navigationTheme} onReady={SplashScreen.hide}>
-      <Portal.Host>
-        <RootNavigator />
-      </Portal.Host>
+      <RootNavigator />
       <ToastHost />
       <SyncNoticeToasts />
       <LiveNotificationToasts />

@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { Portal } from 'react-native-paper';
+import { TouchTargetContext } from '../components/ui';
 import { useSession } from '../hooks/data/useAuth';
 import { useRunController, useRunPhase } from '../hooks/run/useRun';
 import { useShareLinkListener } from '../hooks/usePendingShareCode';
@@ -12,6 +14,7 @@ import { CoachPickerScreen } from '../screens/CoachPickerScreen';
 import { CorralScreen } from '../screens/CorralScreen';
 import { CreditsScreen } from '../screens/CreditsScreen';
 import { PasswordResetScreen } from '../screens/PasswordResetScreen';
+import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { RaceDetailScreen } from '../screens/RaceDetailScreen';
 import { RaceSetupScreen } from '../screens/RaceSetupScreen';
 import { RouteImportScreen } from '../screens/RouteImportScreen';
@@ -20,6 +23,7 @@ import { SignInScreen } from '../screens/SignInScreen';
 import { SignUpScreen } from '../screens/SignUpScreen';
 import { SpectatorScreen } from '../screens/SpectatorScreen';
 import { SquadScreen } from '../screens/SquadScreen';
+import { sizes } from '../theme';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -27,8 +31,10 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 const FADE = { animation: 'fade' } as const;
 
+type Flow = 'corral' | 'run' | 'signedIn' | 'signedOut';
+
 /** A run outranks the session, so that an expired sign-in cannot interrupt it. */
-function useActiveFlow(): 'corral' | 'run' | 'signedIn' | 'signedOut' {
+function useActiveFlow(): Flow {
   const phase = useRunPhase();
   const { status } = useSession();
   if (phase === 'corral') return 'corral';
@@ -36,11 +42,24 @@ function useActiveFlow(): 'corral' | 'run' | 'signedIn' | 'signedOut' {
   return status === 'signedIn' ? 'signedIn' : 'signedOut';
 }
 
-/** Only the active flow's screens exist, so a run has no screen that a back gesture could reach. */
 export function RootNavigator(): ReactElement {
   const flow = useActiveFlow();
-  const runController = useRunController();
+  const isInRun = flow === 'corral' || flow === 'run';
   useShareLinkListener();
+
+  // Sheets render in the portal host, so the context must be above it.
+  return (
+    <TouchTargetContext value={isInRun ? sizes.runTouchTarget : sizes.touchTarget}>
+      <Portal.Host>
+        <FlowStack flow={flow} />
+      </Portal.Host>
+    </TouchTargetContext>
+  );
+}
+
+/** Only the active flow's screens exist, so a run has no screen that a back gesture could reach. */
+function FlowStack({ flow }: { flow: Flow }): ReactElement {
+  const runController = useRunController();
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -69,15 +88,16 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Badges" component={BadgesScreen} />
           <Stack.Screen name="Spectator" component={SpectatorScreen} />
           <Stack.Screen name="BlockedSenders" component={BlockedSendersScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen name="Credits" component={CreditsScreen} />
         </>
       )}
       {flow === 'corral' && <Stack.Screen name="Corral" component={CorralScreen} options={FADE} />}
       {flow === 'run' && (
-        <Stack.Screen name="ActiveRun" component={ActiveRunScreen} options={FADE} />
-      )}
-      {flow !== 'signedOut' && (
-        <Stack.Screen name="Squad" component={SquadScreen} navigationKey={flow} />
+        <>
+          <Stack.Screen name="ActiveRun" component={ActiveRunScreen} options={FADE} />
+          <Stack.Screen name="Squad" component={SquadScreen} />
+        </>
       )}
     </Stack.Navigator>
   );

@@ -29,6 +29,7 @@ export type RootStackParamList = {
   Badges: undefined;
   Spectator: { shareCode: string };
   BlockedSenders: undefined;
+  Privacy: undefined;
   Credits: undefined;
 };
 

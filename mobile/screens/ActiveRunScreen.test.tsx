@@ -1,8 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { PixelRatio } from 'react-native';
 import * as statModule from '../components/ui/Stat';
 import { buildCourse, buildOutlineCourse } from '../test/fixtures/courses';
+import { mockHardwareBack } from '../test/hardwareBack';
 import { renderApp } from '../test/renderApp';
 import { getProgress, launchIntoQuickRun, launchWithRace, startRace } from '../test/startRun';
+import { typography } from '../theme';
 
 const GOAL_TIME_SEC = 3200;
 
@@ -48,7 +51,7 @@ describe('ActiveRunScreen', () => {
     app.simulator.setControls({ gps: 'lost' });
     await app.advanceSeconds(60);
 
-    expect(await screen.findByText(/^Signal lost/)).toBeOnTheScreen();
+    expect(await screen.findByText('No signal')).toBeOnTheScreen();
   });
 
   it('changes the goal in mid-race', async () => {
@@ -106,6 +109,72 @@ describe('ActiveRunScreen', () => {
 
     expect(screen.queryByLabelText('Pause')).toBeNull();
     expect(screen.getByLabelText('Hold to unlock')).toBeOnTheScreen();
+  });
+
+  it('disables the top bar while the screen is locked', async () => {
+    await renderQuickRun();
+
+    fireEvent.press(await screen.findByLabelText('Lock the screen'));
+
+    expect(screen.getByLabelText('Run options')).toBeDisabled();
+  });
+
+  it('hides the marker correction while the screen is locked', async () => {
+    await renderRace(1060, buildOutlineCourse());
+    await screen.findByText(/^I’m at/);
+
+    fireEvent.press(screen.getByLabelText('Lock the screen'));
+
+    expect(screen.queryByText(/^I’m at/)).toBeNull();
+  });
+
+  it('replaces the pace with a word while paused', async () => {
+    await renderRace(500);
+
+    fireEvent.press(await screen.findByLabelText('Pause'));
+
+    expect(await screen.findByText('Paused')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Pace/)).toBeNull();
+  });
+
+  it('shows the time of the current split in a Quick Run', async () => {
+    const app = await renderQuickRun();
+
+    await app.advanceSeconds(365);
+
+    expect(await screen.findByLabelText(/^This km 0:4\d$/)).toBeOnTheScreen();
+  });
+
+  it('limits the caption to the lines that fit', async () => {
+    await renderQuickRun();
+    const layout = {
+      width: 350,
+      height: 2.5 * typography.body.lineHeight * PixelRatio.getFontScale(),
+    };
+
+    fireEvent(await screen.findByTestId('coach-caption'), 'layout', { nativeEvent: { layout } });
+
+    expect(screen.getByText(/^“/)).toHaveProp('numberOfLines', 2);
+  });
+
+  it('stays in the run when Android back is pressed', async () => {
+    const pressBack = mockHardwareBack();
+    const app = await renderQuickRun();
+    await screen.findByLabelText('Pause');
+
+    expect(pressBack()).toBe(true);
+    expect(getProgress(app).state).toBe('running');
+  });
+
+  it('closes an open sheet when Android back is pressed', async () => {
+    const pressBack = mockHardwareBack();
+    await renderQuickRun();
+    fireEvent.press(await screen.findByLabelText('Run options'));
+    await screen.findByText('Share live tracking');
+
+    pressBack();
+
+    expect(screen.queryByText('Share live tracking')).toBeNull();
   });
 
   it('hides the microphone when its permission is denied', async () => {

@@ -1,30 +1,38 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { HoldButton } from '../components/run/active/HoldButton';
 import { PaceHero } from '../components/run/active/PaceHero';
+import { QuickRunFigures } from '../components/run/active/QuickRunFigures';
+import { RaceFigures } from '../components/run/active/RaceFigures';
 import { RaceOutlook } from '../components/run/active/RaceOutlook';
 import { RunControls } from '../components/run/active/RunControls';
-import { RunFigures } from '../components/run/active/RunFigures';
 import { getRunStatus } from '../components/run/active/runStatus';
 import { RunTopBar } from '../components/run/active/RunTopBar';
 import { CoachCaption } from '../components/run/CoachCaption';
 import { SupporterFeed } from '../components/run/live/SupporterFeed';
-import { Screen } from '../components/ui';
+import { Screen, showToast } from '../components/ui';
 import { useReceivedMessages } from '../hooks/live/useLiveRun';
 import { useKeepAwake } from '../hooks/run/useKeepAwake';
-import { useRunValue } from '../hooks/run/useRun';
+import { useRunPhase, useRunValue } from '../hooks/run/useRun';
+import { useHardwareBack } from '../hooks/useHardwareBack';
 import { useIsCompactWindow } from '../hooks/useLayout';
 import { spacing } from '../theme';
 
+function showFinishHint(): void {
+  showToast('To end your run, pause and hold to finish.', 'info');
+}
+
 export function ActiveRunScreen(): ReactElement {
   useKeepAwake();
+  useHardwareBack(showFinishHint, useIsFocused());
   const [isLocked, setIsLocked] = useState(false);
+  const isCompact = useIsCompactWindow();
   const hasMessages = useReceivedMessages().length > 0;
-  // On a small phone, messages take the space of the elevation strip and the coach's caption.
-  const isDense = useIsCompactWindow() && hasMessages;
-  const statusColor = useRunValue(
-    ({ progress, raceId }) => getRunStatus(progress, raceId !== null).color,
-  );
+  const isPaused = useRunPhase() === 'paused';
+  // On a small phone, messages and the finish button take the space of the progress strip.
+  const hasProgressStrip = !isCompact || !(hasMessages || isPaused);
+  const statusColor = useRunValue((run) => getRunStatus(run).color);
+  const Figures = useRunValue(({ course }) => course !== null) ? RaceFigures : QuickRunFigures;
 
   return (
     <Screen
@@ -42,23 +50,14 @@ export function ActiveRunScreen(): ReactElement {
           <RunControls />
         )
       }
-      contentStyle={[styles.content, isLocked && styles.locked]}
+      contentStyle={{ gap: isCompact ? spacing.sm : spacing.md, paddingBottom: spacing.md }}
     >
       <PaceHero />
-      <RunFigures hasElevation={!isDense} />
-      <RaceOutlook />
+
+      <Figures hasProgressStrip={hasProgressStrip} />
+      <RaceOutlook isLocked={isLocked} />
       <SupporterFeed />
-      {!isDense && (
-        <View style={styles.caption}>
-          <CoachCaption maxLineCount={hasMessages ? 2 : 3} />
-        </View>
-      )}
+      <CoachCaption />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingBottom: 0 },
-  locked: { pointerEvents: 'none' },
-  caption: { flexGrow: 1, justifyContent: 'center' },
-});

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildProfileRace, buildRaceDetail } from '../test/fixtures/api';
 import { buildCourse } from '../test/fixtures/courses';
+import { mockHardwareBack } from '../test/hardwareBack';
 import { renderApp } from '../test/renderApp';
 import { enterCorral, launchWithRace } from '../test/startRun';
 
@@ -47,10 +48,21 @@ describe('CorralScreen', () => {
     expect(await screen.findByLabelText('Pause')).toBeOnTheScreen();
   });
 
+  it('asks before leaving when Android back is pressed', async () => {
+    const pressBack = mockHardwareBack();
+    await renderCorral();
+    await screen.findByText('Start');
+
+    pressBack();
+
+    expect(await screen.findByText('Leave the corral?')).toBeOnTheScreen();
+  });
+
   it('stops location updates when the runner leaves', async () => {
     const app = await renderCorral();
 
     fireEvent.press(await screen.findByLabelText('Leave the corral'));
+    fireEvent.press(await screen.findByText('Leave'));
     await app.advanceSeconds(30);
 
     expect(app.platform.device.getState().isTrackingLocation).toBe(false);

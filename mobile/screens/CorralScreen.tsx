@@ -4,35 +4,38 @@ import { ElevationChart } from '../components/chart/ElevationChart';
 import { CourseMap } from '../components/map/CourseMap';
 import { CoachCaption } from '../components/run/CoachCaption';
 import { CorralStats } from '../components/run/corral/CorralStats';
+import { LeaveCorralButton } from '../components/run/corral/LeaveCorralButton';
 import { StartCountdown } from '../components/run/corral/StartCountdown';
 import { LivePill } from '../components/run/live/LivePill';
+import { RunBar } from '../components/run/RunBar';
 import { SignalPill } from '../components/run/SignalPill';
-import { Button, IconButton, Screen, Text } from '../components/ui';
+import { Button, Screen, Text } from '../components/ui';
 import { useKeepAwake } from '../hooks/run/useKeepAwake';
 import { useRunController, useRunValue } from '../hooks/run/useRun';
-import { radii, sizes, spacing } from '../theme';
+import { useIsCompactWindow } from '../hooks/useLayout';
+import { radii, spacing } from '../theme';
 
 const ELEVATION_STRIP_HEIGHT = 44;
 const MIN_MAP_HEIGHT = 120;
+const BRIEFING_HEIGHT = 72;
 
 export function CorralScreen(): ReactElement | null {
   useKeepAwake();
+  const isCompact = useIsCompactWindow();
   const runController = useRunController();
   const run = useRunValue(({ title, raceId, course }) => ({ title, raceId, course }));
   if (!run) return null;
 
   const header = (
-    <View style={styles.header}>
-      <IconButton
-        icon="close"
-        label="Leave the corral"
-        onPress={() => void runController.leaveCorral()}
-      />
+    <RunBar>
+      <LeaveCorralButton />
       <Text variant="headline" role="heading" numberOfLines={2} style={styles.title}>
         {run.title}
       </Text>
-      <SignalPill />
-    </View>
+      <View style={styles.signalPill}>
+        <SignalPill />
+      </View>
+    </RunBar>
   );
 
   const footer = (
@@ -41,7 +44,6 @@ export function CorralScreen(): ReactElement | null {
         label="Start"
         icon="play"
         onPress={() => void runController.dispatchEvent({ type: 'start' })}
-        style={styles.startButton}
       />
       <Text variant="caption" align="center">
         {run.course?.geometry === 'route'
@@ -63,7 +65,7 @@ export function CorralScreen(): ReactElement | null {
           <LivePill />
         </View>
       </View>
-      {run.course && run.course.elevation.length > 0 && (
+      {!isCompact && run.course && run.course.elevation.length > 0 && (
         <ElevationChart course={run.course} height={ELEVATION_STRIP_HEIGHT} />
       )}
       <View style={styles.briefing}>
@@ -74,11 +76,10 @@ export function CorralScreen(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
+  signalPill: { marginHorizontal: spacing.md },
   livePill: { position: 'absolute', top: spacing.sm, left: spacing.sm },
-  content: { gap: spacing.md, paddingBottom: 0 },
+  content: { gap: spacing.md, paddingBottom: spacing.md },
   map: { flex: 1, minHeight: MIN_MAP_HEIGHT, borderRadius: radii.card, overflow: 'hidden' },
-  briefing: { minHeight: sizes.runTouchTarget, justifyContent: 'center' },
-  startButton: { minHeight: sizes.runTouchTarget },
+  briefing: { height: BRIEFING_HEIGHT },
 });

@@ -1,19 +1,13 @@
-import { Fragment, type ReactElement } from 'react';
-import { CREDIT_GROUPS } from '../components/settings/credits';
-import { Header, ListRow, Screen, ScreenTitle, SectionHeader } from '../components/ui';
+import type { ReactElement } from 'react';
+import { InfoSections } from '../components/settings/InfoSections';
+import { CREDIT_SECTIONS } from '../components/settings/credits';
+import { Header, Screen, ScreenTitle } from '../components/ui';
 
 export function CreditsScreen(): ReactElement {
   return (
     <Screen header={<Header />}>
       <ScreenTitle title="Credits" subtitle="Milecall is built on the work of many others." />
-      {CREDIT_GROUPS.map((group) => (
-        <Fragment key={group.title}>
-          <SectionHeader title={group.title} />
-          {group.credits.map(({ icon, title, attribution }) => (
-            <ListRow key={title} icon={icon} title={title} subtitle={attribution} />
-          ))}
-        </Fragment>
-      ))}
+      <InfoSections sections={CREDIT_SECTIONS} />
     </Screen>
   );
 }

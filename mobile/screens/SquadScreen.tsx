@@ -1,43 +1,50 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { SQUAD_DESCRIPTION } from '../components/live/share/SquadQuestionSheet';
 import { SquadRoster } from '../components/live/squad/SquadRoster';
-import { BarButton } from '../components/run/active/BarButton';
+import { RunBar, RunBarButton } from '../components/run/RunBar';
 import { Button, EmptyState, Screen, Text } from '../components/ui';
 import { useSaveShare, useShare } from '../hooks/data/useShares';
 import { useRunValue } from '../hooks/run/useRun';
 import type { RootScreenProps } from '../navigation/routes';
-import { colors, sizes, spacing } from '../theme';
+import { colors } from '../theme';
 
 export function SquadScreen({ route, navigation }: RootScreenProps<'Squad'>): ReactElement {
   const { raceId } = route.params;
   const course = useRunValue((run) => run.course);
   const { isSharing, isInSquad } = useShare(raceId);
   const saveShare = useSaveShare();
+  const [isZoomed, setIsZoomed] = useState(true);
   const isMember = isSharing && isInSquad === true;
 
   const header = (
-    <View style={styles.bar}>
-      <BarButton icon="chevron-back" label="Back to your run" onPress={navigation.goBack} />
+    <RunBar>
+      <RunBarButton icon="chevron-back" label="Back to your run" onPress={navigation.goBack} />
       <Text variant="subheading" role="heading" style={styles.title}>
         Squad
       </Text>
       {isMember && (
-        <Button
-          label="Leave"
-          accessibilityLabel="Leave Squad"
-          variant="link"
-          style={styles.button}
-          onPress={() => saveShare({ raceId, isSharing, isInSquad: false })}
-        />
+        <>
+          <Button
+            label="Leave"
+            accessibilityLabel="Leave Squad"
+            variant="link"
+            onPress={() => saveShare({ raceId, isSharing, isInSquad: false })}
+          />
+          <RunBarButton
+            icon={isZoomed ? 'map-outline' : 'locate'}
+            label={isZoomed ? 'Show the whole course' : 'Show runners near you'}
+            onPress={() => setIsZoomed(!isZoomed)}
+          />
+        </>
       )}
-    </View>
+    </RunBar>
   );
 
   if (isMember && course) {
     return (
       <Screen header={header} isScrollable={false}>
-        <SquadRoster course={course} />
+        <SquadRoster course={course} isZoomed={isZoomed} />
       </Screen>
     );
   }
@@ -47,7 +54,6 @@ export function SquadScreen({ route, navigation }: RootScreenProps<'Squad'>): Re
       footer={
         <Button
           label={isSharing ? 'Join Squad' : 'Share my run and join'}
-          style={styles.button}
           onPress={() => saveShare({ raceId, isSharing: true, isInSquad: true })}
         />
       }
@@ -63,12 +69,5 @@ export function SquadScreen({ route, navigation }: RootScreenProps<'Squad'>): Re
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    margin: -spacing.md,
-    marginBottom: -spacing.xs,
-  },
   title: { flex: 1 },
-  button: { minWidth: sizes.runTouchTarget, minHeight: sizes.runTouchTarget },
 });

@@ -21,6 +21,14 @@ describe('YouScreen', () => {
     );
   });
 
+  it('opens the privacy summary', async () => {
+    await openSettings();
+
+    fireEvent.press(await screen.findByText('How your data is used'));
+
+    expect(await screen.findByText(/The audio never leaves it/)).toBeOnTheScreen();
+  });
+
   it("does not share a captive portal's page as the data export", async () => {
     const app = await openSettings();
     app.server.injectFault('GET /account/export', 'captivePortal');

@@ -25,6 +25,12 @@ export function PrivacySettings({ user }: { user: User }): ReactElement {
     <>
       <SectionHeader title="Privacy" />
       <ListRow
+        icon="shield-checkmark"
+        title="How your data is used"
+        subtitle="What leaves your phone, and who sees it"
+        onPress={() => navigation.navigate('Privacy')}
+      />
+      <ListRow
         icon="map"
         title="Improve course accuracy"
         subtitle="Anonymous data from your races helps correct course maps"

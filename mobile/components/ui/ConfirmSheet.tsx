@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { colors, sizes } from '../../theme';
+import { colors } from '../../theme';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -17,8 +17,6 @@ interface ConfirmSheetProps {
   isDestructive?: boolean;
   isLoading?: boolean;
   errorMessage?: string;
-  /** A run needs taller buttons than the default. */
-  buttonHeight?: number;
 }
 
 export function ConfirmSheet({
@@ -29,7 +27,6 @@ export function ConfirmSheet({
   isDestructive = true,
   isLoading,
   errorMessage,
-  buttonHeight = sizes.button,
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
   return (
@@ -40,15 +37,9 @@ export function ConfirmSheet({
         label={confirmLabel}
         variant={isDestructive ? 'destructive' : 'primary'}
         isLoading={isLoading}
-        style={{ minHeight: buttonHeight }}
         onPress={onConfirm}
       />
-      <Button
-        label={cancelLabel}
-        variant="secondary"
-        style={{ minHeight: buttonHeight }}
-        onPress={sheetProps.onClose}
-      />
+      <Button label={cancelLabel} variant="secondary" onPress={sheetProps.onClose} />
     </Sheet>
   );
 }

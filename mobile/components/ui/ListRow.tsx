@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../theme';
 import type { Action } from './Button';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { SpringPressable } from './SpringPressable';
 import { Text } from './Text';
+import { TouchTargetContext } from './TouchTargetContext';
 
 interface ListRowProps {
   title: string;
@@ -38,7 +39,8 @@ export function ListRow({
   hasDivider = true,
   accessibilityLabel,
 }: ListRowProps): ReactElement {
-  const rowStyle = [styles.row, hasDivider && styles.divider];
+  const minHeight = Math.max(useContext(TouchTargetContext), sizes.button);
+  const rowStyle = [styles.row, { minHeight }, hasDivider && styles.divider];
   const content = (
     <>
       {leading}
@@ -56,7 +58,7 @@ export function ListRow({
   return (
     <SpringPressable
       aria-label={accessibilityLabel}
-      onPress={() => onPress()}
+      onPress={onPress}
       onLongPress={onLongPress}
       accessibilityActions={screenReaderActions?.map(({ label }) => ({ name: label, label }))}
       onAccessibilityAction={({ nativeEvent }) =>
@@ -74,7 +76,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: sizes.button,
     paddingVertical: 10,
   },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.divider },

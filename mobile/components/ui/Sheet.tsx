@@ -11,8 +11,9 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { BackHandler, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useScreenInsets } from '../../hooks/useLayout';
 import { colors, motion, opacities, radii, spacing } from '../../theme';
 import { IconButton } from './IconButton';
@@ -80,14 +81,7 @@ function SheetPanel({
     else sheetRef.current?.close();
   }, [isOpen]);
 
-  useEffect(() => {
-    if (!isOpen) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen, onClose]);
+  useHardwareBack(onClose, isOpen);
 
   return (
     <KeyboardAvoidingView

@@ -1,8 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { colors, iconSizes, spacing } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+/** A larger label needs the icon's width to stay on one line. */
+const MAX_FONT_SCALE_WITH_ICON = 1.15;
 
 interface StatProps {
   label?: string;
@@ -26,11 +35,14 @@ export function Stat({
   size = 'medium',
   isTabular,
 }: StatProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View accessible aria-label={[label, value, unit, caption].filter(Boolean).join(' ')}>
       {label ? (
         <View style={styles.label}>
-          {icon && <Icon name={icon} size={iconSizes.sm} color={labelColor} />}
+          {icon && fontScale <= MAX_FONT_SCALE_WITH_ICON && (
+            <Icon name={icon} size={iconSizes.sm} color={labelColor} />
+          )}
           <Text variant="label" color={labelColor}>
             {label}
           </Text>

@@ -6,8 +6,8 @@ import { useWatchedRunner } from '../../../hooks/live/useWatchedRunner';
 import { formatDistance, formatDuration, formatPace, joinDetails } from '../../../lib/format';
 import { getFraction } from '../../../lib/math';
 import type { Units } from '../../../lib/units';
-import { colors, radii, spacing } from '../../../theme';
-import { Card, Icon, StatusPill, SwipeRow, Text } from '../../ui';
+import { colors, spacing } from '../../../theme';
+import { Card, Icon, ProgressBar, StatusPill, SwipeRow, Text } from '../../ui';
 import { PersonAvatar } from '../PersonAvatar';
 import { formatProjection, formatStartTime, getRunTitle, getStatePill } from '../runnerStatus';
 
@@ -58,11 +58,7 @@ export function FollowCard({ follow, onPress, onUnfollow }: FollowCardProps): Re
           </View>
           <Icon name="chevron-forward" color={colors.textSecondary} />
         </View>
-        {fraction !== null && (
-          <View style={styles.track}>
-            <View style={[styles.coveredTrack, { flex: fraction }]} />
-          </View>
-        )}
+        {fraction !== null && <ProgressBar fraction={fraction} />}
         <View style={styles.status}>
           <StatusPill {...getStatePill(snapshot)} />
           <Text variant="captionStrong">{describeProgress(snapshot, units)}</Text>
@@ -76,13 +72,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
-  track: {
-    flexDirection: 'row',
-    height: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: colors.border,
-  },
-  coveredTrack: { borderRadius: radii.pill, backgroundColor: colors.primary },
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -7,7 +7,6 @@ interface BlockConfirmSheetProps {
   supporter: Supporter;
   isOpen: boolean;
   onClose: () => void;
-  buttonHeight?: number;
 }
 
 export function BlockConfirmSheet({

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useSaveShare } from '../../../hooks/data/useShares';
-import { colors, sizes } from '../../../theme';
+import { colors } from '../../../theme';
 import { Button, Sheet, Text } from '../../ui';
 
 export const SQUAD_DESCRIPTION =
@@ -33,20 +32,14 @@ export function SquadQuestionSheet({
         label="Yes, join Squad"
         icon="people"
         variant="secondary"
-        style={styles.answer}
         onPress={() => saveAnswer(true)}
       />
       <Button
         label="No, only my supporters"
         icon="lock-closed"
         variant="secondary"
-        style={styles.answer}
         onPress={() => saveAnswer(false)}
       />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  answer: { minHeight: sizes.runTouchTarget },
-});

@@ -1,12 +1,11 @@
-import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Course, SquadMember } from '../../../api/types.gen';
 import { getPositionAt } from '../../../engine/course/lookup';
 import { useRunValue } from '../../../hooks/run/useRun';
 import { radii } from '../../../theme';
 import { CourseMap } from '../../map/CourseMap';
 import { slicePoints, type CourseMarker } from '../../map/scene';
-import { BarButton } from '../../run/active/BarButton';
 
 const MAP_TO_WINDOW_RATIO = 0.32;
 const FITTED_MEMBER_COUNT = 5;
@@ -17,6 +16,8 @@ interface SquadMapProps {
   course: Course;
   /** Earlier members decide the zoom, and keep their labels where labels would overlap. */
   members: SquadMember[];
+  /** Shows only the section around the runner, because neighbors overlap on a whole marathon. */
+  isZoomed: boolean;
 }
 
 function toMarker(course: Course, { id, displayName, distanceM }: SquadMember): CourseMarker {
@@ -24,10 +25,8 @@ function toMarker(course: Course, { id, displayName, distanceM }: SquadMember): 
   return { id, kind: 'squad', coordinate, label: displayName };
 }
 
-/** Opens on the section around the runner, because neighbors overlap on a whole marathon. */
-export function SquadMap({ course, members }: SquadMapProps): ReactElement {
+export function SquadMap({ course, members, isZoomed }: SquadMapProps): ReactElement {
   const height = useWindowDimensions().height * MAP_TO_WINDOW_RATIO;
-  const [isZoomed, setIsZoomed] = useState(true);
   const position = useRunValue(({ progress }) => progress.position);
   const ownDistM = useRunValue(({ progress }) => progress.courseDistanceM) ?? 0;
 
@@ -50,28 +49,18 @@ export function SquadMap({ course, members }: SquadMapProps): ReactElement {
     markers.unshift({ id: 'runner', kind: 'runner', coordinate: position, label: 'You' });
 
   return (
-    <View>
-      <CourseMap
-        course={isZoomed ? null : course}
-        route={section}
-        hasEndpoints={!isZoomed}
-        markers={markers}
-        isInteractive
-        accessibilityLabel="Squad map"
-        style={[styles.map, { height }]}
-      />
-      <View style={styles.zoomButton}>
-        <BarButton
-          icon={isZoomed ? 'map-outline' : 'locate'}
-          label={isZoomed ? 'Show the whole course' : 'Show runners near you'}
-          onPress={() => setIsZoomed(!isZoomed)}
-        />
-      </View>
-    </View>
+    <CourseMap
+      course={isZoomed ? null : course}
+      route={section}
+      hasEndpoints={!isZoomed}
+      markers={markers}
+      isInteractive
+      accessibilityLabel="Squad map"
+      style={[styles.map, { height }]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   map: { borderRadius: radii.card },
-  zoomButton: { position: 'absolute', top: 0, left: 0 },
 });

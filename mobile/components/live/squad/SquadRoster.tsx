@@ -47,7 +47,13 @@ function MemberList({ squad, members }: { squad: Squad; members: SquadMember[] }
   );
 }
 
-export function SquadRoster({ course }: { course: Course }): ReactElement {
+export function SquadRoster({
+  course,
+  isZoomed,
+}: {
+  course: Course;
+  isZoomed: boolean;
+}): ReactElement {
   const { connection } = useLiveClient();
   const { squad, hasFailed } = useSquad(course.raceId);
   const isDisconnected = useIsDisconnected();
@@ -55,7 +61,7 @@ export function SquadRoster({ course }: { course: Course }): ReactElement {
 
   return (
     <>
-      <SquadMap course={course} members={members} />
+      <SquadMap isZoomed={isZoomed} course={course} members={members} />
       {isDisconnected && (
         <Banner
           icon="cloud-offline-outline"

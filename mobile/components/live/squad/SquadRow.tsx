@@ -36,7 +36,6 @@ function PinButton({ squad: { raceId }, member }: SquadRowProps): ReactElement {
       icon={isPinned ? 'star' : 'star-outline'}
       label={`${isPinned ? 'Unpin' : 'Pin'} ${displayName}`}
       variant="plain"
-      size={sizes.runTouchTarget}
       color={isPinned ? colors.primary : colors.outline}
       onPress={togglePin}
     />

@@ -1,14 +1,57 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useRunValue } from '../../../hooks/run/useRun';
 import { useIsCompactWindow } from '../../../hooks/useLayout';
-import { formatPace, formatPaceValue, UNIT_NAMES } from '../../../lib/format';
-import { colors, spacing } from '../../../theme';
+import { usePulse } from '../../../hooks/usePulse';
+import { formatPace, formatPaceValue, UNIT_NAMES, UNKNOWN_VALUE } from '../../../lib/format';
+import { colors, radii, spacing, typography } from '../../../theme';
 import { StatusPill, Text } from '../../ui';
-import { getRunStatus } from './runStatus';
+import { getInterruptionTitle, getRunStatus } from './runStatus';
+
+const TEXT_VARIANTS = {
+  compact: { figure: 'display', title: 'display' },
+  regular: { figure: 'hero', title: 'heroTitle' },
+} as const;
+const DOT_PULSE_PERIOD_MS = 1400;
+
+function useTextVariants(): (typeof TEXT_VARIANTS)[keyof typeof TEXT_VARIANTS] {
+  return TEXT_VARIANTS[useIsCompactWindow() ? 'compact' : 'regular'];
+}
+
+interface HeroFrameProps {
+  label: string;
+  accessibilityLabel: string;
+  children: ReactNode;
+}
+
+/** Has one height for any content, so that a change of state does not move the screen. */
+function HeroFrame({ label, accessibilityLabel, children }: HeroFrameProps): ReactElement {
+  const height = typography[useTextVariants().figure].lineHeight;
+  return (
+    <View accessible aria-label={accessibilityLabel}>
+      <Text variant="label" align="center" numberOfLines={1}>
+        {label}
+      </Text>
+      <View style={[styles.frame, { height }]}>{children}</View>
+    </View>
+  );
+}
+
+function MeasuringDots(): ReactElement {
+  const pulse = usePulse(DOT_PULSE_PERIOD_MS);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: 1 - pulse.get() / 2 }));
+  return (
+    <Animated.View style={[styles.dots, pulseStyle]}>
+      <View style={styles.dot} />
+      <View style={styles.dot} />
+      <View style={styles.dot} />
+    </Animated.View>
+  );
+}
 
 function PaceFigure(): ReactElement | null {
-  const isCompact = useIsCompactWindow();
+  const variants = useTextVariants();
   const pace = useRunValue(({ progress, coach }) => {
     const { units } = coach.settings;
     const { paceSecPerKm, plannedPaceSecPerKm } = progress;
@@ -17,38 +60,50 @@ function PaceFigure(): ReactElement | null {
         plannedPaceSecPerKm === null
           ? `Pace per ${UNIT_NAMES[units].singular}`
           : `Pace · target ${formatPace(plannedPaceSecPerKm, units)}`,
-      value: paceSecPerKm === null ? null : formatPaceValue(paceSecPerKm, units),
+      value: formatPaceValue(paceSecPerKm, units),
     };
   });
   if (!pace) return null;
 
+  if (pace.value === UNKNOWN_VALUE) {
+    return (
+      <HeroFrame label="Measuring your pace" accessibilityLabel="Measuring your pace">
+        <MeasuringDots />
+      </HeroFrame>
+    );
+  }
   return (
-    <View accessible aria-label={`${pace.label}, now ${pace.value ?? 'unknown'}`}>
-      <Text variant="label" align="center">
-        {pace.label}
+    <HeroFrame label={pace.label} accessibilityLabel={`${pace.label}, now ${pace.value}`}>
+      <Text variant={variants.figure} align="center" numberOfLines={1}>
+        {pace.value}
       </Text>
-      <Text
-        variant={isCompact ? 'display' : 'hero'}
-        align="center"
-        color={pace.value ? colors.text : colors.outline}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {pace.value ?? '0:00'}
+    </HeroFrame>
+  );
+}
+
+function InterruptionTitle({ title }: { title: string }): ReactElement {
+  const variants = useTextVariants();
+  const runTitle = useRunValue((run) => run.title) ?? '';
+  return (
+    <HeroFrame label={runTitle} accessibilityLabel={title}>
+      <Text variant={variants.title} align="center" numberOfLines={1}>
+        {title}
       </Text>
-    </View>
+    </HeroFrame>
   );
 }
 
 function RunStatusPill(): ReactElement | null {
-  const status = useRunValue(({ progress, raceId }) => getRunStatus(progress, raceId !== null));
+  const status = useRunValue(getRunStatus);
   return status && <StatusPill size="large" {...status} style={styles.status} />;
 }
 
+/** The current pace or, while there can be none, the reason in a word. */
 export function PaceHero(): ReactElement {
+  const interruptionTitle = useRunValue(getInterruptionTitle);
   return (
     <View style={styles.hero}>
-      <PaceFigure />
+      {interruptionTitle ? <InterruptionTitle title={interruptionTitle} /> : <PaceFigure />}
       <RunStatusPill />
     </View>
   );
@@ -56,5 +111,13 @@ export function PaceHero(): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { marginBottom: spacing.xs },
+  frame: { justifyContent: 'center' },
+  dots: { flexDirection: 'row', justifyContent: 'center', gap: spacing.lg },
+  dot: {
+    width: spacing.lg,
+    height: spacing.lg,
+    borderRadius: radii.pill,
+    backgroundColor: colors.text,
+  },
   status: { alignSelf: 'center' },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getNearestMarkerDistM } from '../../../engine/tracking';
 import { useRunController, useRunValue } from '../../../hooks/run/useRun';
 import { formatDistanceValue, formatDuration, joinDetails, UNIT_NAMES } from '../../../lib/format';
-import { colors, sizes, spacing } from '../../../theme';
+import { colors, spacing } from '../../../theme';
 import { Button, Card, IconButton, showToast, Text } from '../../ui';
 
 /** Coarser than the clock, so that the projection does not flicker with every sample. */
@@ -46,14 +46,12 @@ function GoalOffer(): ReactElement | null {
       <IconButton
         icon="close"
         label="Keep my goal"
-        size={sizes.runTouchTarget}
         onPress={() => void dispatchEvent({ type: 'goalOfferDismissed' })}
       />
       <IconButton
         icon="checkmark"
         label="Take the new goal"
         variant="primary"
-        size={sizes.runTouchTarget}
         onPress={() => void dispatchEvent({ type: 'goalChange', goalTimeSec })}
       />
     </Card>
@@ -78,7 +76,6 @@ function MarkerCorrection(): ReactElement | null {
       label={`I’m at ${marker.name}`}
       icon="flag"
       variant="secondary"
-      style={styles.markerButton}
       onPress={() => {
         void dispatchEvent({ type: 'markerCorrection', units: marker.units });
         showToast(`Distance set to ${marker.name}`);
@@ -88,12 +85,12 @@ function MarkerCorrection(): ReactElement | null {
 }
 
 /** Where the race is heading, and the two ways to correct it. Empty in a Quick Run. */
-export function RaceOutlook(): ReactElement {
+export function RaceOutlook({ isLocked }: { isLocked: boolean }): ReactElement {
   return (
     <>
       <FinishProjection />
-      <GoalOffer />
-      <MarkerCorrection />
+      {!isLocked && <GoalOffer />}
+      {!isLocked && <MarkerCorrection />}
     </>
   );
 }
@@ -106,5 +103,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   offerText: { flex: 1 },
-  markerButton: { minHeight: sizes.runTouchTarget },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRunController, useRunPhase, useRunValue } from '../../../hooks/run/useRun';
-import { colors, sizes, spacing } from '../../../theme';
+import { colors, spacing } from '../../../theme';
 import { IconButton } from '../../ui';
 import { FinishButton } from './FinishButton';
 import { TalkBackButton } from './TalkBackButton';
@@ -14,12 +14,11 @@ export function RunControls(): ReactElement {
   return (
     <>
       {isPaused && <FinishButton />}
-      <View style={styles.row}>
+      <View style={[styles.row, isPaused && styles.pausedRow]}>
         <IconButton
           icon={isMuted ? 'volume-mute' : 'volume-high'}
           label={isMuted ? 'Unmute coach' : 'Mute coach'}
           color={isMuted ? colors.caution : colors.text}
-          size={sizes.runTouchTarget}
           onPress={() => void dispatchEvent({ type: 'mute', isMuted: !isMuted })}
         />
         <TalkBackButton />
@@ -27,7 +26,6 @@ export function RunControls(): ReactElement {
           icon={isPaused ? 'play' : 'pause'}
           label={isPaused ? 'Resume' : 'Pause'}
           variant={isPaused ? 'primary' : 'neutral'}
-          size={sizes.runTouchTarget}
           onPress={() => void dispatchEvent({ type: isPaused ? 'resume' : 'pause' })}
         />
       </View>
@@ -40,7 +38,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.md,
-    paddingTop: spacing.md,
+
     paddingBottom: spacing.xl,
   },
+  pausedRow: { marginTop: spacing.sm },
 });

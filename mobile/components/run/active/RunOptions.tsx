@@ -6,18 +6,17 @@ import { useRunController, useRunValue } from '../../../hooks/run/useRun';
 import { formatDuration } from '../../../lib/format';
 import type { RootNavigation } from '../../../navigation/routes';
 import { useSharingSwitch } from '../../live/share/useSharingSwitch';
-import { Sheet, showToast } from '../../ui';
+import { ListRow, Sheet, showToast } from '../../ui';
 import { GoalSheet } from '../GoalSheet';
 import { BlockSenderSheet } from '../live/BlockSenderSheet';
 import { MessageOptions, SharingOptions } from '../live/LiveOptions';
-import { BarButton } from './BarButton';
+import { RunBarButton } from '../RunBar';
 import { FinishButton } from './FinishButton';
-import { OptionRow } from './OptionRow';
 
 /** The goal sheet only compares against the clock, so it need not re-render every second. */
 const CLOCK_STEP_SEC = 60;
 
-export function RunOptions(): ReactElement {
+export function RunOptions({ isDisabled }: { isDisabled: boolean }): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const { dispatchEvent } = useRunController();
   const [openSheet, setOpenSheet] = useState<'options' | 'goal' | 'block' | null>(null);
@@ -43,15 +42,16 @@ export function RunOptions(): ReactElement {
 
   return (
     <>
-      <BarButton
+      <RunBarButton
         icon="ellipsis-horizontal"
         label="Run options"
+        isDisabled={isDisabled}
         onPress={() => setOpenSheet('options')}
       />
       <Sheet title="Run options" isOpen={openSheet === 'options'} onClose={closeSheet}>
         <View>
           {raceId !== null && (
-            <OptionRow
+            <ListRow
               title="Squad"
               subtitle="See and cheer runners in this race"
               icon="people"
@@ -62,7 +62,7 @@ export function RunOptions(): ReactElement {
             />
           )}
           {race && (
-            <OptionRow
+            <ListRow
               title="Change goal"
               subtitle={race.goalTimeSec === null ? 'No goal' : formatDuration(race.goalTimeSec)}
               icon="stopwatch"

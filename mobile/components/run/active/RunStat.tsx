@@ -1,26 +1,42 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useRunValue } from '../../../hooks/run/useRun';
 import type { RunSnapshot } from '../../../stores/runStore';
 import { spacing } from '../../../theme';
 import { Card, Stat } from '../../ui';
 
-export type StatSelector = (run: RunSnapshot) => ComponentProps<typeof Stat>;
+type StatProps = ComponentProps<typeof Stat>;
 
-/** A figure with its own subscription, so that a sample re-renders only the figures it changes. */
-export function RunStat({ selectStat }: { selectStat: StatSelector }): ReactElement | null {
-  const stat = useRunValue(selectStat);
-  return stat && <Stat {...stat} />;
+export type StatSelector = (run: RunSnapshot) => StatProps;
+
+interface RunStatProps extends Pick<StatProps, 'size'> {
+  selectStat: StatSelector;
 }
 
-export function RunStatCard({ selectStat }: { selectStat: StatSelector }): ReactElement {
+/** A figure with its own subscription, so that a sample re-renders only the figures it changes. */
+export function RunStat({ selectStat, size }: RunStatProps): ReactElement | null {
+  const stat = useRunValue(selectStat);
+  return stat && <Stat {...stat} size={size} />;
+}
+
+interface RunStatCardsProps extends Pick<StatProps, 'size'> {
+  selectors: [StatSelector, StatSelector];
+}
+
+export function RunStatCards({ selectors, size }: RunStatCardsProps): ReactElement {
   return (
-    <Card style={styles.card}>
-      <RunStat selectStat={selectStat} />
-    </Card>
+    <View style={styles.row}>
+      {selectors.map((selectStat, index) => (
+        <Card key={index} style={[styles.card, size === 'large' && styles.largeCard]}>
+          <RunStat selectStat={selectStat} size={size} />
+        </Card>
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
   card: { flex: 1, paddingVertical: spacing.md, paddingRight: spacing.xs },
+  largeCard: { paddingVertical: spacing.lg },
 });

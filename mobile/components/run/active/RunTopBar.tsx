@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRunnerState } from '../../../hooks/live/useLiveRun';
 import { useRunValue } from '../../../hooks/run/useRun';
-import { colors, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { LivePill } from '../live/LivePill';
+import { RunBar, RunBarButton } from '../RunBar';
 import { SignalPill } from '../SignalPill';
-import { BarButton } from './BarButton';
 import { RunOptions } from './RunOptions';
 
 const MIN_TWO_PILL_WIDTH = 390;
@@ -22,30 +22,23 @@ export function RunTopBar({ isLocked, onLock }: RunTopBarProps): ReactElement {
   const hasSignalPill = !isSharing || !hasGoodSignal || width >= MIN_TWO_PILL_WIDTH * fontScale;
 
   return (
-    <View style={[styles.bar, isLocked && styles.locked]}>
-      <RunOptions />
+    <RunBar>
+      <RunOptions isDisabled={isLocked} />
       <View style={styles.pills}>
         <LivePill />
         {hasSignalPill && <SignalPill />}
       </View>
-      <BarButton
+      <RunBarButton
         icon={isLocked ? 'lock-closed' : 'lock-open'}
         label="Lock the screen"
-        color={isLocked ? colors.primary : undefined}
+        isDisabled={isLocked}
         onPress={onLock}
       />
-    </View>
+    </RunBar>
   );
 }
 
 const styles = StyleSheet.create({
-  // The negative margin aligns the discs, not their larger touch targets, with the screen padding.
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    margin: -spacing.md,
-    marginBottom: -spacing.sm,
-  },
   pills: {
     flex: 1,
     flexDirection: 'row',
@@ -53,5 +46,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
   },
-  locked: { pointerEvents: 'none' },
 });

@@ -1,13 +1,13 @@
-import type { RunProgress } from '../../../engine/tracking';
 import { formatDuration, joinDetails } from '../../../lib/format';
 import { SEC_PER_MINUTE } from '../../../lib/units';
+import type { RunSnapshot } from '../../../stores/runStore';
 import { colors } from '../../../theme';
 import type { IconName } from '../../ui';
 
 const MIN_PLAN_TOLERANCE_SEC = 20;
 const PLAN_TOLERANCE_RATIO = 0.01;
 
-export interface RunStatus {
+interface RunStatus {
   label: string;
   color: string;
   icon: IconName;
@@ -37,19 +37,25 @@ function getPlanStatus(secondsAhead: number, elapsedTimeSec: number): RunStatus 
     : { label: `${margin} plan`, color: colors.caution, icon: 'arrow-down' };
 }
 
+/** Why the run has no current pace, or null when nothing interrupts it. */
+export function getInterruptionTitle({ progress }: RunSnapshot): string | null {
+  if (progress.state === 'paused') return 'Paused';
+  return progress.signal === 'lost' ? 'No signal' : null;
+}
+
+function describePause({ progress, raceId }: RunSnapshot): string {
+  if (raceId !== null) return 'The race clock still runs';
+  return progress.pauseCause === 'auto' ? 'Resumes when you move' : 'Press play to resume';
+}
+
 /** The one line that says how the run is going. A pause outranks GPS, which outranks the plan. */
-export function getRunStatus(progress: RunProgress, isRace: boolean): RunStatus {
-  if (progress.state === 'paused') {
-    const cause = progress.pauseCause === 'auto' ? 'Auto-paused' : 'Paused';
-    return {
-      label: joinDetails(cause, isRace && 'race clock runs'),
-      color: colors.caution,
-      icon: 'pause',
-    };
-  }
+export function getRunStatus(run: RunSnapshot): RunStatus {
+  const { progress } = run;
+  if (progress.state === 'paused')
+    return { label: describePause(run), color: colors.caution, icon: 'pause' };
   if (progress.signal === 'lost') {
     return {
-      label: 'Signal lost · distance will catch up',
+      label: 'Distance will catch up',
       color: colors.error,
       icon: 'cellular-outline',
     };

@@ -15,7 +15,7 @@ export const selectTime: StatSelector = ({ progress }) => ({
 });
 
 export const selectDistance: StatSelector = ({ progress, coach: { settings } }) => ({
-  label: settings.units === 'mi' ? 'Miles' : 'Km',
+  label: UNIT_NAMES[settings.units].plural,
   value: formatDistanceValue(progress.distanceM, settings.units, 2),
   isTabular: true,
 });
@@ -32,11 +32,12 @@ export const selectHeartRate: StatSelector = ({ progress }) => ({
   isTabular: true,
 });
 
-export const selectLastSplit: StatSelector = ({ progress, coach: { settings } }) => {
-  const split = progress.lastSplit[settings.units];
+export const selectCurrentSplit: StatSelector = ({ progress, coach: { settings } }) => {
+  const splitStartSec = progress.lastSplit[settings.units]?.timerSec ?? 0;
   return {
-    label: `Last ${UNIT_NAMES[settings.units].singular}`,
-    value: split ? formatDuration(split.durationSec) : UNKNOWN_VALUE,
+    label: `This ${UNIT_NAMES[settings.units].singular.toLowerCase()}`,
+    value: formatDuration(Math.floor(progress.timerSec) - splitStartSec),
+    isTabular: true,
   };
 };
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useRunValue } from '../../../hooks/run/useRun';
 import {
   ELEVATION_UNITS,
   formatDistanceValue,
@@ -9,7 +8,8 @@ import {
   UNKNOWN_VALUE,
 } from '../../../lib/format';
 import type { Units } from '../../../lib/units';
-import { Stat, StatRow } from '../../ui';
+import { StatRow } from '../../ui';
+import { RunStat, type StatSelector } from '../active/RunStat';
 
 /** Below this, the distance to the line is given in meters or feet. */
 const MAX_SHORT_DISTANCE_M = 300;
@@ -24,31 +24,35 @@ function formatLineDistance(
   return { value: formatElevationValue(distanceM, units), unit: ELEVATION_UNITS[units] };
 }
 
-export function CorralStats(): ReactElement | null {
-  const lineDistance = useRunValue(({ progress, coach }) =>
-    formatLineDistance(progress.distanceToStartM, coach.settings.units),
-  );
-  const plan = useRunValue(({ progress, coach }) => ({
-    goalTimeSec: progress.goalTimeSec,
-    paceSecPerKm: progress.targetPaceSecPerKm,
-    units: coach.settings.units,
-  }));
-  if (!lineDistance || !plan) return null;
+const selectLineDistance: StatSelector = ({ progress, coach: { settings } }) => ({
+  label: 'To the line',
+  ...formatLineDistance(progress.distanceToStartM, settings.units),
+});
 
+const selectGoalOrDistance: StatSelector = ({ progress, course, coach: { settings } }) =>
+  progress.goalTimeSec === null
+    ? {
+        label: 'Distance',
+        value: formatDistanceValue(course?.distanceM ?? 0, settings.units),
+        unit: settings.units,
+      }
+    : { label: 'Goal', value: formatDuration(progress.goalTimeSec) };
+
+const selectTargetPace: StatSelector = ({ progress, coach: { settings } }) =>
+  progress.targetPaceSecPerKm === null
+    ? { label: 'Pace', value: 'By feel' }
+    : {
+        label: 'Pace',
+        value: formatPaceValue(progress.targetPaceSecPerKm, settings.units),
+        unit: `/${settings.units}`,
+      };
+
+export function CorralStats(): ReactElement {
   return (
     <StatRow>
-      <Stat label="To the line" {...lineDistance} />
-      <Stat
-        label="Goal"
-        value={plan.goalTimeSec === null ? 'Finish' : formatDuration(plan.goalTimeSec)}
-      />
-      {plan.paceSecPerKm !== null && (
-        <Stat
-          label="Pace"
-          value={formatPaceValue(plan.paceSecPerKm, plan.units)}
-          unit={`/${plan.units}`}
-        />
-      )}
+      <RunStat selectStat={selectLineDistance} />
+      <RunStat selectStat={selectGoalOrDistance} />
+      <RunStat selectStat={selectTargetPace} />
     </StatRow>
   );
 }

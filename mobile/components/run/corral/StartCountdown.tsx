@@ -24,7 +24,7 @@ export function StartCountdown({ raceId }: { raceId: string | null }): ReactElem
           ? `Starts at ${formatTimeOfDay(startsAt, profileRace.race.timeZone)}`
           : 'In the corral'}
       </Text>
-      <Text variant="display" align="center" isTabular>
+      <Text variant="display" align="center" isTabular={Boolean(isCounting)}>
         {isCounting ? formatDuration(remainingSec) : 'Ready'}
       </Text>
     </View>

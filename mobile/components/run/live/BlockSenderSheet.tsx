@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Supporter } from '../../../api/types.gen';
 import { useReceivedMessages } from '../../../hooks/live/useLiveRun';
-import { sizes } from '../../../theme';
 import { PersonAvatar } from '../../live/PersonAvatar';
 import { BlockConfirmSheet } from '../../live/share/BlockConfirmSheet';
 import { ListRow, Sheet } from '../../ui';
@@ -56,7 +55,6 @@ export function BlockSenderSheet({ isOpen, onClose }: BlockSenderSheetProps): Re
         <BlockConfirmSheet
           supporter={sender}
           isOpen={isConfirming}
-          buttonHeight={sizes.runTouchTarget}
           onClose={() => setIsConfirming(false)}
         />
       )}

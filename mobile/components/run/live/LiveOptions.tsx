@@ -6,8 +6,7 @@ import { formatShareCode } from '../../../lib/shareCode';
 import type { LocalShare } from '../../../services/resources/shares';
 import { colors } from '../../../theme';
 import { useShareLink } from '../../live/share/useShareLink';
-import { showToast } from '../../ui';
-import { OptionRow } from '../active/OptionRow';
+import { ListRow, showToast } from '../../ui';
 
 interface MessageOptionsProps {
   onSkipped: () => void;
@@ -28,7 +27,7 @@ export function MessageOptions({ onSkipped, onBlock }: MessageOptionsProps): Rea
   return (
     <>
       {backlogCount > 0 && (
-        <OptionRow
+        <ListRow
           title={`Skip ${formatCount(backlogCount, 'waiting message')}`}
           subtitle="You can read them in your summary"
           icon="play-skip-forward"
@@ -38,12 +37,7 @@ export function MessageOptions({ onSkipped, onBlock }: MessageOptionsProps): Rea
         />
       )}
       {hasSenders && (
-        <OptionRow
-          title="Block a sender"
-          icon="ban"
-          iconColor={colors.supporter}
-          onPress={onBlock}
-        />
+        <ListRow title="Block a sender" icon="ban" iconColor={colors.supporter} onPress={onBlock} />
       )}
     </>
   );
@@ -60,7 +54,7 @@ export function SharingOptions({ share, onChange }: SharingOptionsProps): ReactE
 
   if (!share.isSharing) {
     return (
-      <OptionRow
+      <ListRow
         title="Share live tracking"
         subtitle="Nobody can see this run now"
         icon="radio"
@@ -72,14 +66,14 @@ export function SharingOptions({ share, onChange }: SharingOptionsProps): ReactE
   return (
     <>
       {shareLink && share.code && (
-        <OptionRow
+        <ListRow
           title="Send your link"
           subtitle={formatShareCode(share.code)}
           icon="share-outline"
           onPress={shareLink}
         />
       )}
-      <OptionRow
+      <ListRow
         title="Stop sharing"
         subtitle="Hides you from supporters and Squad"
         icon="eye-off"

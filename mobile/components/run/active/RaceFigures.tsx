@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Course } from '../../../api/types.gen';
 import { useRunValue } from '../../../hooks/run/useRun';
-import { spacing } from '../../../theme';
 import { ElevationChart } from '../../chart/ElevationChart';
 import { StatRow } from '../../ui';
-import { RunStat, RunStatCard } from './RunStat';
+import { RunStat, RunStatCards } from './RunStat';
 import {
   selectAveragePace,
   selectDistance,
   selectHeartRate,
-  selectLastSplit,
   selectNextAid,
   selectNextHill,
   selectTime,
@@ -32,28 +29,19 @@ function ElevationStrip({ course }: { course: Course }): ReactElement {
   );
 }
 
-export function RunFigures({ hasElevation }: { hasElevation: boolean }): ReactElement {
+export function RaceFigures({ hasProgressStrip }: { hasProgressStrip: boolean }): ReactElement {
   const course = useRunValue((run) => run.course);
   const hasHeartRate = useRunValue(({ progress }) => progress.heartRateBpm !== null);
 
   return (
     <>
-      <StatRow style={!hasHeartRate && !course && styles.twoFigures}>
+      <StatRow>
         <RunStat selectStat={selectTime} />
         <RunStat selectStat={selectDistance} />
-        {hasHeartRate && <RunStat selectStat={selectHeartRate} />}
-        {!hasHeartRate && course && <RunStat selectStat={selectAveragePace} />}
+        <RunStat selectStat={hasHeartRate ? selectHeartRate : selectAveragePace} />
       </StatRow>
-      {hasElevation && course && course.elevation.length > 0 && <ElevationStrip course={course} />}
-      <View style={styles.cards}>
-        <RunStatCard selectStat={course ? selectNextAid : selectAveragePace} />
-        <RunStatCard selectStat={course ? selectNextHill : selectLastSplit} />
-      </View>
+      {hasProgressStrip && course && <ElevationStrip course={course} />}
+      <RunStatCards selectors={[selectNextAid, selectNextHill]} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  twoFigures: { justifyContent: 'space-around' },
-  cards: { flexDirection: 'row', gap: spacing.md },
-});

@@ -1,0 +1,28 @@
+import { useState, type ReactElement } from 'react';
+import { useRunController } from '../../../hooks/run/useRun';
+import { useHardwareBack } from '../../../hooks/useHardwareBack';
+import { ConfirmSheet } from '../../ui';
+import { RunBarButton } from '../RunBar';
+
+/** Asks first, also for Android's back, because a pocketed phone must still start at the line. */
+export function LeaveCorralButton(): ReactElement {
+  const { leaveCorral } = useRunController();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const openSheet = (): void => setIsConfirming(true);
+  useHardwareBack(openSheet, !isConfirming);
+
+  return (
+    <>
+      <RunBarButton icon="close" label="Leave the corral" onPress={openSheet} />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title="Leave the corral?"
+        message="Your race won’t start until you come back here. Your goal and bib are kept."
+        confirmLabel="Leave"
+        cancelLabel="Stay"
+        onConfirm={() => void leaveCorral()}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
