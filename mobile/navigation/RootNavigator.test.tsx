@@ -77,6 +77,18 @@ describe('a share link', () => {
     expect(await findRouteParams(SpectatorScreen)).toEqual({ shareCode: SHARE_CODE });
   });
 
+  it('opens the spectator view when the app was killed before sign-up', async () => {
+    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(`milecall://live/${SHARE_CODE}`);
+    const app = await renderApp({ signsIn: false });
+    await screen.findByText(/follow your runner live/);
+    screen.unmount();
+
+    const { services } = await renderApp(await launchApp(app.killApp()));
+    await act(() => services.auth.signUp({ ...TEST_LOGIN, displayName: 'Sam' }));
+
+    expect(await findRouteParams(SpectatorScreen)).toEqual({ shareCode: SHARE_CODE });
+  });
+
   it('opens the spectator view while the app is running', async () => {
     const addEventListener = jest.mocked(Linking.addEventListener).mockClear();
     await renderApp();

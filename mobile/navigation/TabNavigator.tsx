@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect, type ReactElement } from 'react';
 import { useRunValue } from '../hooks/run/useRun';
-import { clearPendingShareCode, usePendingShareCode } from '../hooks/usePendingShareCode';
+import { usePendingShareCode } from '../hooks/usePendingShareCode';
+import { useServices } from '../hooks/useServices';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { LiveScreen } from '../screens/LiveScreen';
@@ -22,12 +23,13 @@ function useEndedRunRedirect(navigation: Pick<RootNavigation, 'navigate'>): void
 }
 
 function useShareLinkRedirect(navigation: Pick<RootNavigation, 'push'>): void {
+  const { pendingShareCodeStore } = useServices();
   const shareCode = usePendingShareCode();
   useEffect(() => {
     if (shareCode === null) return;
     navigation.push('Spectator', { shareCode });
-    clearPendingShareCode();
-  }, [navigation, shareCode]);
+    pendingShareCodeStore.setState({ shareCode: null });
+  }, [navigation, pendingShareCodeStore, shareCode]);
 }
 
 export function TabNavigator({ navigation }: RootScreenProps<'Tabs'>): ReactElement {

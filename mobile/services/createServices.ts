@@ -4,10 +4,12 @@ import type { Platform } from '../platform';
 import { createAuthService, type AuthService } from './auth/authService';
 import { createSessionManager, type SessionManager } from './auth/sessionManager';
 import { createCoreServices, type AppConfig, type CoreServices } from './coreServices';
+import { createPendingShareCodeStore, type PendingShareCodeStore } from './live/pendingShareCode';
 
 export interface Services
   extends CoreServices, Pick<SessionManager, 'accountStore' | 'sessionStore'> {
   auth: AuthService;
+  pendingShareCodeStore: PendingShareCodeStore;
   /** Resolves once the stored session and its active run are restored. */
   restored: Promise<void>;
 }
@@ -32,8 +34,10 @@ export function createServices(platform: Platform, config: AppConfig): Services 
 
   platform.location.setListener(async (samples) => {
     await sessions.restoreSession();
-    await accountStore.getState().runController.handleSamples(samples);
+    const saved = accountStore.getState().runController.handleSamples(samples);
+    // Not after `saved`: without timers, only this check ends the wait for a write that hangs.
     core.scheduler.checkDeadlines();
+    await saved;
   });
 
   return {
@@ -41,6 +45,7 @@ export function createServices(platform: Platform, config: AppConfig): Services 
     accountStore,
     sessionStore,
     auth: createAuthService(core, sessions),
+    pendingShareCodeStore: createPendingShareCodeStore(platform.storage),
     restored: sessions.restoreSession(),
   };
 }
