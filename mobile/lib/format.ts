@@ -1,12 +1,19 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { convertDistance, convertPace, METERS_PER_FOOT, MS_PER_SEC, type Units } from './units';
+import {
+  convertDistance,
+  convertPace,
+  METERS_PER_FOOT,
+  MS_PER_SEC,
+  SEC_PER_DAY,
+  SEC_PER_HOUR,
+  SEC_PER_MINUTE,
+  type Units,
+} from './units';
 
-const SEC_PER_MINUTE = 60;
-const SEC_PER_HOUR = 3600;
-const SEC_PER_DAY = 86_400;
 /** A slower pace is standing still, and would not fit the space of a pace. */
 const MAX_PACE_SEC_PER_UNIT = 3599;
+const PROJECTION_STEP_SEC = 10;
 
 /** Shown in place of a figure that is not known. */
 export const UNKNOWN_VALUE = '–';
@@ -69,6 +76,11 @@ export function formatDuration(durationSec: number): string {
   const minutes = Math.floor((totalSec % SEC_PER_HOUR) / SEC_PER_MINUTE);
   const seconds = padTwoDigits(totalSec % SEC_PER_MINUTE);
   return hours > 0 ? `${hours}:${padTwoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
+}
+
+/** "52:20", to the nearest 10 s, so that a projection does not change with every sample. */
+export function formatProjectedDuration(durationSec: number): string {
+  return formatDuration(Math.round(durationSec / PROJECTION_STEP_SEC) * PROJECTION_STEP_SEC);
 }
 
 /** "+0:04", "−0:06" or "0:00". */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { zLogInRequest, zPasswordResetConfirmation, zSignUpRequest } from '../../api/zod.gen';
-import { ApiError, NetworkError } from '../../services/api/errors';
+import { ApiError } from '../../services/api/errors';
+import { describeRequestError } from '../app/requestErrors';
 
 /** Applies the server's `rule` to a field and words a failure for the runner. */
 function createField(rule: z.ZodType, message: string, base = z.string().trim()): z.ZodString {
@@ -65,12 +66,9 @@ const MESSAGES_BY_ERROR_CODE: Record<string, string> = {
   email_taken: 'That email already has an account. Sign in instead.',
   display_name_rejected: 'Choose a different name. Other runners will see and hear it.',
   invalid_reset_code: 'That code is wrong or has expired. Check it, or send a new one.',
-  rate_limited: 'Too many tries. Wait a few minutes and try again.',
 };
 
 export function describeAuthError(error: Error): string {
-  if (error instanceof NetworkError)
-    return "Can't reach Milecall. Check your connection and try again.";
   const message = error instanceof ApiError ? MESSAGES_BY_ERROR_CODE[error.code] : undefined;
-  return message ?? "That didn't work. Try again in a moment.";
+  return message ?? describeRequestError(error);
 }

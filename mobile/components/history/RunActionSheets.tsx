@@ -6,7 +6,7 @@ import { EmptyTrackError, useExportRun } from '../../hooks/data/useExports';
 import { useDeleteRun, useRenameRun } from '../../hooks/data/useRuns';
 import { hasRecordedDistance } from '../../lib/runs';
 import { colors } from '../../theme';
-import { describeRequestError } from '../race/requestErrors';
+import { describeRequestError } from '../app/requestErrors';
 import { Banner, ConfirmSheet, ListRow, RenameSheet, Sheet, showToast } from '../ui';
 
 export type RunSheetName = 'menu' | 'rename' | 'delete';

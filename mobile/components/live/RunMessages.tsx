@@ -5,8 +5,7 @@ import { useUnits } from '../../hooks/data/useAccount';
 import { useRunMessages } from '../../hooks/data/useShares';
 import { formatCount, formatCourseMark, formatTimeOfDay } from '../../lib/format';
 import { colors, spacing } from '../../theme';
-import { useExpandableList } from '../race/detail/useExpandableList';
-import { ListRow, SectionHeader, Text } from '../ui';
+import { ListRow, SectionHeader, Text, useExpandableList } from '../ui';
 import { formatCheers } from './cheers';
 
 const COLLAPSED_MESSAGE_COUNT = 4;

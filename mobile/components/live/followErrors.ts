@@ -1,6 +1,6 @@
 import { ApiError } from '../../services/api/errors';
 import { SocketError } from '../../services/live/protocol';
-import { describeRequestError } from '../race/requestErrors';
+import { describeRequestError } from '../app/requestErrors';
 
 export const WRONG_CODE_MESSAGE = 'No runner has that code. Check it, or ask them for a new link.';
 

@@ -1,8 +1,8 @@
 import type { LiveSnapshot } from '../../api/types.gen';
 import {
   formatDate,
-  formatDuration,
   formatHoursMinutes,
+  formatProjectedDuration,
   formatTimeAgo,
   formatTimeOfDay,
 } from '../../lib/format';
@@ -10,9 +10,6 @@ import { SEC_PER_HOUR } from '../../lib/units';
 import { getPositionAgeMs } from '../../services/live/watchedRunner';
 import { colors } from '../../theme';
 import type { IconName } from '../ui';
-
-/** Coarser than the clock, so that a projection does not claim more than it knows. */
-const PROJECTION_STEP_SEC = 10;
 
 interface StatePill {
   label: string;
@@ -62,7 +59,7 @@ export function formatProjection({
   if (!projection) return null;
   const formatTime = (durationSec: number): string =>
     projection.lowSec < SEC_PER_HOUR
-      ? formatDuration(Math.round(durationSec / PROJECTION_STEP_SEC) * PROJECTION_STEP_SEC)
+      ? formatProjectedDuration(durationSec)
       : formatHoursMinutes(durationSec);
   return {
     time: formatTime(projection.likelySec),

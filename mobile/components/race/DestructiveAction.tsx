@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { Button, ConfirmSheet } from '../ui';
-import { describeRequestError } from './requestErrors';
+import { describeRequestError } from '../app/requestErrors';
 
 interface DestructiveActionProps {
   label: string;

@@ -12,3 +12,9 @@ export function getWaterStations(course: Course): Poi[] {
 export function getPois(course: Course, kind: Poi['kind']): Poi[] {
   return course.pois.filter((poi) => poi.kind === kind);
 }
+
+export function findNeighborhoodName(course: Course, distM: number): string | undefined {
+  return getPois(course, 'neighborhood')
+    .filter((poi) => poi.distM <= distM)
+    .at(-1)?.title;
+}

@@ -3,7 +3,7 @@ import { useDeleteAccount, useSignOut } from '../../hooks/data/useAuth';
 import { useHasUnsyncedChanges, useUnsyncedRunIds } from '../../hooks/data/useSyncStatus';
 import { formatCount } from '../../lib/format';
 import { colors } from '../../theme';
-import { describeRequestError } from '../race/requestErrors';
+import { describeRequestError } from '../app/requestErrors';
 import { ConfirmSheet, ListRow, SectionHeader } from '../ui';
 
 interface SignOutPrompt {

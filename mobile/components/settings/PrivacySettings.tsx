@@ -6,7 +6,7 @@ import { useUpdateAccount } from '../../hooks/data/useAccount';
 import { useExportAccount } from '../../hooks/data/useExports';
 import type { RootNavigation } from '../../navigation/routes';
 import { colors } from '../../theme';
-import { describeRequestError } from '../race/requestErrors';
+import { describeRequestError } from '../app/requestErrors';
 import { ListRow, SectionHeader, showToast, Switch } from '../ui';
 
 export function PrivacySettings({ user }: { user: User }): ReactElement {

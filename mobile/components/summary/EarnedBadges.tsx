@@ -10,6 +10,7 @@ import { BadgeMedal } from '../badges/BadgeMedal';
 import { SectionHeader, Text } from '../ui';
 
 const MEDAL_SIZE = 36;
+const MIN_THREE_COLUMN_WIDTH = 375;
 
 /** A name that just fits on one line would touch the next medal. */
 function breakBeforeLastWord(name: string): string {
@@ -24,8 +25,8 @@ export function EarnedBadges({
   units: Units;
 }): ReactElement | null {
   const navigation = useNavigation<RootNavigation>();
-  // Enlarged text fits only two columns.
-  const width = useWindowDimensions().fontScale > 1 ? '50%' : '33.33%';
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = windowWidth / fontScale < MIN_THREE_COLUMN_WIDTH ? '50%' : '33.33%';
   if (codes.length === 0) return null;
   return (
     <>

@@ -9,6 +9,7 @@ import { RouteThumbnail } from '../map/RouteThumbnail';
 import { Icon, SpringPressable, StatusPill, Text } from '../ui';
 
 const ROUTE_TO_WINDOW_RATIO = 0.27;
+const MAX_ROUTE_WIDTH = 120;
 const ROUTE_HEIGHT = 132;
 
 interface RunHeroProps {
@@ -40,7 +41,7 @@ function describeResult(
 
 /** A completed race leads with its finish time, and any other run with its distance. */
 export function RunHero({ run, detail, units, onRename }: RunHeroProps): ReactElement {
-  const routeWidth = Math.round(useWindowDimensions().width * ROUTE_TO_WINDOW_RATIO);
+  const routeWidth = Math.min(useWindowDimensions().width * ROUTE_TO_WINDOW_RATIO, MAX_ROUTE_WIDTH);
   const hasFinishTime = isCompletedRace(run);
 
   return (

@@ -5,8 +5,7 @@ import type { Split } from '../../api/types.gen';
 import { formatPace, formatPaceValue, formatSignedDuration, UNIT_NAMES } from '../../lib/format';
 import type { Units } from '../../lib/units';
 import { colors, radii, spacing } from '../../theme';
-import { useExpandableList } from '../race/detail/useExpandableList';
-import { SectionHeader, Text } from '../ui';
+import { SectionHeader, Text, useExpandableList } from '../ui';
 import { buildSplitRows, type SplitRow } from './splitRows';
 
 const COLLAPSED_SPLIT_COUNT = 7;

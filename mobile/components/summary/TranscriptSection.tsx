@@ -5,8 +5,7 @@ import type { CalloutKind } from '../../engine/coach/callout';
 import { formatCourseMark, formatDuration, joinDetails } from '../../lib/format';
 import { getDurationSec, type Units } from '../../lib/units';
 import { colors, spacing } from '../../theme';
-import { useExpandableList } from '../race/detail/useExpandableList';
-import { IconDisc, SectionHeader, Text, type IconName } from '../ui';
+import { IconDisc, SectionHeader, Text, useExpandableList, type IconName } from '../ui';
 
 const COLLAPSED_CALLOUT_COUNT = 3;
 const ICON_DISC_SIZE = 32;

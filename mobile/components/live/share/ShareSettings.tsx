@@ -5,7 +5,7 @@ import { useRefetchShares, useRevokeShareCode, useSaveShare } from '../../../hoo
 import { formatCount, joinDetails } from '../../../lib/format';
 import type { LocalShare } from '../../../services/resources/shares';
 import { colors } from '../../../theme';
-import { describeRequestError } from '../../race/requestErrors';
+import { describeRequestError } from '../../app/requestErrors';
 import { Button, ConfirmSheet, ListRow, SectionHeader, Sheet, Switch, Text } from '../../ui';
 import { PersonAvatar } from '../PersonAvatar';
 import { BlockConfirmSheet } from './BlockConfirmSheet';

@@ -5,8 +5,7 @@ import { formatCourseMark } from '../../../lib/format';
 import { clamp } from '../../../lib/math';
 import { METERS_PER_UNIT, type Units } from '../../../lib/units';
 import { ElevationChart } from '../../chart/ElevationChart';
-import { Stepper } from '../../run/setup/Stepper';
-import { Text } from '../../ui';
+import { Stepper, Text } from '../../ui';
 
 const STEPS_PER_UNIT = 10;
 const CHART_HEIGHT = 44;

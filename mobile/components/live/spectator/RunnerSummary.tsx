@@ -10,19 +10,10 @@ import {
   UNIT_NAMES,
 } from '../../../lib/format';
 import { colors, spacing } from '../../../theme';
+import { findNeighborhoodName } from '../../race/courseFacts';
 import { isOnPlan } from '../../run/active/runStatus';
 import { Stat, StatRow, StatusPill, Text } from '../../ui';
 import { formatProjection, formatStartTime, getRunTitle } from '../runnerStatus';
-
-function findNeighborhood(
-  course: Course | undefined,
-  { position }: LiveSnapshot,
-): string | undefined {
-  if (!position || position.isOffCourse) return undefined;
-  return course?.pois
-    .filter(({ kind, distM }) => kind === 'neighborhood' && distM <= position.distanceM)
-    .at(-1)?.title;
-}
 
 function PlanPill({
   snapshot: { position, state },
@@ -106,7 +97,10 @@ export function RunnerSummary({ snapshot, course }: RunnerSummaryProps): ReactEl
           {joinDetails(
             getRunTitle(snapshot),
             bib && `Bib ${bib}`,
-            findNeighborhood(course, snapshot),
+            course &&
+              position &&
+              !position.isOffCourse &&
+              findNeighborhoodName(course, position.distanceM),
           )}
         </Text>
       </View>

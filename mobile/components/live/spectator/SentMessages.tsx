@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useUnits } from '../../../hooks/data/useAccount';
 import { useLiveClient, useOutgoingMessages } from '../../../hooks/live/useLiveClient';
 import { colors, iconSizes, spacing } from '../../../theme';
-import { useExpandableList } from '../../race/detail/useExpandableList';
-import { Button, Icon, IconButton, SectionHeader, Text } from '../../ui';
+import { Button, Icon, IconButton, SectionHeader, Text, useExpandableList } from '../../ui';
 import { formatCheers } from '../cheers';
 import { describeMessageStatus, groupMessages, type MessageGroup } from './messageStatus';
 

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Course, LatLon, LiveSnapshot } from '../../../api/types.gen';
-import { colors, radii } from '../../../theme';
+import { colors } from '../../../theme';
+import { MapSheet } from '../../map/MapSheet';
 import { IconButton, ListRow, Sheet } from '../../ui';
 import { UnfollowSheet } from '../UnfollowSheet';
 import { RunnerMap } from './RunnerMap';
-
-const MAP_TO_WINDOW_RATIO = 0.7;
 
 interface SpectatorMenuProps {
   snapshot: LiveSnapshot;
@@ -17,7 +16,6 @@ interface SpectatorMenuProps {
 
 export function SpectatorMenu({ snapshot, course, trail }: SpectatorMenuProps): ReactElement {
   const navigation = useNavigation();
-  const height = useWindowDimensions().height * MAP_TO_WINDOW_RATIO;
   const [openSheet, setOpenSheet] = useState<'menu' | 'map' | 'unfollow' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -42,20 +40,15 @@ export function SpectatorMenu({ snapshot, course, trail }: SpectatorMenuProps): 
           />
         </View>
       </Sheet>
-      <Sheet
-        title={snapshot.runnerName}
-        isOpen={openSheet === 'map'}
-        isContentDraggable={false}
-        onClose={closeSheet}
-      >
+      <MapSheet title={snapshot.runnerName} isOpen={openSheet === 'map'} onClose={closeSheet}>
         <RunnerMap
           snapshot={snapshot}
           course={course}
           route={trail}
           isInteractive
-          style={[styles.map, { height }]}
+          style={StyleSheet.absoluteFill}
         />
-      </Sheet>
+      </MapSheet>
       <UnfollowSheet
         snapshot={snapshot}
         isOpen={openSheet === 'unfollow'}
@@ -65,7 +58,3 @@ export function SpectatorMenu({ snapshot, course, trail }: SpectatorMenuProps): 
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { borderRadius: radii.card },
-});

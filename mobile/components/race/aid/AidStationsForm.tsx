@@ -7,10 +7,18 @@ import { useUnits } from '../../../hooks/data/useAccount';
 import { useConfirmAidStations, useResetAidStations } from '../../../hooks/data/useAidStations';
 import { spacing } from '../../../theme';
 import { ElevationChart } from '../../chart/ElevationChart';
-import { Banner, Button, Header, OfflineBanner, Screen, ScreenTitle, showToast } from '../../ui';
+import {
+  Banner,
+  Button,
+  DiscardChangesSheet,
+  Header,
+  OfflineBanner,
+  Screen,
+  ScreenTitle,
+  showToast,
+} from '../../ui';
 import { DestructiveAction } from '../DestructiveAction';
-import { DiscardChangesSheet } from '../DiscardChangesSheet';
-import { describeRequestError } from '../requestErrors';
+import { describeRequestError } from '../../app/requestErrors';
 import { StationField } from './StationField';
 import { useStationField } from './useStationField';
 

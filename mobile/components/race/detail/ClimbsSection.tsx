@@ -3,8 +3,7 @@ import type { Course, Hill } from '../../../api/types.gen';
 import { formatCourseMark, formatDistance, joinDetails } from '../../../lib/format';
 import type { Units } from '../../../lib/units';
 import { colors } from '../../../theme';
-import { Button, ListRow } from '../../ui';
-import { useExpandableList } from './useExpandableList';
+import { Button, ListRow, useExpandableList } from '../../ui';
 
 function getHillTitle({ isHardest, name }: Hill): string {
   if (!isHardest) return name ?? 'Climb';

@@ -6,10 +6,9 @@ import { formatDuration, formatHoursMinutes } from '../../../lib/format';
 import { PACING_STRATEGY_NAMES } from '../../../lib/races';
 import type { Units } from '../../../lib/units';
 import { colors, spacing } from '../../../theme';
-import { ListRow, SectionHeader, SegmentedControl, Text } from '../../ui';
+import { ListRow, SectionHeader, SegmentedControl, Text, useExpandableList } from '../../ui';
 import { PacePlanTable } from './PacePlanTable';
 import { findClosestGroup, groupFinishers } from './pastRunners';
-import { useExpandableList } from './useExpandableList';
 
 const COLLAPSED_ROW_COUNT = 5;
 

@@ -4,8 +4,7 @@ import type { Poi } from '../../../api/types.gen';
 import { formatDistance } from '../../../lib/format';
 import type { Units } from '../../../lib/units';
 import { colors, radii, spacing } from '../../../theme';
-import { SectionHeader, Text } from '../../ui';
-import { useExpandableList } from './useExpandableList';
+import { SectionHeader, Text, useExpandableList } from '../../ui';
 
 const COLLAPSED_COUNT = 4;
 

@@ -18,7 +18,7 @@ import type { Units } from '../../../lib/units';
 import { colors, spacing } from '../../../theme';
 import { ElevationChart } from '../../chart/ElevationChart';
 import { Stat, StatRow, StatusPill, Text } from '../../ui';
-import { getWaterStations } from '../courseFacts';
+import { findNeighborhoodName, getWaterStations } from '../courseFacts';
 import { RaceMapHero } from './RaceMapHero';
 
 interface RaceOverviewProps {
@@ -29,13 +29,10 @@ interface RaceOverviewProps {
 }
 
 function describePosition(course: Course, distM: number, units: Units): string {
-  const neighborhood = course.pois
-    .filter((poi) => poi.kind === 'neighborhood' && poi.distM <= distM)
-    .at(-1);
   return joinDetails(
     formatCourseMark(distM, units),
     formatElevation(getElevationAt(course.elevation, distM) ?? 0, units),
-    neighborhood?.title,
+    findNeighborhoodName(course, distM),
   );
 }
 

@@ -7,12 +7,19 @@ import { formatCount, formatDistance, joinDetails } from '../../../lib/format';
 import { radii, spacing } from '../../../theme';
 import { ElevationChart } from '../../chart/ElevationChart';
 import { CourseMap } from '../../map/CourseMap';
-import { Banner, Button, Header, ListRow, Screen, SectionHeader } from '../../ui';
+import {
+  Banner,
+  Button,
+  DiscardChangesSheet,
+  Header,
+  ListRow,
+  Screen,
+  SectionHeader,
+} from '../../ui';
 import { getPois } from '../courseFacts';
 import { ClimbsSection } from '../detail/ClimbsSection';
 import { CourseStats } from '../detail/RaceOverview';
-import { DiscardChangesSheet } from '../DiscardChangesSheet';
-import { describeRequestError } from '../requestErrors';
+import { describeRequestError } from '../../app/requestErrors';
 import { DraftOptions } from './DraftOptions';
 import type { RouteUploadState } from './useRouteUpload';
 

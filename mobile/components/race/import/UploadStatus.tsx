@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { isRejection } from '../../../services/api/errors';
 import { colors, radii, spacing } from '../../../theme';
 import { EmptyState, ScreenTitle, Skeleton, SkeletonRows } from '../../ui';
-import { describeRequestError } from '../requestErrors';
+import { describeRequestError } from '../../app/requestErrors';
 import { PREVIEW_MAP_HEIGHT } from './DraftPreview';
 import type { RouteUploadState } from './useRouteUpload';
 

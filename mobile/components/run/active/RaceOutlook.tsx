@@ -2,24 +2,23 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getNearestMarkerDistM } from '../../../engine/tracking';
 import { useRunController, useRunValue } from '../../../hooks/run/useRun';
-import { formatDistanceValue, formatDuration, joinDetails, UNIT_NAMES } from '../../../lib/format';
+import {
+  formatDistanceValue,
+  formatDuration,
+  formatProjectedDuration,
+  joinDetails,
+  UNIT_NAMES,
+} from '../../../lib/format';
 import { colors, spacing } from '../../../theme';
 import { Button, Card, IconButton, showToast, Text } from '../../ui';
-
-/** Coarser than the clock, so that the projection does not flicker with every sample. */
-const PROJECTION_STEP_SEC = 10;
-
-function formatProjectedTime(durationSec: number): string {
-  return formatDuration(Math.round(durationSec / PROJECTION_STEP_SEC) * PROJECTION_STEP_SEC);
-}
 
 function FinishProjection(): ReactElement | null {
   const text = useRunValue(
     ({ progress: { projection } }) =>
       projection &&
       joinDetails(
-        `At this pace ${formatProjectedTime(projection.atPaceSec)}`,
-        `Likely ${formatProjectedTime(projection.likelySec)}`,
+        `At this pace ${formatProjectedDuration(projection.atPaceSec)}`,
+        `Likely ${formatProjectedDuration(projection.likelySec)}`,
       ),
   );
   if (!text) return null;

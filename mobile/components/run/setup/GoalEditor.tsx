@@ -5,9 +5,8 @@ import { formatDuration, formatPace } from '../../../lib/format';
 import { assessGoalTime } from '../../../lib/goalTime';
 import { getPaceSecPerKm } from '../../../lib/units';
 import { colors, spacing } from '../../../theme';
-import { Button, SpringPressable, Text } from '../../ui';
+import { Button, SpringPressable, Stepper, Text } from '../../ui';
 import { GoalSheet } from '../GoalSheet';
-import { Stepper } from './Stepper';
 
 const GOAL_STEP_SEC = 60;
 

@@ -4,8 +4,7 @@ import type { RunWalk } from '../../../api/types.gen';
 import { zRunWalk } from '../../../api/zod.gen';
 import { formatDuration } from '../../../lib/format';
 import { colors } from '../../../theme';
-import { Button, Sheet, Text } from '../../ui';
-import { Stepper } from './Stepper';
+import { Button, Sheet, Stepper, Text } from '../../ui';
 
 const DEFAULT_RUN_WALK: RunWalk = { runSec: 240, walkSec: 60 };
 

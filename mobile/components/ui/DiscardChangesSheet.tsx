@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { ConfirmSheet } from '../ui';
+import { ConfirmSheet } from './ConfirmSheet';
 
 interface DiscardChangesSheetProps {
   hasChanges: boolean;

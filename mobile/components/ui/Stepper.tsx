@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../../theme';
-import { IconButton } from '../../ui';
+import { spacing } from '../../theme';
+import { IconButton } from './IconButton';
 
 interface StepperProps {
   /** Names the value in the buttons' labels: "Decrease goal". */

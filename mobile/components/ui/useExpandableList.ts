@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Action } from '../../ui/Button';
+import type { Action } from './Button';
 
 interface ExpandableList<Item> {
   visibleItems: Item[];

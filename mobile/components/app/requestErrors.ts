@@ -1,6 +1,6 @@
 import { hasStatus, isRejection, NetworkError } from '../../services/api/errors';
 
-/** The server words its refusals of a route or a race for the runner; other failures are not. */
+/** The server words its refusals for the runner; other failures are not. */
 export function describeRequestError(error: Error): string {
   if (error instanceof NetworkError)
     return "Couldn't reach Milecall. Check your connection and try again.";
