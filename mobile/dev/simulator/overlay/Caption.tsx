@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Icon, Text } from '../../../components/ui';
@@ -8,16 +7,20 @@ import { useSpokenText } from '../../../hooks/run/useTalkBack';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import type { Preview } from '../../preview';
 
+interface CaptionProps {
+  preview: Preview;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Shows what the coach is saying, or what the mic is hearing. */
-export function Caption({ preview: { device } }: { preview: Preview }): ReactElement | null {
-  const insets = useSafeAreaInsets();
+export function Caption({ preview: { device }, style }: CaptionProps): ReactElement | null {
   const spokenText = useSpokenText();
   const { isRecording, transcript } = useStore(device);
   const text = isRecording ? `“${transcript}”` : spokenText;
   if (!text) return null;
 
   return (
-    <View style={[styles.caption, { top: insets.top + spacing.sm }]}>
+    <View style={[styles.caption, style]}>
       <Icon name={isRecording ? 'mic' : 'volume-high'} color={colors.primary} />
       <Text variant="captionStrong" style={styles.text}>
         {text}
@@ -28,9 +31,6 @@ export function Caption({ preview: { device } }: { preview: Preview }): ReactEle
 
 const styles = StyleSheet.create({
   caption: {
-    position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

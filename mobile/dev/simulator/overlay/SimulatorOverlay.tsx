@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Icon } from '../../../components/ui';
@@ -8,34 +9,58 @@ import type { Preview } from '../../preview';
 import { Caption } from './Caption';
 import { MusicMeter } from './MusicMeter';
 import { SimulatorPanel } from './SimulatorPanel';
+import { useHasSidebar } from './SimulatorSidebar';
+
+function SimulatorDrawer({ preview }: { preview: Preview }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [isOpen, setIsOpen] = useState(false);
+
+  if (!isOpen) {
+    return (
+      <Pressable
+        role="button"
+        aria-label="Open simulator"
+        hitSlop={spacing.md}
+        onPress={() => setIsOpen(true)}
+        style={styles.handle}
+      >
+        <Icon name="flask" size={iconSizes.sm} color={colors.primary} />
+      </Pressable>
+    );
+  }
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <View style={[styles.drawer, { marginBottom: insets.bottom + spacing.sm }]}>
+        <SimulatorPanel preview={preview} onClose={() => setIsOpen(false)} />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
 
 export function SimulatorOverlay({ preview }: { preview: Preview }): ReactElement | null {
-  const [isOpen, setIsOpen] = useState(false);
+  const { top } = useSafeAreaInsets();
+  const hasSidebar = useHasSidebar();
   const isVisible = useStore(preview.simulator.store, (state) => state.isOverlayVisible);
   if (!isVisible) return null;
 
   return (
     <>
-      <Caption preview={preview} />
+      {!hasSidebar && <Caption preview={preview} style={[styles.caption, { top }]} />}
       <MusicMeter preview={preview} />
-      {isOpen ? (
-        <SimulatorPanel preview={preview} onClose={() => setIsOpen(false)} />
-      ) : (
-        <Pressable
-          role="button"
-          aria-label="Open simulator"
-          hitSlop={spacing.md}
-          onPress={() => setIsOpen(true)}
-          style={styles.handle}
-        >
-          <Icon name="flask" size={iconSizes.sm} color={colors.primary} />
-        </Pressable>
-      )}
+      {!hasSidebar && <SimulatorDrawer preview={preview} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  caption: { position: 'absolute', left: 0, right: 0, margin: spacing.sm },
+  container: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  drawer: { height: '54%', marginHorizontal: spacing.sm },
   // As wide as the screens' side padding, so that it covers no content.
   handle: {
     position: 'absolute',

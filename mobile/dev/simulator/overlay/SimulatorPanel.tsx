@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon, IconButton, SegmentedControl, Text } from '../../../components/ui';
 import { useSession } from '../../../hooks/data/useAuth';
@@ -21,56 +20,43 @@ const TABS = [
 
 interface SimulatorPanelProps {
   preview: Preview;
-  onClose: () => void;
+  /** Absent where the panel stays open. */
+  onClose?: () => void;
 }
 
 export function SimulatorPanel({ preview, onClose }: SimulatorPanelProps): ReactElement {
-  const insets = useSafeAreaInsets();
   const { status } = useSession();
   const [selectedTab, setSelectedTab] = useState('runner');
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.container}>
-      <View
-        role="dialog"
-        aria-label="Simulator"
-        style={[styles.panel, { marginBottom: insets.bottom + spacing.sm }]}
-      >
-        <View style={styles.header}>
-          <Icon name="flask" color={colors.primary} />
-          <Text variant="subheading" role="heading" style={styles.title}>
-            Simulator
-          </Text>
-          <IconButton icon="chevron-down" label="Close simulator" onPress={onClose} />
-        </View>
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-          {status === 'signedOut' && <TestLogins onSignedIn={onClose} />}
-          <SegmentedControl
-            label="Controls"
-            options={TABS}
-            value={selectedTab}
-            onChange={setSelectedTab}
-          />
-          {TABS.map(
-            ({ value, Controls }) =>
-              value === selectedTab && <Controls key={value} preview={preview} />,
-          )}
-        </ScrollView>
+    <View role="region" aria-label="Simulator" style={styles.panel}>
+      <View style={styles.header}>
+        <Icon name="flask" color={colors.primary} />
+        <Text variant="subheading" role="heading" style={styles.title}>
+          Simulator
+        </Text>
+        {onClose && <IconButton icon="chevron-down" label="Close simulator" onPress={onClose} />}
       </View>
-    </KeyboardAvoidingView>
+      <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        {status === 'signedOut' && <TestLogins onSignedIn={onClose} />}
+        <SegmentedControl
+          label="Controls"
+          options={TABS}
+          value={selectedTab}
+          onChange={setSelectedTab}
+        />
+        {TABS.map(
+          ({ value, Controls }) =>
+            value === selectedTab && <Controls key={value} preview={preview} />,
+        )}
+      </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    position: 'absolute',
-    inset: 0,
-    justifyContent: 'flex-end',
-    pointerEvents: 'box-none',
-  },
   panel: {
-    height: '54%',
-    marginHorizontal: spacing.sm,
+    flex: 1,
     borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.border,

@@ -12,7 +12,7 @@ const TEST_EMAILS = {
 };
 const TEST_PASSWORD = 'milecall-dev';
 
-export function TestLogins({ onSignedIn }: { onSignedIn: () => void }): ReactElement {
+export function TestLogins({ onSignedIn }: { onSignedIn?: () => void }): ReactElement {
   const { auth, config } = useServices();
   const signIn = useMutation({
     mutationFn: (email: string) => auth.signIn({ email, password: TEST_PASSWORD }),
