@@ -20,6 +20,7 @@ import {
 import { useCoachId, useUnits } from '../hooks/data/useAccount';
 import { useProfileRaces } from '../hooks/data/useProfileRaces';
 import { useRuns } from '../hooks/data/useRuns';
+import { useIsOnline } from '../hooks/data/useSyncStatus';
 import { useNow } from '../hooks/useNow';
 import { getRaceStartMs, getRaceTiming, selectNextRace } from '../lib/races';
 import type { TabScreenProps } from '../navigation/routes';
@@ -38,6 +39,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
   const units = useUnits();
   const profileRaces = useProfileRaces();
   const runs = useRuns();
+  const isOnline = useIsOnline();
   const nowMs = useNow(COUNTDOWN_INTERVAL_MS);
   const { nextRace, otherRaces } = selectNextRace(profileRaces.data ?? [], nowMs);
   const openCatalog = (): void => navigation.navigate('RaceCatalog');
@@ -52,7 +54,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
       />
       <OfflineBanner message="You're offline. Your coach still works." />
       {profileRaces.isPending && <Skeleton height={RACE_CARD_HEIGHT} radius={radii.card} />}
-      {profileRaces.isError && (
+      {profileRaces.isError && isOnline && (
         <Banner
           message="Couldn't load your races."
           action={{ label: 'Retry', onPress: profileRaces.refetch }}
@@ -86,7 +88,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
           onPress={openCatalog}
         />
       </View>
-      <LastRunSection runs={runs} units={units} />
+      {(isOnline || !runs.isError) && <LastRunSection runs={runs} units={units} />}
       {otherRaces.length > 0 && <SectionHeader title="Your other races" />}
       {otherRaces.map(({ race }) => (
         <RaceRow key={race.id} race={race} units={units} />

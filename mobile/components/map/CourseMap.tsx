@@ -23,6 +23,8 @@ interface CourseMapProps {
   course?: Course | null;
   /** A recorded track; drawn when there is no `course`. */
   route?: LatLon[];
+  /** Set when `route` is a section of an outline, which is dashed and labelled. */
+  isOutline?: boolean;
   /** Dims the course beyond this distance. */
   coveredDistanceM?: number;
   hasAidMarkers?: boolean;
@@ -43,6 +45,7 @@ interface CourseMapProps {
 export function CourseMap({
   course,
   route,
+  isOutline = course?.geometry === 'outline',
   coveredDistanceM,
   hasAidMarkers = false,
   hasEndpoints = true,
@@ -55,12 +58,11 @@ export function CourseMap({
 }: CourseMapProps): ReactElement {
   const { MapView } = useServices().platform.map;
   const [hasLoadError, setHasLoadError] = useState(false);
-  const isOutline = course?.geometry === 'outline';
 
   const lines = useMemo(() => {
     if (course) return buildCourseLines(course, coveredDistanceM);
-    return route && route.length > 1 ? [buildRouteLine(route)] : [];
-  }, [course, route, coveredDistanceM]);
+    return route && route.length > 1 ? [buildRouteLine(route, isOutline)] : [];
+  }, [course, route, isOutline, coveredDistanceM]);
 
   const { bottom, ...otherPadding } = { ...DEFAULT_PADDING, ...padding };
   const viewProps: MapViewProps = {

@@ -38,11 +38,7 @@ export const RouteThumbnail = memo(function RouteThumbnail({
 }: RouteThumbnailProps): ReactElement {
   const isHero = variant === 'hero';
   const projection = fitProjection(coordinates, { width, height, padding: PADDING });
-  const line = {
-    ...buildRouteLine(coordinates),
-    isDashed: isOutline,
-    hasGlow: isHero && !isOutline,
-  };
+  const line = { ...buildRouteLine(coordinates, isOutline), hasGlow: isHero && !isOutline };
   const markers = isHero ? buildEndpointMarkers(coordinates).map(toMapMarker) : [];
 
   return (

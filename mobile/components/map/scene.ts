@@ -37,8 +37,14 @@ export function slicePoints(points: CoursePoint[], startDistM: number, endDistM:
   ];
 }
 
-export function buildRouteLine(coordinates: LatLon[]): MapLine {
-  return { id: 'route', coordinates, color: colors.primary, isDashed: false, hasGlow: true };
+export function buildRouteLine(coordinates: LatLon[], isOutline: boolean): MapLine {
+  return {
+    id: 'route',
+    coordinates,
+    color: colors.primary,
+    isDashed: isOutline,
+    hasGlow: !isOutline,
+  };
 }
 
 /** The route with its hardest climb or, given `coveredDistanceM`, with the part already run. */
@@ -46,7 +52,7 @@ export function buildCourseLines(course: Course, coveredDistanceM?: number): Map
   const { points } = course;
   if (points.length < 2) return [];
   const isOutline = course.geometry === 'outline';
-  const route = { ...buildRouteLine(points), isDashed: isOutline, hasGlow: !isOutline };
+  const route = buildRouteLine(points, isOutline);
 
   if (coveredDistanceM !== undefined) {
     const covered = slicePoints(points, 0, Math.min(coveredDistanceM, course.distanceM));

@@ -5,6 +5,7 @@ import {
   useRef,
   useState,
   type ReactElement,
+  type ReactNode,
   type Ref,
 } from 'react';
 import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
@@ -18,6 +19,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' |
   label: string;
   errorMessage?: string;
   hint?: string;
+  /** A control beside the input, such as its submit button. */
+  trailing?: ReactNode;
   ref?: Ref<Pick<NativeTextInput, 'focus'>>;
 }
 
@@ -25,6 +28,7 @@ export function TextField({
   label,
   errorMessage,
   hint,
+  trailing,
   secureTextEntry,
   autoFocus = false,
   ref,
@@ -45,33 +49,36 @@ export function TextField({
       <Text variant="label" aria-hidden>
         {label}
       </Text>
-      <View style={styles.inputRow}>
-        <TextInput
-          ref={inputRef}
-          mode="outlined"
-          aria-label={label}
-          error={Boolean(errorMessage)}
-          keyboardAppearance="dark"
-          secureTextEntry={secureTextEntry && !isRevealed}
-          style={[styles.input, !inputProps.multiline && styles.singleLine]}
-          contentStyle={[
-            secureTextEntry && styles.secureContent,
-            inputProps.multiline && styles.multilineContent,
-          ]}
-          outlineStyle={styles.outline}
-          {...inputProps}
-        />
-        {secureTextEntry && (
-          <View style={styles.revealButton}>
-            <IconButton
-              variant="plain"
-              icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
-              label={isRevealed ? 'Hide characters' : 'Show characters'}
-              color={colors.textSecondary}
-              onPress={() => setIsRevealed(!isRevealed)}
-            />
-          </View>
-        )}
+      <View style={styles.row}>
+        <View style={styles.inputFrame}>
+          <TextInput
+            ref={inputRef}
+            mode="outlined"
+            aria-label={label}
+            error={Boolean(errorMessage)}
+            keyboardAppearance="dark"
+            secureTextEntry={secureTextEntry && !isRevealed}
+            style={[styles.input, !inputProps.multiline && styles.singleLine]}
+            contentStyle={[
+              secureTextEntry && styles.secureContent,
+              inputProps.multiline && styles.multilineContent,
+            ]}
+            outlineStyle={styles.outline}
+            {...inputProps}
+          />
+          {secureTextEntry && (
+            <View style={styles.revealButton}>
+              <IconButton
+                variant="plain"
+                icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+                label={isRevealed ? 'Hide characters' : 'Show characters'}
+                color={colors.textSecondary}
+                onPress={() => setIsRevealed(!isRevealed)}
+              />
+            </View>
+          )}
+        </View>
+        {trailing}
       </View>
       {errorMessage ? (
         <Text variant="caption" role="alert" aria-live="polite" color={colors.error}>
@@ -85,7 +92,8 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  inputRow: { justifyContent: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  inputFrame: { flex: 1, justifyContent: 'center' },
   input: { backgroundColor: colors.surface },
   singleLine: { height: 52 },
   multilineContent: { paddingVertical: spacing.md },

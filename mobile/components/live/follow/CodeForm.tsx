@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useFollowRunner } from '../../../hooks/data/useFollows';
 import { parseShareCode } from '../../../lib/shareCode';
-import { spacing } from '../../../theme';
 import { Button, TextField } from '../../ui';
 import { describeFollowError } from '../followErrors';
 
@@ -32,35 +31,20 @@ export function CodeForm({ onFollowed }: { onFollowed: (code: string) => void })
   }
 
   return (
-    <View style={styles.form}>
-      <View style={styles.field}>
-        <TextField
-          label="Runner’s code or link"
-          placeholder="XXXXX-XXXXX"
-          value={text}
-          errorMessage={errorMessage}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          returnKeyType="go"
-          onChangeText={handleChange}
-          onSubmitEditing={handleSubmit}
-        />
-      </View>
-      <Button
-        label="Follow"
-        size="small"
-        style={styles.button}
-        isLoading={follow.isPending}
-        onPress={handleSubmit}
-      />
-    </View>
+    <TextField
+      label="Runner’s code or link"
+      placeholder="XXXXX-XXXXX"
+      value={text}
+      errorMessage={errorMessage}
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+      returnKeyType="go"
+      onChangeText={handleChange}
+      onSubmitEditing={handleSubmit}
+      trailing={
+        <Button label="Follow" size="small" isLoading={follow.isPending} onPress={handleSubmit} />
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  form: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  field: { flex: 1 },
-  // The margin centers the button on the input, below the field's label.
-  button: { marginTop: 26 },
-});

@@ -2,14 +2,18 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { useLiveClient } from '../../../hooks/live/useLiveClient';
+import { clamp } from '../../../lib/math';
 import { describeRemainingCount, parseMessageText } from '../../../lib/messageText';
-import { colors, radii, spacing } from '../../../theme';
+import { colors, spacing } from '../../../theme';
 import { DiscardChangesSheet, IconButton, Text } from '../../ui';
 import { useSendFeedback } from '../useSendFeedback';
 import { EmojiRow } from './EmojiRow';
 import { NewestMessageStatus } from './SentMessages';
 
 const INPUT_HEIGHT = 50;
+const INPUT_PADDING = 14;
+const CHARACTERS_PER_LINE = 22;
+const MAX_LINE_COUNT = 4;
 
 interface MessageComposerProps {
   code: string;
@@ -22,6 +26,7 @@ export function MessageComposer({ code, hasFinished }: MessageComposerProps): Re
   const [typedText, setTypedText] = useState('');
   const { text, remainingCount, isSendable } = parseMessageText(typedText);
   const isTooLong = remainingCount < 0;
+  const lineCount = clamp(Math.ceil(typedText.length / CHARACTERS_PER_LINE), 1, MAX_LINE_COUNT);
 
   function editRejectedText(rejectedId: string, rejectedText: string): void {
     setTypedText(rejectedText);
@@ -48,10 +53,14 @@ export function MessageComposer({ code, hasFinished }: MessageComposerProps): Re
           <TextInput
             mode="outlined"
             aria-label="Message"
-            placeholder={hasFinished ? 'Shown in their summary' : 'Read aloud in their ear'}
+            placeholder={hasFinished ? 'Send your congrats' : 'Read aloud in their ear'}
             value={typedText}
             error={isTooLong}
+            dense
+            multiline
+            numberOfLines={lineCount}
             returnKeyType="send"
+            submitBehavior="submit"
             keyboardAppearance="dark"
             outlineColor={colors.border}
             outlineStyle={styles.outline}
@@ -84,10 +93,15 @@ export function MessageComposer({ code, hasFinished }: MessageComposerProps): Re
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   field: { flex: 1, justifyContent: 'center' },
-  input: { height: INPUT_HEIGHT, backgroundColor: colors.surface },
-  inputContent: { marginRight: spacing.xxl },
-  outline: { borderRadius: radii.pill },
+  input: { backgroundColor: colors.surface },
+  inputContent: {
+    minHeight: INPUT_HEIGHT,
+    marginRight: spacing.xxl,
+    paddingTop: INPUT_PADDING,
+    paddingBottom: INPUT_PADDING,
+  },
+  outline: { borderRadius: INPUT_HEIGHT / 2 },
   counter: { position: 'absolute', right: spacing.lg, pointerEvents: 'none' },
 });

@@ -27,7 +27,6 @@ function toMarker(course: Course, { id, displayName, distanceM }: SquadMember): 
 
 export function SquadMap({ course, members, isZoomed }: SquadMapProps): ReactElement {
   const height = useWindowDimensions().height * MAP_TO_WINDOW_RATIO;
-  const position = useRunValue(({ progress }) => progress.position);
   const ownDistM = useRunValue(({ progress }) => progress.courseDistanceM) ?? 0;
 
   const locatedMembers = members.filter(({ receivedAtMs }) => receivedAtMs !== null);
@@ -38,20 +37,22 @@ export function SquadMap({ course, members, isZoomed }: SquadMapProps): ReactEle
   const startDistM = (Math.floor(Math.min(...distancesM) / SECTION_STEP_M) - 1) * SECTION_STEP_M;
   const endDistM = (Math.ceil(Math.max(...distancesM) / SECTION_STEP_M) + 1) * SECTION_STEP_M;
   const section = useMemo(
-    () => (course.geometry === 'route' ? slicePoints(course.points, startDistM, endDistM) : []),
+    () => slicePoints(course.points, startDistM, endDistM),
     [course, startDistM, endDistM],
   );
 
   const markers = locatedMembers
     .filter(({ distanceM }) => !isZoomed || (distanceM >= startDistM && distanceM <= endDistM))
     .map((member) => toMarker(course, member));
-  if (position)
-    markers.unshift({ id: 'runner', kind: 'runner', coordinate: position, label: 'You' });
+  // Members are drawn at their distance along the course, so the runner must be too.
+  const ownCoordinate = getPositionAt(course.points, ownDistM);
+  markers.unshift({ id: 'runner', kind: 'runner', coordinate: ownCoordinate, label: 'You' });
 
   return (
     <CourseMap
       course={isZoomed ? null : course}
       route={section}
+      isOutline={course.geometry === 'outline'}
       hasEndpoints={!isZoomed}
       markers={markers}
       isInteractive
