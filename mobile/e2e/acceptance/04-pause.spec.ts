@@ -12,7 +12,7 @@ test('4. Pause: standing for 2 min pauses a Quick Run and adds under 10 m', asyn
   await phone.setControls({ gait: 'stop' });
   await phone.advanceSeconds(120);
 
-  await expect(phone.getByText('Auto-paused')).toBeVisible();
+  await expect(phone.getByText('Resumes when you move')).toBeVisible();
   const { progress: afterStop } = await phone.getRun();
   expect(afterStop.state).toBe('paused');
   expect(Math.abs(afterStop.distanceM - beforeStop.distanceM)).toBeLessThan(10);

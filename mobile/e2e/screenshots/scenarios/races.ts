@@ -65,7 +65,7 @@ export const RACE_SCENARIOS: Scenario[] = [
         'Set up race',
       ),
       'corral-long-name': pressButtons('Go to the corral'),
-      'home-long-name': runSteps(pressButtons('Leave the corral'), openTab('Home')),
+      'home-long-name': runSteps(pressButtons('Leave the corral', 'Leave'), openTab('Home')),
       'home-two-races': runSteps(
         (phone) => addRace(phone),
         pressButtons('Back'),

@@ -96,9 +96,16 @@ export const RUN_SCENARIOS: Scenario[] = [
         setControls({ gps: 'lost' }),
         advanceSeconds(60),
       ),
-      'active-run-off-course': runSteps(
-        setControls({ gps: 'good', isOffCourse: true }),
+      'active-run-goal-offer': runSteps(
+        setControls({ gps: 'good' }),
         advanceSeconds(120),
+        waitForText('New goal?'),
+      ),
+      'active-run-off-course': runSteps(
+        advanceToDistance(6800),
+        setControls({ isOffCourse: true }),
+        advanceSeconds(240),
+        waitForText(/^Off course/),
       ),
       'squad-invitation': pressButtons('Run options', /^Squad/),
       'squad-offline': runSteps(
