@@ -83,7 +83,7 @@ describe('AidStationsScreen', () => {
     typeWater('1, 3');
     await app.setDevice({ isOnline: false });
     fireEvent.press(await screen.findByText('Confirm stations'));
-    await screen.findByText(/Couldn't reach Milecall/);
+    await screen.findByText(/Couldn’t reach Milecall/);
     expect(screen.getByLabelText('Water (miles)')).toHaveDisplayValue('1, 3');
   });
 

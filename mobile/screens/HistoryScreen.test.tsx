@@ -58,7 +58,7 @@ describe('HistoryScreen', () => {
 
     fireEvent.press(row);
 
-    expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+    expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
     expect(screen.getByLabelText('Pace 6:00 /km')).toBeOnTheScreen();
   });
 });

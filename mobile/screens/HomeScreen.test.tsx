@@ -44,7 +44,7 @@ describe('HomeScreen', () => {
   it('offers race setup on race day', async () => {
     await renderHome({ now: '2026-05-03T11:00:00Z' });
 
-    expect(await screen.findByText("Set up today's race")).toBeOnTheScreen();
+    expect(await screen.findByText('Set up today’s race')).toBeOnTheScreen();
   });
 
   it('shows the last Quick Run with its moving time', async () => {
@@ -59,7 +59,7 @@ describe('HomeScreen', () => {
 
     await app.setDevice({ isOnline: false });
 
-    expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+    expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
     expect(screen.getByText('Test Race')).toBeOnTheScreen();
   });
 
@@ -68,7 +68,7 @@ describe('HomeScreen', () => {
     const server = await startApiStandIn();
     const removeFault = server.injectFault('GET /profile/races', { status: 500 });
     await renderApp({ server });
-    await screen.findByText("Couldn't load your races.");
+    await screen.findByText('Couldn’t load your races.');
 
     removeFault();
     fireEvent.press(screen.getByText('Retry'));

@@ -30,7 +30,7 @@ const COUNTDOWN_INTERVAL_MS = 15_000;
 const RACE_CARD_HEIGHT = 170;
 
 function getTitle(nextRace: Race | undefined, nowMs: number): string {
-  if (!nextRace || getRaceStartMs(nextRace) - nowMs > millisecondsInWeek) return "Let's run";
+  if (!nextRace || getRaceStartMs(nextRace) - nowMs > millisecondsInWeek) return 'Let’s run';
   return getRaceTiming(nextRace, nowMs) === 'today' ? 'Race day' : 'Race week';
 }
 
@@ -52,11 +52,11 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
           <CoachChip coachId={coachId} onPress={() => navigation.navigate('CoachPicker')} />
         }
       />
-      <OfflineBanner message="You're offline. Your coach still works." />
+      <OfflineBanner message="You’re offline. Your coach still works." />
       {profileRaces.isPending && <Skeleton height={RACE_CARD_HEIGHT} radius={radii.card} />}
       {profileRaces.isError && isOnline && (
         <Banner
-          message="Couldn't load your races."
+          message="Couldn’t load your races."
           action={{ label: 'Retry', onPress: profileRaces.refetch }}
         />
       )}
@@ -72,7 +72,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
       )}
       {nextRace && getRaceTiming(nextRace.race, nowMs) === 'today' && (
         <Button
-          label="Set up today's race"
+          label="Set up today’s race"
           icon="flag"
           onPress={() => navigation.navigate('RaceSetup', { raceId: nextRace.raceId })}
           style={styles.raceDayButton}

@@ -60,7 +60,7 @@ export function RaceCatalogScreen({ navigation }: TabScreenProps<'RaceCatalog'>)
       />
       <CatalogFilterBar races={races} filter={filter} onChange={setFilter} />
       {catalog.isPending && <SkeletonRows rowCount={7} />}
-      {catalog.isError && <ErrorState title="Couldn't load races" onRetry={catalog.refetch} />}
+      {catalog.isError && <ErrorState title="Couldn’t load races" onRetry={catalog.refetch} />}
       {catalog.data && (
         <CatalogList
           // Each search gets its own list. FlashList mutates its layouts while it renders, so a
@@ -73,7 +73,7 @@ export function RaceCatalogScreen({ navigation }: TabScreenProps<'RaceCatalog'>)
             <EmptyState
               icon="search"
               title="No races match"
-              message="Try another name or city, or add your race from the organizer's route file."
+              message="Try another name or city, or add your race from the organizer’s route file."
               action={{ label: 'Import a route', icon: 'add', onPress: openRouteImport }}
               secondaryAction={{ label: 'Show all races', onPress: clearFilters }}
             />

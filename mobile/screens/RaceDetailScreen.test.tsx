@@ -124,7 +124,7 @@ describe('RaceDetailScreen', () => {
 
     fireEvent.press(screen.getByText('Test Race'));
 
-    expect(await screen.findByText(/isn't saved on your phone yet/)).toBeOnTheScreen();
+    expect(await screen.findByText(/isn’t saved on your phone yet/)).toBeOnTheScreen();
   });
 
   it('says when the race no longer exists', async () => {

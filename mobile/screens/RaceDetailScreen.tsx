@@ -46,7 +46,7 @@ export function RaceDetailScreen({
   return (
     <Screen header={<Header />} glow="none">
       {isPending && <RaceDetailSkeleton />}
-      {isError && !isNotFound && <ErrorState title="Couldn't load this race" onRetry={refetch} />}
+      {isError && !isNotFound && <ErrorState title="Couldn’t load this race" onRetry={refetch} />}
       {isNotFound && (
         <EmptyState
           icon="map"
@@ -128,7 +128,7 @@ function RaceDetailContent({ detail }: { detail: RaceDetail }): ReactElement {
         </View>
       </ScrollView>
       <ScreenFooter>
-        <OfflineBanner message="You're offline. Showing the saved course." />
+        <OfflineBanner message="You’re offline. Showing the saved course." />
         {isOnProfile ? (
           <Button label="Set up race" icon="flag" onPress={openSetup} />
         ) : (

@@ -30,7 +30,7 @@ describe('SignInScreen', () => {
 
     submitForm({ Email: 'runner@example.com', Password: 'wrong' }, 'Sign in');
 
-    expect(await screen.findByText(/email and password don't match/)).toBeOnTheScreen();
+    expect(await screen.findByText(/email and password don’t match/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('runner@example.com');
   });
 

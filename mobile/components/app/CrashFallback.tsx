@@ -10,7 +10,7 @@ export function CrashFallback({ resetErrorBoundary }: FallbackProps): ReactEleme
         icon="alert-circle"
         color={colors.error}
         title="Something went wrong"
-        message="This screen couldn't be shown. Nothing is lost, and a run in progress keeps recording."
+        message="This screen couldn’t be shown. Nothing is lost, and a run in progress keeps recording."
         action={{ label: 'Reload', icon: 'refresh', onPress: resetErrorBoundary }}
       />
     </Screen>

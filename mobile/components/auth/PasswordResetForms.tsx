@@ -31,7 +31,7 @@ export function ResetRequestForm({ initialEmail, onSent }: ResetRequestFormProps
     <>
       <ScreenTitle
         title="Reset your password"
-        subtitle="We'll email you a code to set a new one."
+        subtitle="We’ll email you a code to set a new one."
       />
       <FormTextField
         control={control}

@@ -62,7 +62,7 @@ export const PASSWORD_INPUT_PROPS = {
 export const NEXT_INPUT_PROPS = { returnKeyType: 'next', submitBehavior: 'submit' } as const;
 
 const MESSAGES_BY_ERROR_CODE: Record<string, string> = {
-  invalid_credentials: "That email and password don't match. Check them and try again.",
+  invalid_credentials: 'That email and password don’t match. Check them and try again.',
   email_taken: 'That email already has an account. Sign in instead.',
   display_name_rejected: 'Choose a different name. Other runners will see and hear it.',
   invalid_reset_code: 'That code is wrong or has expired. Check it, or send a new one.',

@@ -25,7 +25,7 @@ export function LastRunSection({
       {runs.isPending && <SkeletonRows rowCount={1} />}
       {runs.isError && (
         <Banner
-          message="Couldn't load your runs."
+          message="Couldn’t load your runs."
           action={{ label: 'Retry', onPress: runs.refetch }}
         />
       )}

@@ -15,7 +15,7 @@ export function RaceLoader({ raceId, children }: RaceLoaderProps): ReactElement 
   return (
     <Screen header={<Header />}>
       {isError ? (
-        <ErrorState title="Couldn't load this race" onRetry={refetch} />
+        <ErrorState title="Couldn’t load this race" onRetry={refetch} />
       ) : (
         <SkeletonRows rowCount={5} />
       )}

@@ -13,7 +13,7 @@ interface ErrorStateProps {
 /** Stands in for content that failed to load. While the phone is offline, it says so instead. */
 export function ErrorState({
   title,
-  message = "Milecall didn't get an answer from the server. Try again in a moment.",
+  message = 'Milecall didn’t get an answer from the server. Try again in a moment.',
   onRetry,
 }: ErrorStateProps): ReactElement {
   const isOnline = useIsOnline();
@@ -24,8 +24,8 @@ export function ErrorState({
       <EmptyState
         icon="cloud-offline"
         color={colors.textSecondary}
-        title="You're offline"
-        message="This isn't saved on your phone yet. It will load when you reconnect."
+        title="You’re offline"
+        message="This isn’t saved on your phone yet. It will load when you reconnect."
         action={action}
       />
     );

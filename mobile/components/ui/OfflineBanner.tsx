@@ -6,7 +6,7 @@ import { Banner } from './Banner';
 
 /** Renders nothing while the phone is online. */
 export function OfflineBanner({
-  message = "You're offline. Showing what's saved.",
+  message = 'You’re offline. Showing what’s saved.',
 }: {
   message?: string;
 }): ReactElement | null {

@@ -26,7 +26,7 @@ const CHART_HEIGHT = 56;
 
 const STATUS_MESSAGES: Record<AidStatus, string> = {
   unknown: 'Type or paste the stops from the race guide, and your coach will call each one.',
-  expected: "These stops are expected. Check them against this year's race guide, then confirm.",
+  expected: 'These stops are expected. Check them against this year’s race guide, then confirm.',
   current: 'These stops are recent. Change any that the race guide lists differently.',
   confirmed: 'You confirmed these stops. Only your coach uses them.',
 };
@@ -76,7 +76,7 @@ export function AidStationsForm({ race, course }: RaceDetail): ReactElement {
       {confirmation.error ? (
         <Banner tone="error" message={describeRequestError(confirmation.error)} />
       ) : (
-        <OfflineBanner message="You're offline. Reconnect to confirm." />
+        <OfflineBanner message="You’re offline. Reconnect to confirm." />
       )}
       <Button
         label={water.text.trim() ? 'Confirm stations' : 'Confirm no water'}
@@ -121,7 +121,7 @@ export function AidStationsForm({ race, course }: RaceDetail): ReactElement {
         <DestructiveAction
           label="Reset stations"
           title="Reset stations?"
-          message="Your list will be replaced by the course's own."
+          message="Your list will be replaced by the course’s own."
           confirmLabel="Reset"
           mutation={reset}
           onSuccess={() => closeScreen('Stations reset')}

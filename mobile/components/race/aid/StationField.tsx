@@ -27,7 +27,7 @@ function describeMarks(
   units: Units,
 ): string {
   if (errorMessage) return errorMessage;
-  if (distancesM.length === 0) return "None listed, so your coach won't call any.";
+  if (distancesM.length === 0) return 'None listed, so your coach won’t call any.';
   const count = formatCount(distancesM.length, 'stop');
   const marks = formatCourseMarks(distancesM, units);
   return marks === text ? count : `${count}: ${marks} ${units}`;

@@ -29,8 +29,8 @@ export function CatalogList({
 
   const importRow = (
     <ListRow
-      title="Don't see your race?"
-      subtitle="Add it from the organizer's route file."
+      title="Don’t see your race?"
+      subtitle="Add it from the organizer’s route file."
       leading={<IconDisc name="add" size={sizes.thumbnail} color={colors.primary} />}
       hasDivider={false}
       onPress={onImport}

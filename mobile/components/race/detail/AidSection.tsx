@@ -49,12 +49,12 @@ export function AidSection({ course, units, onEdit }: AidSectionProps): ReactEle
         action={onEdit && { label: EDIT_LABELS[course.aidStatus], onPress: onEdit }}
       />
       {course.aidStatus === 'unknown' && (
-        <Banner message="Water stops aren't known for this race, so your coach won't call any until you add them from the race guide." />
+        <Banner message="Water stops aren’t known for this race, so your coach won’t call any until you add them from the race guide." />
       )}
       {course.aidStatus === 'expected' && (
         <Banner
           tone="caution"
-          message="These stops are expected, not confirmed. Check them against this year's race guide."
+          message="These stops are expected, not confirmed. Check them against this year’s race guide."
         />
       )}
       {course.aidStatus === 'confirmed' && (

@@ -46,7 +46,7 @@ function describeRouteImport({ race, hasOwnRoute }: RaceDetail): {
     title: 'Import the route file',
     subtitle: race.hasRoute
       ? 'Course changed? Use the latest file.'
-      : "The organizer's file adds the exact line and every turn.",
+      : 'The organizer’s file adds the exact line and every turn.',
   };
 }
 

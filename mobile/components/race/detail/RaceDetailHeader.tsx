@@ -32,7 +32,7 @@ export function RaceDetailHeader({ race, units, isSolid }: RaceDetailHeaderProps
     );
     sharing
       .shareText(`${race.name}\n${details}`)
-      .catch(() => showToast("Couldn't share this race.", 'error'));
+      .catch(() => showToast('Couldn’t share this race.', 'error'));
   }
 
   return (

@@ -71,7 +71,7 @@ export function DraftPreview({
         {course.elevation.length === 0 && (
           <Banner
             tone="caution"
-            message="This file has no elevation, so your coach can't call hills."
+            message="This file has no elevation, so your coach can’t call hills."
           />
         )}
       </View>
@@ -89,7 +89,7 @@ export function DraftPreview({
       <DraftOptions draft={draft} upload={upload} />
       <DiscardChangesSheet
         hasChanges={!saveState.isPending && !saveState.isSuccess}
-        message="This route hasn't been saved yet."
+        message="This route hasn’t been saved yet."
       />
     </Screen>
   );

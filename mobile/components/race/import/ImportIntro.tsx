@@ -23,7 +23,7 @@ interface ImportIntroProps {
 export function ImportIntro({ detail, onChooseFile }: ImportIntroProps): ReactElement {
   const footer = (
     <>
-      <OfflineBanner message="You're offline. Reconnect to import a route." />
+      <OfflineBanner message="You’re offline. Reconnect to import a route." />
       <Button
         label={detail?.hasOwnRoute ? 'Replace the file' : 'Choose a file'}
         icon="folder-open"

@@ -39,7 +39,7 @@ export function ImportQuestionList({ question, onAnswer }: ImportQuestionListPro
     <>
       <ScreenTitle
         title="Feet or meters?"
-        subtitle={`This file's elevation runs from ${question.minElevation} to ${question.maxElevation}. In meters, that would be a mountain course.`}
+        subtitle={`This file’s elevation runs from ${question.minElevation} to ${question.maxElevation}. In meters, that would be a mountain course.`}
       />
       {ELEVATION_UNIT_OPTIONS.map(({ value, label, hint }) => (
         <ListRow

@@ -33,7 +33,7 @@ export function RemoveRouteAction({ detail }: { detail: RaceDetail }): ReactElem
     <DestructiveAction
       label="Remove my route"
       title="Remove your route?"
-      message={`${race.name} will use the catalog's course again.`}
+      message={`${race.name} will use the catalog’s course again.`}
       confirmLabel="Remove route"
       mutation={routeRemoval}
       onSuccess={() => {

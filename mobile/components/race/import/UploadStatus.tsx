@@ -15,7 +15,7 @@ export function UploadStatus({ upload }: { upload: RouteUploadState }): ReactEle
       <EmptyState
         icon="alert-circle"
         color={colors.error}
-        title={isRejection(error) ? "Can't use this file" : "Couldn't upload the file"}
+        title={isRejection(error) ? 'Can’t use this file' : 'Couldn’t upload the file'}
         message={describeRequestError(error)}
         action={
           isRejection(error) ? undefined : { label: 'Retry', icon: 'refresh', onPress: retryUpload }

@@ -30,7 +30,7 @@ export function useRouteUpload(raceId: string | undefined): RouteUploadState {
 
   async function chooseFile(): Promise<void> {
     const file = await filePicker.pickFile().catch(() => {
-      showToast("Couldn't open that file. Save it to your phone and try again.", 'error');
+      showToast('Couldn’t open that file. Save it to your phone and try again.', 'error');
     });
     if (!file) return;
     if (file.sizeBytes > MAX_FILE_MB * BYTES_PER_MB) {
