@@ -32,7 +32,8 @@ export function ActiveRunScreen(): ReactElement {
   // On a small phone, messages and the finish button take the space of the progress strip.
   const hasProgressStrip = !isCompact || !(hasMessages || isPaused);
   const statusColor = useRunValue((run) => getRunStatus(run).color);
-  const Figures = useRunValue(({ course }) => course !== null) ? RaceFigures : QuickRunFigures;
+  const isRace = useRunValue(({ course }) => course !== null);
+  const Figures = isRace ? RaceFigures : QuickRunFigures;
 
   return (
     <Screen
@@ -55,7 +56,7 @@ export function ActiveRunScreen(): ReactElement {
       <PaceHero />
 
       <Figures hasProgressStrip={hasProgressStrip} />
-      <RaceOutlook isLocked={isLocked} />
+      {isRace && <RaceOutlook isLocked={isLocked} />}
       <SupporterFeed />
       <CoachCaption />
     </Screen>

@@ -48,7 +48,7 @@ export function CorralScreen(): ReactElement | null {
       <Text variant="caption" align="center">
         {run.course?.geometry === 'route'
           ? 'Or pocket your phone. The clock starts at the line.'
-          : 'Tap Start as you cross the line, then pocket your phone.'}
+          : 'Tap Start at the line, then pocket your phone.'}
       </Text>
     </>
   );

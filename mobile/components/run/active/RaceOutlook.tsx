@@ -12,19 +12,23 @@ import {
 import { colors, spacing } from '../../../theme';
 import { Button, Card, IconButton, showToast, Text } from '../../ui';
 
-function FinishProjection(): ReactElement | null {
-  const text = useRunValue(
+function FinishProjection({ isStacked }: { isStacked: boolean }): ReactElement | null {
+  const texts = useRunValue(
     ({ progress: { projection } }) =>
-      projection &&
-      joinDetails(
+      projection && [
         `At this pace ${formatProjectedDuration(projection.atPaceSec)}`,
         `Likely ${formatProjectedDuration(projection.likelySec)}`,
-      ),
+      ],
   );
-  if (!text) return null;
+  if (!texts) return null;
   return (
-    <Text variant="captionStrong" color={colors.textSecondary} align="center">
-      {text}
+    <Text
+      variant="captionStrong"
+      color={colors.textSecondary}
+      align={isStacked ? 'left' : 'center'}
+      style={styles.fill}
+    >
+      {isStacked ? texts.join('\n') : joinDetails(...texts)}
     </Text>
   );
 }
@@ -36,7 +40,7 @@ function GoalOffer(): ReactElement | null {
 
   return (
     <Card accentColor={colors.primary} style={styles.offer}>
-      <View style={styles.offerText}>
+      <View style={styles.fill}>
         <Text variant="label" color={colors.primary}>
           New goal?
         </Text>
@@ -62,7 +66,7 @@ function MarkerCorrection(): ReactElement | null {
   const marker = useRunValue(({ progress, coach }) => {
     const { units } = coach.settings;
     const distM = getNearestMarkerDistM(progress.distanceM, units);
-    if (!progress.canCorrectDistance || distM === null) return null;
+    if (distM === null) return null;
     return {
       units,
       name: `${UNIT_NAMES[units].singular.toLowerCase()} ${formatDistanceValue(distM, units, 0)}`,
@@ -83,23 +87,28 @@ function MarkerCorrection(): ReactElement | null {
   );
 }
 
-/** Where the race is heading, and the two ways to correct it. Empty in a Quick Run. */
+/** Where the race is heading, and the two ways to correct it. */
 export function RaceOutlook({ isLocked }: { isLocked: boolean }): ReactElement {
+  const canCorrectDistance = useRunValue(({ progress }) => progress.canCorrectDistance) ?? false;
+  const hasMarkerButton = canCorrectDistance && !isLocked;
   return (
     <>
-      <FinishProjection />
+      <View style={styles.row}>
+        <FinishProjection isStacked={hasMarkerButton} />
+        {hasMarkerButton && <MarkerCorrection />}
+      </View>
       {!isLocked && <GoalOffer />}
-      {!isLocked && <MarkerCorrection />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.sm },
   offer: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  offerText: { flex: 1 },
+  fill: { flex: 1 },
 });
