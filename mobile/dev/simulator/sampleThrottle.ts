@@ -10,7 +10,8 @@ export function throttleSamples(createSocket: SocketFactory): SocketFactory {
     let pendingSample: Partial<LiveSample> | null = null;
 
     function flushSample(): void {
-      if (pendingSample) socket.emitVolatile('sample', pendingSample);
+      // Not volatile: this stands for many samples, and none follows while the clock is frozen.
+      if (pendingSample) void Promise.allSettled([socket.emitWithAck('sample', pendingSample)]);
       pendingSample = null;
     }
 
