@@ -11,6 +11,18 @@ describe('distance without a route', () => {
     expectNear(run.progress.distanceM, 2000, 10);
   });
 
+  it.each([3, 3.4, 4, 4.5])('keeps each corner while thinning a segment at %f m/s', (speedMps) => {
+    // Each side is a whole number of steps, so a sample lies exactly on every corner.
+    const path = Array.from({ length: 12 }, (_, index) => ({
+      x: Math.floor(index / 2) * 41 * speedMps,
+      y: Math.ceil(index / 2) * 47 * speedMps,
+    }));
+    const { points } = buildCourse({ path });
+    const run = trackRun(simulatePhases([{ speedMps, untilDistM: 450 * speedMps }], { points }));
+
+    expectNear(run.progress.distanceM, 450 * speedMps, 1);
+  });
+
   it('measures a turnaround on the spot', () => {
     const samples = simulatePhases([
       { speedMps: 3, untilDistM: 300 },
