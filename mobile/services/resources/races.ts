@@ -2,16 +2,18 @@ import { z } from 'zod';
 
 import { getRace, listRaces } from '../../api/sdk.gen';
 import type { Race, RaceDetail } from '../../api/types.gen';
-import { zRace, zRaceDetail } from '../../api/zod.gen';
+import { zRaceDetail } from '../../api/zod.gen';
 import { packCourse, packedCourseSchema } from '../storage/packedCourse';
+import { packedRaceSchema, packRace } from '../storage/packedRace';
 import type { Resource } from './resourceCache';
 
 export const RACE_DETAIL_QUERY_NAME = 'raceDetail';
 
 export const raceCatalogResource: Resource<Race[]> = {
   queryKey: ['races'],
-  schema: z.array(zRace),
+  schema: z.array(packedRaceSchema),
   fetchData: (api) => api.sendRequest(listRaces<true>),
+  toStored: (races) => races.map(packRace),
 };
 
 const storedRaceDetailSchema = zRaceDetail.extend({ course: packedCourseSchema });
