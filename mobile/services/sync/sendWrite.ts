@@ -1,3 +1,5 @@
+import { gzipSync, strToU8 } from 'fflate';
+
 import * as sdk from '../../api/sdk.gen';
 import { toTrackSample } from '../../engine/tracking';
 import type { ApiClient, Operation } from '../api/apiClient';
@@ -6,6 +8,13 @@ import type { Write } from './writes';
 
 type SampleUpload = Extract<Write, { kind: 'uploadSamples' }>;
 type SelfContainedWrite = Exclude<Write, { kind: 'uploadSamples' | 'pruneRun' }>;
+
+const GZIP_OPTIONS = {
+  headers: { 'Content-Encoding': 'gzip' },
+  // Level 1, because compression blocks the JavaScript thread and higher levels save little.
+  bodySerializer: (body: unknown): Uint8Array =>
+    gzipSync(strToU8(JSON.stringify(body)), { level: 1 }),
+};
 
 function getOperation(write: SelfContainedWrite): Operation<unknown> {
   return (options) => {
@@ -61,7 +70,9 @@ async function uploadSamples(
   const samples = await runStorage.getRecord(runId).samples.readRange(fromIndex, toIndex);
   if (samples.length === 0) return;
   const body = { samples: samples.map(toTrackSample) };
-  await api.sendRequest((options) => sdk.uploadSamples({ ...options, path: { id: runId }, body }));
+  await api.sendRequest((options) =>
+    sdk.uploadSamples({ ...options, ...GZIP_OPTIONS, path: { id: runId }, body }),
+  );
 }
 
 export async function sendWrite(
