@@ -150,6 +150,26 @@ describe('session expiry', () => {
     expect(getProgress(app).distanceM).toBeGreaterThan(250);
   });
 
+  it('does not interrupt a run that is still being restored', async () => {
+    const app = await launchIntoQuickRun();
+    await setOnline(app, false);
+    // An unsent cheer opens the socket at launch, and its handshake finds no tokens.
+    app.getAccount().live.outbox.sendReaction({ code: '7KQ4MX92TD', emoji: '🔥' });
+    await app.platform.tokenStorage.deleteTokens();
+    await app.platform.waitUntilIdle();
+
+    const relaunchedApp = await launchApp({
+      ...app.killApp(),
+      conditions: { isOnline: true },
+      preparePlatform({ storage, waitUntilIdle }) {
+        const { getAllKeys } = storage;
+        storage.getAllKeys = () => waitUntilIdle().then(getAllKeys);
+      },
+    });
+
+    expect(relaunchedApp.simulator.getRun()).toMatchObject({ progress: { state: 'running' } });
+  });
+
   it('uploads the queued run when the same user signs in again', async () => {
     const app = await expireSessionDuringRun();
 

@@ -55,13 +55,13 @@ export function createSessionManager(core: CoreServices): SessionManager {
   }
 
   function closeAccountAfterRun(account: AccountServices): void {
-    const closeIfIdle = (): void => {
-      if (account.runStore.getState().run) return;
-      unsubscribe();
-      void runSerially(() => closeAccount(account, true));
-    };
-    const unsubscribe = account.runStore.subscribe(closeIfIdle);
-    closeIfIdle();
+    // Serialized, because the session can expire while `openAccount` is still restoring the run.
+    const closeIfIdle = (): Promise<void> =>
+      runSerially(async () => {
+        if (!account.runStore.getState().run) await closeAccount(account, true);
+      });
+    account.runStore.subscribe(({ run }) => !run && void closeIfIdle());
+    void closeIfIdle();
   }
 
   async function restoreSession(): Promise<void> {
