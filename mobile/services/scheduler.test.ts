@@ -49,6 +49,16 @@ describe('scheduler', () => {
     expect(callback).toHaveBeenCalledTimes(2);
   });
 
+  it('keeps the delay of a deadline when the clock is set back', () => {
+    const { clock, scheduler, callback } = createFixture();
+    scheduler.setDeadline(1000, callback);
+
+    clock.advanceTime(-60_000);
+    clock.advanceTime(1000);
+
+    expect(callback).toHaveBeenCalledTimes(1);
+  });
+
   it('rejects a promise that exceeds its timeout', async () => {
     const { clock, scheduler } = createFixture();
     const result = scheduler.applyTimeout(new Promise(() => undefined), 500);

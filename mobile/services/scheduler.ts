@@ -1,5 +1,6 @@
 import type { Clock } from '../platform/clock';
 import type { Unsubscribe } from '../platform/common';
+import { createMonotonicClock } from './monotonicClock';
 
 const CHECK_INTERVAL_MS = 250;
 
@@ -23,6 +24,7 @@ interface Deadline {
 }
 
 export function createScheduler(clock: Clock): Scheduler {
+  const { getTimeMs } = createMonotonicClock(clock);
   const deadlines = new Set<Deadline>();
   let stopInterval: Unsubscribe | null = null;
 
@@ -40,7 +42,7 @@ export function createScheduler(clock: Clock): Scheduler {
   }
 
   function checkDeadlines(): void {
-    const nowMs = clock.getTimeMs();
+    const nowMs = getTimeMs();
     for (const deadline of [...deadlines]) {
       const { dueAtMs, intervalMs, callback } = deadline;
       if (dueAtMs > nowMs || !deadlines.has(deadline)) continue;
@@ -51,11 +53,11 @@ export function createScheduler(clock: Clock): Scheduler {
   }
 
   function setDeadline(delayMs: number, callback: () => void): Unsubscribe {
-    return addDeadline({ dueAtMs: clock.getTimeMs() + delayMs, intervalMs: null, callback });
+    return addDeadline({ dueAtMs: getTimeMs() + delayMs, intervalMs: null, callback });
   }
 
   function setRepeatingDeadline(intervalMs: number, callback: () => void): Unsubscribe {
-    return addDeadline({ dueAtMs: clock.getTimeMs() + intervalMs, intervalMs, callback });
+    return addDeadline({ dueAtMs: getTimeMs() + intervalMs, intervalMs, callback });
   }
 
   function applyTimeout<T>(promise: Promise<T>, timeoutMs: number): Promise<T> {

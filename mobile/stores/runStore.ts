@@ -12,6 +12,8 @@ export interface RunSnapshot {
   raceId: string | null;
   /** The course as it was when the run was prepared. Null in a Quick Run. */
   course: Course | null;
+  /** The time of `progress`. It never decreases, even if the phone's clock is set back. */
+  timestampMs: number;
   progress: RunProgress;
   coach: CoachState;
 }

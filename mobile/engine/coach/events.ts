@@ -18,6 +18,8 @@ export type CoachEvent = { timestampMs: number } & (
   | ({ type: 'question' } & Question)
   | { type: 'micHold'; isHeld: boolean }
   | { type: 'mute'; isMuted: boolean }
+  /** A line is still waiting for the audio session, as during a phone call. */
+  | { type: 'speechDelayed' }
   | { type: 'speechEnded' }
   | { type: 'settingsChange'; settings: CoachSettings }
   | { type: 'nearby'; nearby: Nearby }

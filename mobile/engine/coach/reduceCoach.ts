@@ -19,6 +19,8 @@ const MAX_EVENT_GAP_MS = 60_000;
 const MIC_HOLD_TIMEOUT_MS = 12_000;
 /** The coach stays silent between the release of the mic and the transcript. */
 const TRANSCRIPT_TIMEOUT_MS = 2000;
+/** Applies if neither another `speechDelayed` nor `speechEnded` follows. */
+const SPEECH_DELAY_TIMEOUT_MS = 15_000;
 const REACTION_GROUPING_MS = 10_000;
 
 const HEADPHONES_NOTICE: Candidate = {
@@ -41,6 +43,13 @@ function isSelectionDue(coach: CoachState, nowMs: number, courseDistanceM: numbe
   );
 }
 
+/** The line has not started yet, so its cooldown has not either. */
+function delayLastLine(coach: CoachState, nowMs: number): CoachState {
+  if (!coach.lastLine) return coach;
+  const spokenAtMs = { ...coach.spokenAtMs, [coach.lastLine.kind]: nowMs };
+  return { ...coach, spokenAtMs, speakingUntilMs: nowMs + SPEECH_DELAY_TIMEOUT_MS };
+}
+
 function applyEvent({ coach, nowMs, progress }: Situation, event: CoachEvent): CoachState {
   switch (event.type) {
     case 'question':
@@ -51,6 +60,8 @@ function applyEvent({ coach, nowMs, progress }: Situation, event: CoachEvent): C
     }
     case 'mute':
       return { ...coach, isMuted: event.isMuted };
+    case 'speechDelayed':
+      return delayLastLine(coach, nowMs);
     case 'speechEnded':
       return { ...coach, speakingUntilMs: nowMs };
     case 'settingsChange':

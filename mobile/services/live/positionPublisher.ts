@@ -12,7 +12,7 @@ const STATS_INTERVAL_MS = 30_000;
 const MAX_POSITION_WAIT_MS = RECONNECT_INTERVAL_MS + 5000;
 
 export interface PositionPublisher {
-  /** Resolves once the socket has sent the newest position, or has had time to. */
+  /** Resolves once the socket has sent the newest position, or after MAX_POSITION_WAIT_MS. */
   waitForPosition(): Promise<void>;
   stopPublishing(): void;
 }
@@ -34,7 +34,7 @@ export function startPositionPublisher(
   dependencies: LiveDependencies,
   { store, getRun, getCursor, onStatus }: PublisherOptions,
 ): PositionPublisher {
-  const { connection, networkStore, platform, runStorage, scheduler } = dependencies;
+  const { connection, networkStore, runStorage, scheduler } = dependencies;
   const { id: runId, raceId } = getRun();
   const readSplits = createSplitReader(runStorage.getRecord(runId).samples);
   const positionWaiters: (() => void)[] = [];
@@ -45,13 +45,13 @@ export function startPositionPublisher(
   const releaseWaiters = (): void => positionWaiters.splice(0).forEach((resolve) => resolve());
 
   function areStatsDue(): boolean {
-    const ageMs = platform.clock.getTimeMs() - lastStats.timestampMs;
+    const ageMs = getRun().timestampMs - lastStats.timestampMs;
     return ageMs >= STATS_INTERVAL_MS || lastStats.splitKey !== getSplitKey(getRun());
   }
 
   function canPublish(): boolean {
     const { state, signal } = getRun().progress;
-    // Without a signal, silence lets spectators see the true age of the position.
+    // Nothing is emitted without a signal, so that spectators see the true age of the position.
     const hasPosition = (state === 'running' || state === 'paused') && signal !== 'lost';
     return hasPosition && !isStopped && store.getState().status === 'live';
   }
@@ -59,10 +59,10 @@ export function startPositionPublisher(
   async function publishPosition(): Promise<void> {
     if (!canPublish()) return;
     const splitsSec = areStatsDue() ? await readSplits() : null;
-    const { progress } = getRun();
+    const { progress, timestampMs } = getRun();
     if (!canPublish() || !progress.position) return;
 
-    const sample = toLiveSample(progress, progress.position, platform.clock.getTimeMs());
+    const sample = toLiveSample(progress, progress.position, timestampMs);
     if (!splitsSec) return connection.emitVolatile('sample', sample);
     lastStats = { timestampMs: sample.t, splitKey: getSplitKey(getRun()) };
     const stats = toLiveStats(progress, splitsSec);

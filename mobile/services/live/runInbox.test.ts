@@ -18,6 +18,23 @@ describe('messages to a runner', () => {
     expect(getSpokenMessages(app)).toEqual(['From Mom: Go!']);
   });
 
+  it('speaks the messages that arrived during a phone call after it, 45 s apart', async () => {
+    const app = await launchIntoSharedRun();
+    app.platform.device.setState({ isOnPhoneCall: true });
+    await deliverMessages(app, [
+      buildMessage({ text: 'First.' }),
+      buildMessage({ text: 'Second.' }),
+    ]);
+    await app.simulator.advanceSeconds(180);
+
+    app.platform.device.setState({ isOnPhoneCall: false });
+    await app.simulator.advanceSeconds(40);
+    expect(getSpokenMessages(app)).toEqual(['From Mom: First.']);
+
+    await app.simulator.advanceSeconds(30);
+    expect(getSpokenMessages(app)).toEqual(['From Mom: First.', 'From Mom: Second.']);
+  });
+
   it('reports when a message was spoken, also if that happened offline', async () => {
     const app = await launchIntoSharedRun();
     const message = buildMessage();

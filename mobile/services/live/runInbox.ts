@@ -13,7 +13,7 @@ import type { LiveDependencies } from './dependencies';
 const MESSAGES_PER_CHUNK = 20;
 const MAX_MESSAGES_PER_RECEIPT = 500;
 
-/** Hands each message of one run to the engine exactly once, also across a relaunch. */
+/** Passes each message of one run to the engine exactly once, also across a relaunch. */
 export interface RunInbox {
   /** The `seq` up to which every message from the socket is stored. */
   getCursor(): Promise<number>;
@@ -50,7 +50,6 @@ export function openRunInbox(
     documents,
     keyPrefix: `runs/${runId}/messages/`,
     chunkSize: MESSAGES_PER_CHUNK,
-    encodeItem: (message) => message,
     itemSchema: zSpectatorMessage,
   });
   const runSerially = createSerialExecutor();

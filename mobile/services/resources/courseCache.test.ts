@@ -25,14 +25,12 @@ describe('course cache', () => {
   it('downloads the course and its tiles when a race is added', async () => {
     const app = await launchApp({ data: { races: [buildRaceDetail(COURSE)] } });
 
-    await app
-      .getAccount()
-      .syncQueue.enqueueWrite({
-        kind: 'saveProfileRace',
-        race: RACE,
-        update: { raceId: RACE.id },
-        addedAt: '2026-04-20T14:00:00.000Z',
-      });
+    await app.getAccount().syncQueue.enqueueWrite({
+      kind: 'saveProfileRace',
+      race: RACE,
+      update: { raceId: RACE.id },
+      addedAt: '2026-04-20T14:00:00.000Z',
+    });
     await app.platform.waitUntilIdle();
 
     expect(getVersions(app)).toEqual({ [RACE.id]: 'v1' });
@@ -51,6 +49,17 @@ describe('course cache', () => {
       ...COURSE,
       points,
     });
+  });
+
+  it('defers the tiles until the app is in the foreground', async () => {
+    const app = await launchWithRace(COURSE, { conditions: { isForeground: false } });
+    await app.platform.waitUntilIdle();
+    expect(app.platform.device.getState().tilePackNames).toEqual([]);
+
+    app.platform.device.setState({ isForeground: true });
+    await app.platform.waitUntilIdle();
+
+    expect(app.platform.device.getState().tilePackNames).toEqual([`${RACE.id}@v1`]);
   });
 
   it('replaces the course and its tiles with a new version', async () => {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Course, Race } from '../../api/types.gen';
-import type { MapRenderer } from '../../platform/map';
+import type { Platform } from '../../platform';
 import { createCourseStore, type CourseStore } from '../../stores/courseStore';
 import { logFailure } from '../logFailure';
 import { createSerialExecutor } from '../serialExecutor';
@@ -27,7 +27,7 @@ export interface CourseCache {
 
 interface Dependencies {
   documents: DocumentStore;
-  map: MapRenderer;
+  platform: Pick<Platform, 'appState' | 'map'>;
   resourceCache: ResourceCache;
   isRunActive(): boolean;
 }
@@ -60,7 +60,8 @@ function createBareCourse(race: Race): Course {
 }
 
 export function createCourseCache(dependencies: Dependencies): CourseCache {
-  const { documents, map, resourceCache, isRunActive } = dependencies;
+  const { documents, platform, resourceCache, isRunActive } = dependencies;
+  const { appState, map } = platform;
   const store = createCourseStore();
   const runCourseTask = createSerialExecutor();
   // Tiles take minutes, so a course download does not wait behind them.
@@ -113,7 +114,9 @@ export function createCourseCache(dependencies: Dependencies): CourseCache {
       ({ race }) => versions[race.id] !== race.courseVersion,
     );
     await Promise.allSettled(outdatedRaces.map(({ raceId }) => downloadCourse(raceId)));
-    runTileTask(syncTilePacks).catch(logFailure('Downloading map tiles'));
+    // Initializing Mapbox creates an Android view, which a headless launch must not do.
+    if (appState.isForeground())
+      runTileTask(syncTilePacks).catch(logFailure('Downloading map tiles'));
   }
 
   resourceCache.subscribeToData(profileRacesResource, () => void runCourseTask(syncCourses));

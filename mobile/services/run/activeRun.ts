@@ -1,5 +1,6 @@
 import { reduceRun, type Callout, type RunEvent } from '../../engine';
 import { getRunProgress } from '../../engine/tracking';
+import type { Platform } from '../../platform';
 import { logFailure } from '../logFailure';
 import type { Scheduler } from '../scheduler';
 import type { SpeechQueue } from '../speech/speechQueue';
@@ -10,8 +11,8 @@ import { hasEnded } from './runState';
 import { toApiCallout } from './runUpload';
 import type { RunListener, RunOutput } from './types';
 
-/** Just under Android's batch interval, so that every background batch is saved. */
-const SAVE_INTERVAL_MS = 2500;
+/** Bounds the number of samples that a relaunch replays. */
+const CHECKPOINT_INTERVAL_MS = 10_000;
 const SAVE_TIMEOUT_MS = 2000;
 /** These events recur, so one that is lost in a kill needs no checkpoint of its own. */
 const PERIODIC_EVENT_TYPES: RunEvent['type'][] = [
@@ -19,6 +20,7 @@ const PERIODIC_EVENT_TYPES: RunEvent['type'][] = [
   'tick',
   'heartRate',
   'nearby',
+  'speechDelayed',
   'speechEnded',
   'headphonesMissing',
 ];
@@ -31,13 +33,16 @@ export interface ActiveRun {
 }
 
 export interface ActiveRunDependencies extends FinalizeDependencies {
+  platform: Platform;
   scheduler: Scheduler;
   speechQueue: SpeechQueue;
 }
 
 function reduceEvents(run: LoadedRun, events: RunEvent[]): RunOutput {
   const output: RunOutput = { callouts: [], samples: [], transitions: [] };
-  for (const event of events) {
+  const { offsetMs } = run.clock.getState();
+  for (const systemEvent of events) {
+    const event = { ...systemEvent, timestampMs: systemEvent.timestampMs + offsetMs };
     try {
       const { state, callouts, sample, transitions } = reduceRun(run.state, event, run.context);
       run.state = state;
@@ -45,7 +50,7 @@ function reduceEvents(run: LoadedRun, events: RunEvent[]): RunOutput {
       output.transitions.push(...transitions);
       if (sample) output.samples.push(sample);
     } catch (error) {
-      // An uncaught error would crash the app in mid-race.
+      // One failing event must not discard the rest of its batch.
       logFailure(`Applying the ${event.type} event`)(error);
     }
   }
@@ -58,9 +63,10 @@ export function createActiveRun(
   dependencies: ActiveRunDependencies,
 ): ActiveRun {
   const { platform, scheduler, speechQueue, syncQueue } = dependencies;
-  const { header, record, context } = run;
-  const recorder = createRunRecorder(run, syncQueue, platform.clock);
-  let lastSave = { timestampMs: 0, done: Promise.resolve() };
+  const { clock, context, header, record } = run;
+  const recorder = createRunRecorder(run, syncQueue);
+  let checkpointTimeMs = 0;
+  let lastSave = Promise.resolve();
   let queuedCalloutCount = 0;
   let isStopped = false;
 
@@ -70,26 +76,24 @@ export function createActiveRun(
     if (isStopped) return;
     const { id, title, race } = header;
     const { tracking, coach } = run.state;
-    const progress = getRunProgress(tracking, context, platform.clock.getTimeMs());
+    const timestampMs = clock.getTimeMs();
+    const progress = getRunProgress(tracking, context, timestampMs);
     const snapshot = { id, title, raceId: race?.id ?? null, course: context.course };
-    listener.onUpdate({ ...output, run: { ...snapshot, progress, coach } });
+    listener.onUpdate({ ...output, run: { ...snapshot, timestampMs, progress, coach } });
   }
 
-  function isSaveDue(events: RunEvent[], { callouts, transitions }: RunOutput): boolean {
-    const unsavedMs = Math.abs(platform.clock.getTimeMs() - lastSave.timestampMs);
+  function isCheckpointDue(events: RunEvent[], { callouts, transitions }: RunOutput): boolean {
+    const ageMs = clock.getTimeMs() - checkpointTimeMs;
     return (
       callouts.length + transitions.length > 0 ||
       events.some(({ type }) => !PERIODIC_EVENT_TYPES.includes(type)) ||
-      (unsavedMs >= SAVE_INTERVAL_MS && events.some(({ type }) => type === 'location'))
+      (ageMs >= CHECKPOINT_INTERVAL_MS && events.some(({ type }) => type === 'location'))
     );
   }
 
-  function saveRun(): Promise<void> {
-    const done = scheduler
-      .applyTimeout(recorder.saveRun(), SAVE_TIMEOUT_MS)
-      .catch(logFailure('Saving the run'));
-    lastSave = { timestampMs: platform.clock.getTimeMs(), done };
-    return done;
+  function waitForSave(save: Promise<void>): Promise<void> {
+    lastSave = scheduler.applyTimeout(save, SAVE_TIMEOUT_MS).catch(logFailure('Saving the run'));
+    return lastSave;
   }
 
   async function speakCallout(callout: Callout): Promise<void> {
@@ -111,7 +115,12 @@ export function createActiveRun(
     if (!isLastUpdate) publishUpdate(output);
 
     // Saving before speaking ensures that no callout is repeated after a kill.
-    if (isSaveDue(events, output)) await saveRun();
+    if (isCheckpointDue(events, output)) {
+      checkpointTimeMs = clock.getTimeMs();
+      await waitForSave(recorder.saveRun());
+    } else if (output.samples.length > 0) {
+      await waitForSave(recorder.saveSamples());
+    }
     output.callouts.forEach((callout) => void speakCallout(callout));
     if (!isLastUpdate) return;
 
@@ -124,7 +133,7 @@ export function createActiveRun(
     applyEvents,
     stopRun() {
       isStopped = true;
-      return lastSave.done;
+      return lastSave;
     },
   };
 }

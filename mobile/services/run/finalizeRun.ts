@@ -3,8 +3,6 @@ import { zRunUpload } from '../../api/zod.gen';
 import { reviewRun } from '../../engine';
 import { buildThumbnail, getEarnedBadgeCodes } from '../../engine/summary';
 import { dropWarmUp } from '../../engine/summary/recordedRun';
-import { getRunProgress } from '../../engine/tracking';
-import type { Platform } from '../../platform';
 import { logFailure } from '../logFailure';
 import { badgesResource } from '../resources/badges';
 import { memoryResource } from '../resources/memory';
@@ -20,7 +18,6 @@ const ONE_TIME_BADGE_CODES: BadgeCode[] = ['first_run', 'first_race'];
 
 export interface FinalizeDependencies {
   heartRateService: HeartRateService;
-  platform: Platform;
   resourceCache: ResourceCache;
   syncQueue: SyncQueue;
 }
@@ -65,13 +62,8 @@ export async function finalizeRun(
   run: LoadedRun,
   dependencies: FinalizeDependencies,
 ): Promise<void> {
-  const { heartRateService, platform, syncQueue } = dependencies;
-  const nowMs = platform.clock.getTimeMs();
-  const upload = toRunUpload(
-    run.header,
-    getRunProgress(run.state.tracking, run.context, nowMs),
-    nowMs,
-  );
+  const { heartRateService, syncQueue } = dependencies;
+  const upload = toRunUpload(run);
 
   const writes = await buildReviewWrites(run, upload, dependencies).catch((error): Write[] => {
     logFailure('Summarizing the run')(error);

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import type { RunUpload } from '../../api/types.gen';
-import type { HeartRateReading } from '../../engine/tracking';
+import { isValidHeartRate, type HeartRateReading } from '../../engine/tracking/heartRate';
+import { MS_PER_HOUR } from '../../lib/units';
 import type { Platform } from '../../platform';
 import { toIsoString } from '../isoTime';
 import type { Scheduler } from '../scheduler';
@@ -11,7 +12,7 @@ import type { SyncQueue } from '../sync/syncQueue';
 
 const BACKFILLS_KEY = 'heartRateBackfills';
 const READ_TIMEOUT_MS = 3000;
-const BACKFILL_WINDOW_MS = 24 * 3_600_000;
+const BACKFILL_WINDOW_MS = 24 * MS_PER_HOUR;
 const BACKFILL_DELAYS_MS = [30_000, 120_000, 600_000];
 const BACKFILL_RESOLUTION_MS = 5000;
 
@@ -51,8 +52,8 @@ export function createHeartRateService(dependencies: Dependencies): HeartRateSer
   const runSerially = createSerialExecutor();
 
   async function queryHealthStore(fromMs: number, toMs: number): Promise<HeartRateReading[]> {
-    const permission = await platform.heartRate.getPermission();
-    return permission === 'granted' ? platform.heartRate.getReadings(fromMs, toMs) : [];
+    if ((await platform.heartRate.getPermission()) !== 'granted') return [];
+    return (await platform.heartRate.getReadings(fromMs, toMs)).filter(isValidHeartRate);
   }
 
   function getReadings(fromMs: number, toMs: number): Promise<HeartRateReading[]> {

@@ -8,6 +8,8 @@ import {
 } from '../../engine';
 import type { RunSample } from '../../engine/tracking';
 import { MS_PER_SEC } from '../../lib/units';
+import type { Clock } from '../../platform/clock';
+import { createMonotonicClock, type MonotonicClock } from '../monotonicClock';
 import type { RunHeader, RunRecord } from './runStorage';
 
 /** A run in memory, with its storage. */
@@ -15,6 +17,8 @@ export interface LoadedRun {
   readonly header: RunHeader;
   readonly record: RunRecord;
   readonly context: EngineContext;
+  /** The engine's time, since it discards every sample that is older than its newest. */
+  readonly clock: MonotonicClock;
   state: RunState;
   queuedSampleCount: number;
   reportKey: string | null;
@@ -45,6 +49,7 @@ function replaySamples(state: RunState, samples: RunSample[], context: EngineCon
  */
 export async function loadRun(
   record: RunRecord,
+  systemClock: Clock,
   readCachedCourse: (raceId: string) => Promise<Course | null>,
 ): Promise<LoadedRun | null> {
   const [checkpoint, storedCourse] = await Promise.all([
@@ -64,6 +69,7 @@ export async function loadRun(
     header,
     record,
     context,
+    clock: createMonotonicClock(systemClock, checkpoint?.clock),
     state: replaySamples(checkpointState, newerSamples, context),
     queuedSampleCount: Math.min(checkpoint?.queuedSampleCount ?? 0, record.samples.getLength()),
     reportKey: checkpoint?.reportKey ?? null,

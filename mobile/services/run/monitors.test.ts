@@ -60,6 +60,18 @@ describe('heart rate', () => {
     };
     expect(app.server.getRequests(/heart-rate$/)).toMatchObject([{ body }]);
   });
+
+  it('does not upload a late reading of 255 bpm', async () => {
+    const app = await launchIntoQuickRun();
+    const timestampMs = app.platform.clock.getTimeMs() + 10_000;
+    await app.simulator.advanceSeconds(30);
+    await finishRun(app);
+
+    app.platform.heartRate.addReadings([{ timestampMs, heartRateBpm: 255 }]);
+    await app.simulator.advanceSeconds(31);
+
+    expect(app.server.getRequests(/heart-rate$/)).toEqual([]);
+  });
 });
 
 describe('audio', () => {

@@ -1,3 +1,4 @@
+import { HEART_RATE_TIMEOUT_MS } from '../../engine/tracking/heartRate';
 import type { Platform } from '../../platform';
 import type { Unsubscribe } from '../../platform/common';
 import type { RunStore } from '../../stores/runStore';
@@ -11,7 +12,6 @@ import type { RunCommand } from './types';
 
 const TICK_INTERVAL_MS = 1000;
 const HEART_RATE_INTERVAL_MS = 5000;
-const MAX_HEART_RATE_AGE_MS = 60_000;
 const HEADPHONE_INTERVAL_MS = 10_000;
 const NEARBY_INTERVAL_MS = 15_000;
 const MUSIC_RESTORE_INTERVAL_MS = 5000;
@@ -32,11 +32,15 @@ export function startMonitors(
 ): Unsubscribe {
   const nearbyCache = createNearbyCache(api, platform.clock);
 
+  /** `speechDelayed` also counts as a tick, and keeps the coach from selecting further lines. */
+  function reportTick(): void {
+    void dispatchEvent({ type: speechQueue.isBlocked() ? 'speechDelayed' : 'tick' });
+  }
+
   async function reportHeartRate(): Promise<void> {
     const nowMs = platform.clock.getTimeMs();
-    const reading = (await heartRateService.getReadings(nowMs - MAX_HEART_RATE_AGE_MS, nowMs)).at(
-      -1,
-    );
+    const readings = await heartRateService.getReadings(nowMs - HEART_RATE_TIMEOUT_MS, nowMs);
+    const reading = readings.at(-1);
     if (reading) await dispatchEvent({ type: 'heartRate', ...reading });
   }
 
@@ -58,7 +62,7 @@ export function startMonitors(
   }
 
   const stopFunctions = [
-    scheduler.setRepeatingDeadline(TICK_INTERVAL_MS, () => void dispatchEvent({ type: 'tick' })),
+    scheduler.setRepeatingDeadline(TICK_INTERVAL_MS, reportTick),
     // The end of a phone call can leave the music ducked.
     scheduler.setRepeatingDeadline(MUSIC_RESTORE_INTERVAL_MS, speechQueue.restoreMusic),
     startMonitor(HEART_RATE_INTERVAL_MS, reportHeartRate),

@@ -4,6 +4,7 @@ import { getDistanceM } from '../../lib/geo';
 import { roundTo } from '../../lib/math';
 import type { Clock } from '../../platform/clock';
 import type { ApiClient } from '../api/apiClient';
+import { createMonotonicClock } from '../monotonicClock';
 
 const MIN_REQUEST_INTERVAL_MS = 60_000;
 /** Refetching halfway to the edge keeps the places ahead of the runner cached. */
@@ -16,7 +17,8 @@ interface NearbyCache {
   getNearby(position: LatLon): Promise<Nearby | null>;
 }
 
-export function createNearbyCache(api: ApiClient, clock: Clock): NearbyCache {
+export function createNearbyCache(api: ApiClient, systemClock: Clock): NearbyCache {
+  const clock = createMonotonicClock(systemClock);
   let cached: { center: LatLon; nearby: Nearby } | null = null;
   let nextRequestAtMs = 0;
 

@@ -163,8 +163,9 @@ describe('storage faults', () => {
     expect([...app.server.data.samples.values()][0]?.size).toBeGreaterThanOrEqual(150);
   });
 
-  it('keeps speaking while a write never completes', async () => {
+  it('keeps speaking while a write never completes and timers are suspended', async () => {
     const app = await raceToDistance(750);
+    app.platform.clock.suspendTimers();
     jest.spyOn(app.platform.storage, 'setItem').mockReturnValue(new Promise(() => undefined));
     const { emitSamples } = app.platform.location;
     app.platform.location.emitSamples = async (samples) => void emitSamples(samples);
@@ -176,17 +177,65 @@ describe('storage faults', () => {
 
   it('restores the run on the next location when storage was unreadable at launch', async () => {
     const app = await raceToDistance(200);
+    let getItem!: jest.SpyInstance;
     const relaunchedApp = await launchApp({
       ...app.killApp(),
       preparePlatform({ device, storage }) {
         device.setState({ isTrackingLocation: true });
-        jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('Locked'));
+        getItem = jest.spyOn(storage, 'getItem').mockRejectedValue(new Error('Locked'));
       },
     });
     expect(relaunchedApp.simulator.getRun()).toBeNull();
 
+    getItem.mockRestore();
     await relaunchedApp.platform.location.emitSamples([]);
 
     expect(getProgress(relaunchedApp).state).toBe('running');
+  });
+});
+
+describe('a run that is finished offline with full storage', () => {
+  async function finishWithFullStorage() {
+    muteWarnings();
+    const app = await launchIntoQuickRun();
+    await setOnline(app, false);
+    await app.simulator.advanceSeconds(10);
+    const setItem = jest
+      .spyOn(app.platform.storage, 'setItem')
+      .mockRejectedValue(new Error('Disk full'));
+    await app.simulator.advanceSeconds(140);
+    await finishRun(app);
+    await app.platform.waitUntilIdle();
+    return { app, freeStorage: () => setItem.mockRestore() };
+  }
+
+  it('tells the runner', async () => {
+    const { app } = await finishWithFullStorage();
+
+    expect(app.getAccount().syncQueue.store.getState().notices).toEqual([
+      expect.stringContaining('out of storage'),
+    ]);
+  });
+
+  it('is not resumed from its last stored checkpoint by a late location', async () => {
+    const { app } = await finishWithFullStorage();
+    await app.simulator.advanceSeconds(31);
+
+    await app.getAccount().runController.handleSamples([]);
+    await app.platform.waitUntilIdle();
+
+    expect(getProgress(app).state).toBe('finished');
+  });
+
+  it('survives a kill once storage is available again', async () => {
+    const { app, freeStorage } = await finishWithFullStorage();
+    freeStorage();
+    await app.getAccount().syncAccount();
+
+    await setOnline(await launchApp(app.killApp()), true);
+
+    const { runs, samples } = app.server.data;
+    expect(runs).toMatchObject([{ state: 'finished', elapsedTimeSec: 150 }]);
+    expect(samples.get(runs[0]!.id)?.size).toBe(150);
   });
 });

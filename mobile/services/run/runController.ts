@@ -1,11 +1,12 @@
 import type { RunEvent } from '../../engine';
 import type { LocationSample } from '../../engine/tracking';
+import { MS_PER_HOUR } from '../../lib/units';
 import type { Unsubscribe } from '../../platform/common';
 import { logFailure } from '../logFailure';
 import { createSerialExecutor } from '../serialExecutor';
 import { createActiveRun, type ActiveRun, type ActiveRunDependencies } from './activeRun';
 import type { LoadedRun } from './loadRun';
-import { toLocationEvents } from './locationEvents';
+import { createLocationEventMapper } from './locationEvents';
 import { createLocationUpdates } from './locationUpdates';
 import { startMonitors, type MonitorDependencies } from './monitors';
 import { createRunRepository, type RepositoryDependencies, type RunRequest } from './runRepository';
@@ -13,7 +14,7 @@ import { hasEnded } from './runState';
 import type { RunCommand, RunListener, RunUpdate } from './types';
 
 /** A run that is never started must not keep GPS on indefinitely. */
-const MAX_CORRAL_DURATION_MS = 8 * 3_600_000;
+const MAX_CORRAL_DURATION_MS = 8 * MS_PER_HOUR;
 
 export interface RunController {
   /** Enters the corral, or starts a Quick Run. Rejects if location updates cannot start. */
@@ -37,6 +38,7 @@ export function createRunController(dependencies: Dependencies): RunController {
   const { platform, runStorage, runStore, scheduler, speechQueue } = dependencies;
   const repository = createRunRepository(dependencies);
   const locationUpdates = createLocationUpdates(platform.location, scheduler);
+  const toLocationEvents = createLocationEventMapper();
   const runSerially = createSerialExecutor();
   const listeners = new Set<RunListener>();
   let activeRun: ActiveRun | null = null;
@@ -97,7 +99,7 @@ export function createRunController(dependencies: Dependencies): RunController {
     if (activeRun) resumeLocationUpdates();
   }
 
-  /** Locations without a run mean that storage was unreadable, or that a task was left behind. */
+  /** Locations without a run mean that storage was unreadable, or that updates were never stopped. */
   async function restoreRunOrStopUpdates(): Promise<void> {
     await restoreRun();
     if (!activeRun) await locationUpdates.stopUpdates();

@@ -1,5 +1,5 @@
-import { getRunProgress, type TrackingState } from '../../engine/tracking';
-import type { Clock } from '../../platform/clock';
+import type { RunState } from '../../engine';
+import type { TrackingState } from '../../engine/tracking';
 import { createSerialExecutor } from '../serialExecutor';
 import type { SyncQueue } from '../sync/syncQueue';
 import { MAX_BATCH_SAMPLE_COUNT } from '../sync/writes';
@@ -10,9 +10,13 @@ import { toRunUpload } from './runUpload';
 /** One minute of samples. */
 const MIN_BATCH_SAMPLE_COUNT = 60;
 
-export interface RunRecorder {
+type UploadCursor = Pick<LoadedRun, 'queuedSampleCount' | 'reportKey'>;
+
+interface RunRecorder {
   /** Stores the run's new samples, callouts and state, and queues their uploads. Never rejects. */
   saveRun(): Promise<void>;
+  /** Stores only the new samples, which a relaunch replays onto the last checkpoint. */
+  saveSamples(): Promise<void>;
 }
 
 /** Changes whenever the server's copy of an active run must be updated. */
@@ -35,17 +39,20 @@ export function enqueueSamples(run: LoadedRun, syncQueue: SyncQueue): Promise<bo
   return results;
 }
 
-export function createRunRecorder(run: LoadedRun, syncQueue: SyncQueue, clock: Clock): RunRecorder {
-  const { header, record, context } = run;
+export function createRunRecorder(run: LoadedRun, syncQueue: SyncQueue): RunRecorder {
+  const { header, record } = run;
   const runSerially = createSerialExecutor();
-  let { queuedSampleCount, reportKey } = run;
+  const getUploadCursor = (): UploadCursor => ({
+    queuedSampleCount: run.queuedSampleCount,
+    reportKey: run.reportKey,
+  });
+  let storedCursor = getUploadCursor();
 
-  async function enqueueStateChange(tracking: TrackingState): Promise<void> {
-    const reportKey = getReportKey(tracking);
-    if (tracking.status === 'corral' || reportKey === run.reportKey) return;
+  async function enqueueStateChange(state: RunState): Promise<void> {
+    const reportKey = getReportKey(state.tracking);
+    if (state.tracking.status === 'corral' || reportKey === run.reportKey) return;
     run.reportKey = reportKey;
-    const nowMs = clock.getTimeMs();
-    const upload = toRunUpload(header, getRunProgress(tracking, context, nowMs), nowMs);
+    const upload = toRunUpload({ ...run, state });
     await syncQueue.enqueueWrite({ kind: 'saveRun', runId: header.id, run: upload });
   }
 
@@ -56,14 +63,18 @@ export function createRunRecorder(run: LoadedRun, syncQueue: SyncQueue, clock: C
     await record.samples.flushChunks();
     await record.callouts.flushChunks();
     if (!hasEnded(state.tracking.status)) {
-      await enqueueStateChange(state.tracking);
+      await enqueueStateChange(state);
       const isBatchDue = sampleCount - run.queuedSampleCount >= MIN_BATCH_SAMPLE_COUNT;
       if (isBatchDue) await Promise.all(enqueueSamples(run, syncQueue));
     }
     // An upload that is queued only in memory must be queued again after a kill.
-    if (await syncQueue.saveQueue()) ({ queuedSampleCount, reportKey } = run);
-    await record.writeCheckpoint({ header, state, sampleCount, queuedSampleCount, reportKey });
+    if (await syncQueue.saveQueue()) storedCursor = getUploadCursor();
+    const clock = run.clock.getState();
+    await record.writeCheckpoint({ header, state, clock, sampleCount, ...storedCursor });
   }
 
-  return { saveRun: () => runSerially(saveRun) };
+  return {
+    saveRun: () => runSerially(saveRun),
+    saveSamples: () => runSerially(record.flushRecord),
+  };
 }

@@ -2,6 +2,8 @@ import type { Course, Race } from '../../api/types.gen';
 import { createEngineContext } from '../../engine';
 import type { CoachSettings } from '../../engine/coach/state';
 import type { RunSetup } from '../../engine/tracking';
+import type { Platform } from '../../platform';
+import { createMonotonicClock } from '../monotonicClock';
 import type { CourseCache } from '../resources/courseCache';
 import { memoryResource } from '../resources/memory';
 import { getRaceDetailResource } from '../resources/races';
@@ -34,6 +36,7 @@ interface RunRepository {
 
 export interface RepositoryDependencies extends FinalizeDependencies {
   courseCache: CourseCache;
+  platform: Platform;
   runStorage: RunStorage;
   scheduler: Scheduler;
 }
@@ -58,7 +61,7 @@ export function createRunRepository(dependencies: RepositoryDependencies): RunRe
     };
   }
 
-  /** Gives a race that was added a moment ago a short time to download. */
+  /** Waits up to COURSE_DOWNLOAD_TIMEOUT_MS for a course that is not stored yet. */
   async function getCourse(race: Race): Promise<Course> {
     if (!(race.id in courseCache.store.getState().versions)) {
       const download = syncQueue.flushQueue().then(courseCache.syncCourses);
@@ -91,6 +94,7 @@ export function createRunRepository(dependencies: RepositoryDependencies): RunRe
       header,
       record,
       context: createEngineContext(course),
+      clock: createMonotonicClock(platform.clock),
       state: createInitialState(header, memory ?? []),
       queuedSampleCount: 0,
       reportKey: null,
@@ -104,7 +108,7 @@ export function createRunRepository(dependencies: RepositoryDependencies): RunRe
   async function loadUnfinishedRun(): Promise<LoadedRun | null> {
     const unfinishedRuns: LoadedRun[] = [];
     for (const runId of await runStorage.listOpenRunIds()) {
-      const run = await loadRun(runStorage.getRecord(runId), readCachedCourse);
+      const run = await loadRun(runStorage.getRecord(runId), platform.clock, readCachedCourse);
       if (!run) continue;
       if (hasEnded(run.state.tracking.status)) await finalizeRun(run, dependencies);
       else unfinishedRuns.push(run);

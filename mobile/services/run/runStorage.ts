@@ -4,6 +4,7 @@ import type { Callout, Course } from '../../api/types.gen';
 import { zCallout, zUser } from '../../api/zod.gen';
 import { runStateSchema } from '../../engine';
 import { runSetupSchema, type RunSample } from '../../engine/tracking';
+import { clockStateSchema } from '../monotonicClock';
 import { createChunkedLog, type ChunkedLog } from '../storage/chunkedLog';
 import type { DocumentStore } from '../storage/documentStore';
 import { packCourse, packedCourseSchema } from '../storage/packedCourse';
@@ -35,10 +36,11 @@ const checkpointSchema = z.object({
   /** Identifies the last state change whose upload is queued or done. */
   reportKey: z.string().nullable(),
   state: runStateSchema,
+  clock: clockStateSchema.optional(),
 });
 
 export type RunHeader = z.infer<typeof runHeaderSchema>;
-export type Checkpoint = Omit<z.infer<typeof checkpointSchema>, 'sequence'>;
+type Checkpoint = Omit<z.infer<typeof checkpointSchema>, 'sequence'>;
 
 /** The stored documents of one run. */
 export interface RunRecord {
@@ -50,6 +52,8 @@ export interface RunRecord {
   /** Alternates between two slots, so that a corrupt checkpoint leaves the previous one. */
   writeCheckpoint(checkpoint: Checkpoint): Promise<void>;
   readCheckpoint(): Promise<Checkpoint | null>;
+  /** Writes the chunks and the checkpoint that are only in memory. */
+  flushRecord(): Promise<void>;
   /** Excludes the run from `listOpenRunIds`, and keeps its samples for upload. */
   closeRecord(): Promise<void>;
 }
@@ -70,24 +74,35 @@ function createRunRecord(documents: DocumentStore, runId: string): RunRecord {
   const courseKey = `${keyPrefix}course`;
   const getCheckpointKey = (sequence: number): string =>
     `${keyPrefix}checkpoint/${sequence % CHECKPOINT_SLOTS.length}`;
+  const samples = createChunkedLog({
+    documents,
+    keyPrefix: `${keyPrefix}samples/`,
+    chunkSize: SAMPLES_PER_CHUNK,
+    encodeItem: encodeSample,
+    itemSchema: encodedSampleSchema,
+  });
+  const callouts = createChunkedLog<Callout>({
+    documents,
+    keyPrefix: `${keyPrefix}callouts/`,
+    chunkSize: CALLOUTS_PER_CHUNK,
+    itemSchema: zCallout,
+  });
   let lastSequence = 0;
   let isHeaderMissing = false;
+  let unsavedCheckpoint: Checkpoint | null = null;
+
+  async function writeCheckpoint(checkpoint: Checkpoint): Promise<void> {
+    isHeaderMissing &&= !(await documents.writeDocument(headerKey, checkpoint.header));
+    const sequence = lastSequence + 1;
+    const document = { ...checkpoint, sequence };
+    const isStored = await documents.writeDocument(getCheckpointKey(sequence), document);
+    if (isStored) lastSequence = sequence;
+    unsavedCheckpoint = isStored ? null : checkpoint;
+  }
 
   return {
-    samples: createChunkedLog({
-      documents,
-      keyPrefix: `${keyPrefix}samples/`,
-      chunkSize: SAMPLES_PER_CHUNK,
-      encodeItem: encodeSample,
-      itemSchema: encodedSampleSchema,
-    }),
-    callouts: createChunkedLog<Callout>({
-      documents,
-      keyPrefix: `${keyPrefix}callouts/`,
-      chunkSize: CALLOUTS_PER_CHUNK,
-      encodeItem: (callout) => callout,
-      itemSchema: zCallout,
-    }),
+    samples,
+    callouts,
 
     async writeHeader(header, course) {
       isHeaderMissing = !(await documents.writeDocument(headerKey, header));
@@ -96,16 +111,10 @@ function createRunRecord(documents: DocumentStore, runId: string): RunRecord {
     readHeader: () => documents.readDocument(headerKey, runHeaderSchema),
     readCourse: () => documents.readDocument(courseKey, packedCourseSchema),
 
-    async writeCheckpoint(checkpoint) {
-      isHeaderMissing &&= !(await documents.writeDocument(headerKey, checkpoint.header));
-      const sequence = lastSequence + 1;
-      const document = { ...checkpoint, sequence };
-      if (await documents.writeDocument(getCheckpointKey(sequence), document)) {
-        lastSequence = sequence;
-      }
-    },
+    writeCheckpoint,
 
     async readCheckpoint() {
+      if (unsavedCheckpoint) return unsavedCheckpoint;
       const checkpoints = await Promise.all(
         CHECKPOINT_SLOTS.map((slot) =>
           documents.readDocument(getCheckpointKey(slot), checkpointSchema),
@@ -113,6 +122,12 @@ function createRunRecord(documents: DocumentStore, runId: string): RunRecord {
       );
       lastSequence = Math.max(...checkpoints.map((checkpoint) => checkpoint?.sequence ?? 0));
       return checkpoints.find((checkpoint) => checkpoint?.sequence === lastSequence) ?? null;
+    },
+
+    async flushRecord() {
+      await samples.flushChunks();
+      await callouts.flushChunks();
+      if (unsavedCheckpoint) await writeCheckpoint(unsavedCheckpoint);
     },
 
     closeRecord: () => documents.removeDocuments([headerKey]),

@@ -1,8 +1,8 @@
 import type { Callout as ApiCallout, RunUpload } from '../../api/types.gen';
 import type { Callout } from '../../engine';
-import type { RunProgress } from '../../engine/tracking';
+import { getRunProgress } from '../../engine/tracking';
 import { toIsoString } from '../isoTime';
-import type { RunHeader } from './runStorage';
+import type { LoadedRun } from './loadRun';
 
 export function toApiCallout({
   timestampMs,
@@ -20,7 +20,9 @@ export function toApiCallout({
   };
 }
 
-export function toRunUpload(header: RunHeader, progress: RunProgress, nowMs: number): RunUpload {
+export function toRunUpload({ clock, context, header, state }: LoadedRun): RunUpload {
+  const nowMs = clock.getTimeMs();
+  const progress = getRunProgress(state.tracking, context, nowMs);
   const { startedAtMs, endedAtMs } = progress;
   return {
     id: header.id,

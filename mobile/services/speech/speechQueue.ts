@@ -14,17 +14,21 @@ const UTTERANCE_BASE_TIMEOUT_MS = 4000;
 /** About twice the duration of a character at rate 1. */
 const UTTERANCE_TIMEOUT_MS_PER_CHARACTER = 130;
 
-export interface Utterance {
+interface Utterance {
   text: string;
   voice: Voice;
   /** Stops the current line and discards the waiting ones. */
   interrupts?: boolean;
+  /** Set for a supporter's message, which is exempt from MAX_QUEUE_DELAY_MS. */
+  messageId?: string;
 }
 
 export interface SpeechQueue {
   /** Resolves when `utterance` leaves the queue, with whether it was spoken to its end. */
   speakUtterance(utterance: Utterance): Promise<boolean>;
   clearQueue(): void;
+  /** Whether a line is waiting for the audio session, as during a phone call. */
+  isBlocked(): boolean;
   /** Stops speech and runs `task` with the music ducked. Lines queued meanwhile follow it. */
   runExclusive(task: () => Promise<void>): Promise<void>;
   /** Restores the music once nothing is spoken or recorded. */
@@ -117,8 +121,9 @@ export function createSpeechQueue({ platform, scheduler, speechStore }: Dependen
 
   function speakUtterance(utterance: Utterance): Promise<boolean> {
     if (utterance.interrupts) clearQueue();
+    const maxDelayMs = utterance.messageId ? Infinity : MAX_QUEUE_DELAY_MS;
     return new Promise((resolve) => {
-      entries.push({ utterance, expiresAtMs: clock.getTimeMs() + MAX_QUEUE_DELAY_MS, resolve });
+      entries.push({ utterance, expiresAtMs: clock.getTimeMs() + maxDelayMs, resolve });
       void runWithAudioSession(drainQueue);
     });
   }
@@ -134,5 +139,11 @@ export function createSpeechQueue({ platform, scheduler, speechStore }: Dependen
     }
   }
 
-  return { speakUtterance, clearQueue, runExclusive, restoreMusic: () => restoreMusic() };
+  return {
+    speakUtterance,
+    clearQueue,
+    isBlocked: () => entries.length > 0 && !isDucked,
+    runExclusive,
+    restoreMusic: () => restoreMusic(),
+  };
 }

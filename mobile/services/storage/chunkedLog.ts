@@ -19,13 +19,14 @@ interface ChunkedLogOptions<Item> {
   documents: DocumentStore;
   keyPrefix: string;
   chunkSize: number;
-  encodeItem(item: Item): unknown;
+  /** The default stores `item` unchanged. */
+  encodeItem?(item: Item): unknown;
   /** Validates and decodes the output of `encodeItem`. */
   itemSchema: z.ZodType<Item>;
 }
 
 export function createChunkedLog<Item>(options: ChunkedLogOptions<Item>): ChunkedLog<Item> {
-  const { documents, keyPrefix, chunkSize, encodeItem, itemSchema } = options;
+  const { documents, keyPrefix, chunkSize, encodeItem = (item) => item, itemSchema } = options;
   const chunkSchema = z.array(itemSchema);
   const unsavedChunks = new Map<number, Item[]>();
   let tailIndex = 0;

@@ -21,12 +21,13 @@ import type { Write } from './writes';
 
 const STORED_RUN_DETAIL_COUNT = 10;
 
-/** Everything that starting and finishing a run reads, so that both work offline. */
+/** What the services read without a screen, and what a run needs in order to work offline. */
 const PREFETCHED_RESOURCES: Resource<unknown>[] = [
   userResource,
   profileRacesResource,
   memoryResource,
   badgesResource,
+  followsResource,
 ];
 
 /** One account's data on the phone, and its exchange with the server. */
@@ -59,18 +60,15 @@ export function createAccountData(
     documents,
     scheduler,
     async sendWrite(write) {
+      // An ended run has no later save that would repeat its failed storage writes.
+      if ('runId' in write && !isRunActive()) await runStorage.getRecord(write.runId).flushRecord();
       if (write.kind === 'uploadSamples') await waitForLivePosition();
       await sendWrite(api, runStorage, write);
     },
     onAcknowledged: commitWrite,
   });
   const heartRateService = createHeartRateService({ documents, platform, scheduler, syncQueue });
-  const courseCache = createCourseCache({
-    documents,
-    map: platform.map,
-    resourceCache,
-    isRunActive,
-  });
+  const courseCache = createCourseCache({ documents, platform, resourceCache, isRunActive });
 
   function isRunActive(): boolean {
     const { run } = runStore.getState();
@@ -105,7 +103,6 @@ export function createAccountData(
     await heartRateService.uploadLateReadings();
     await Promise.allSettled([
       ...PREFETCHED_RESOURCES.map((each) => resourceCache.fetchData(each)),
-      resourceCache.fetchData(followsResource),
       fetchRaceInboxes(),
     ]);
     await courseCache.syncCourses();

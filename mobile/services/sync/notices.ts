@@ -1,6 +1,9 @@
 import type { ApiError } from '../api/errors';
 import type { Write } from './writes';
 
+export const STORAGE_FULL_NOTICE =
+  'Your phone is out of storage. Free up some space or get online before you close Milecall, or your latest changes will be lost.';
+
 /** What the runner is told when the server refuses `write`. */
 export function describeRejection(write: Write, error: ApiError): string {
   switch (write.kind) {

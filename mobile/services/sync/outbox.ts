@@ -60,7 +60,11 @@ export function createOutbox(
     const orderingKey = getOrderingKey(write);
     const relatedEntries = entries.filter((entry) => getOrderingKey(entry.write) === orderingKey);
     for (const relatedEntry of relatedEntries) {
-      const mergedWrite = mergeWrites(relatedEntry.write, write);
+      const mergedWrite = mergeWrites(
+        relatedEntry.write,
+        write,
+        relatedEntry === relatedEntries[0],
+      );
       if (!mergedWrite) continue;
       const mergedEntry = { sequence: relatedEntry.sequence, write: mergedWrite };
       return entries.map((entry) => (entry === relatedEntry ? mergedEntry : entry));

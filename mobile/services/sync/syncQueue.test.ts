@@ -84,6 +84,26 @@ describe('delivery', () => {
     expect(app.server.data.user.units).toBe('mi');
   });
 
+  it('repeats a sample batch unchanged while newer samples are queued', async () => {
+    const app = await launchIntoQuickRun();
+    app.server.injectFault(/samples$/, 'lostResponse');
+
+    await app.simulator.advanceSeconds(200);
+
+    const requests = app.server.getRequests(/samples$/);
+    expect(requests.at(-1)).toEqual(requests[0]);
+  });
+
+  it('retries at once when the phone reconnects during a failing attempt', async () => {
+    const app = await launchApp();
+    await setOnline(app, false);
+    await app.getAccount().syncQueue.enqueueWrite(UNITS_WRITE);
+
+    await setOnline(app, true);
+
+    expect(app.server.data.user.units).toBe('mi');
+  });
+
   it('sends other resources while one keeps failing', async () => {
     const run = buildRunDetail();
     const app = await launchApp({ data: { runs: [run] } });

@@ -1,18 +1,19 @@
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
+import { MS_PER_HOUR } from '../../lib/units';
 import { createSyncStore, type SyncState } from '../../stores/syncStore';
 import { hasStatus, isRejection } from '../api/errors';
 import type { Scheduler } from '../scheduler';
 import type { DocumentStore } from '../storage/documentStore';
 import { createBackoff } from './backoff';
-import { describeRejection } from './notices';
+import { describeRejection, STORAGE_FULL_NOTICE } from './notices';
 import { createOutbox, type OutboxEntry } from './outbox';
 import { endsViewerAccess, getOrderingKey, type Write } from './writes';
 
 const NOTICES_KEY = 'syncNotices';
 const RUN_DELETED_STATUS = 410;
-const REJECTED_RUN_RETRY_DELAY_MS = 3_600_000;
+const REJECTED_RUN_RETRY_DELAY_MS = MS_PER_HOUR;
 
 export interface SyncQueue {
   store: StoreApi<SyncState<Write>>;
@@ -72,12 +73,16 @@ export function createSyncQueue(dependencies: Dependencies): SyncQueue {
 
   async function handleFailure(entry: OutboxEntry, error: unknown): Promise<void> {
     const { write } = entry;
-    if (!isRejection(error)) return backoff.startDelay(getOrderingKey(write));
+    if (!isRejection(error)) {
+      backoff.startDelay(getOrderingKey(write));
+      if (!(await outbox.saveEntries())) await addNotice(STORAGE_FULL_NOTICE);
+      return;
+    }
     if ('runId' in write && write.kind !== 'deleteRun' && hasStatus(error, RUN_DELETED_STATUS)) {
       await enqueueWrite({ kind: 'deleteRun', runId: write.runId });
       return;
     }
-    await setNotices([...new Set([...store.getState().notices, describeRejection(write, error)])]);
+    await addNotice(describeRejection(write, error));
     // The queue holds the only copy of an unsent run, so a refusal must not discard it.
     if (write.kind === 'saveRun') {
       backoff.startDelay(getOrderingKey(write), REJECTED_RUN_RETRY_DELAY_MS);
@@ -89,6 +94,10 @@ export function createSyncQueue(dependencies: Dependencies): SyncQueue {
   async function setNotices(notices: string[]): Promise<void> {
     store.setState({ notices });
     await documents.writeDocument(NOTICES_KEY, notices);
+  }
+
+  function addNotice(notice: string): Promise<void> {
+    return setNotices([...new Set([...store.getState().notices, notice])]);
   }
 
   async function enqueueWrite(write: Write): Promise<boolean> {
@@ -104,6 +113,8 @@ export function createSyncQueue(dependencies: Dependencies): SyncQueue {
     saveQueue: outbox.saveEntries,
 
     async flushQueue() {
+      // An attempt that began offline would start a new delay after the reset.
+      await sending;
       backoff.resetAllDelays();
       startSending();
       while (sending) await sending;

@@ -12,7 +12,7 @@ import {
   zSupporter,
 } from '../../api/zod.gen';
 
-/** Ten minutes of samples, about 90 kB, which a weak connection sends before the timeout. */
+/** Ten minutes of samples, which a weak connection sends within the request timeout. */
 export const MAX_BATCH_SAMPLE_COUNT = 600;
 
 const runId = z.string();
@@ -45,7 +45,7 @@ export const writeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('unfollowRunner'), code: z.string() }),
 ]);
 
-/** An idempotent change that the phone owes the server. */
+/** An idempotent change to send to the server. */
 export type Write = z.infer<typeof writeSchema>;
 
 /** Writes with the same key are sent in order; a failing write delays no other key. */
@@ -91,14 +91,18 @@ export function endsViewerAccess(write: Write): boolean {
   return write.kind === 'blockSupporter' || (write.kind === 'saveShare' && !write.update.isSharing);
 }
 
-/** One write with the effect of two that share an ordering key, or null if both must be sent. */
-export function mergeWrites(earlier: Write, later: Write): Write | null {
+/**
+ * One write with the effect of two that share an ordering key, or null if both must be sent.
+ * `mayBeSent` is true if the server may already have received `earlier`.
+ */
+export function mergeWrites(earlier: Write, later: Write, mayBeSent: boolean): Write | null {
   if (earlier.kind === 'uploadSamples' && later.kind === 'uploadSamples') {
     const isContinuation =
       later.fromIndex >= earlier.fromIndex && later.fromIndex <= earlier.toIndex;
     const toIndex = Math.max(earlier.toIndex, later.toIndex);
-    const fitsOneBatch = toIndex - earlier.fromIndex <= MAX_BATCH_SAMPLE_COUNT;
-    return isContinuation && fitsOneBatch ? { ...earlier, toIndex } : null;
+    // The server recognizes a repeated batch only if it is unchanged.
+    const maxToIndex = mayBeSent ? earlier.toIndex : earlier.fromIndex + MAX_BATCH_SAMPLE_COUNT;
+    return isContinuation && toIndex <= maxToIndex ? { ...earlier, toIndex } : null;
   }
   if (earlier.kind === 'saveShare' && later.kind === 'saveShare') {
     return { ...later, update: { ...earlier.update, ...later.update } };
