@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { clamp } from '../../lib/math';
 import { getPaceSecPerKm } from '../../lib/units';
-import { getClimbTotals, type GradeSegment } from '../course/grades';
+import { type ClimbTotals, getClimbTotals, type GradeSegment } from '../course/grades';
 
 /** 10 s/km for each 1% of grade: 1% over 1 km is 10 m of gain. */
 export const CLIMB_SEC_PER_GAIN_M = 1;
@@ -40,11 +40,7 @@ export function getTargetPaceSecPerKm({ goal, distanceM }: PacePlan): number {
 
 /** The planned elapsed time at `distM`. At the finish it equals the goal. */
 export function getPlannedTimeSec(plan: PacePlan, distM: number): number {
-  const { goal, distanceM } = plan;
-  const fraction =
-    getUnscaledDurationSec(plan, clamp(distM, goal.startDistM, distanceM)) /
-    getUnscaledDurationSec(plan, distanceM);
-  return goal.startElapsedSec + fraction * (goal.timeSec - goal.startElapsedSec);
+  return createSchedule(plan)(distM);
 }
 
 /** Whole seconds, rounded so that consecutive durations sum to the goal. */
@@ -53,35 +49,43 @@ export function getPlannedDurationSec(
   startDistM: number,
   endDistM: number,
 ): number {
-  return (
-    Math.round(getPlannedTimeSec(plan, endDistM)) - Math.round(getPlannedTimeSec(plan, startDistM))
-  );
+  const getTimeSec = createSchedule(plan);
+  return Math.round(getTimeSec(endDistM)) - Math.round(getTimeSec(startDistM));
 }
 
 export function getPlannedPaceSecPerKm(plan: PacePlan, distM: number): number {
+  const getTimeSec = createSchedule(plan);
   const startDistM = clamp(distM, plan.goal.startDistM, plan.distanceM - PACE_INTERVAL_M);
-  const durationSec =
-    getPlannedTimeSec(plan, startDistM + PACE_INTERVAL_M) - getPlannedTimeSec(plan, startDistM);
+  const durationSec = getTimeSec(startDistM + PACE_INTERVAL_M) - getTimeSec(startDistM);
   return getPaceSecPerKm(PACE_INTERVAL_M, durationSec);
 }
 
-/** The time from the goal's start to `distM`. It needs scaling only if recovery is at its limit. */
-function getUnscaledDurationSec(plan: PacePlan, distM: number): number {
-  const { goal, grades } = plan;
-  const totalM = plan.distanceM - goal.startDistM;
-  const coveredM = distM - goal.startDistM;
-  const targetSecPerM = (goal.timeSec - goal.startElapsedSec) / totalM;
-
-  const allClimbs = getClimbTotals(grades, goal.startDistM, plan.distanceM);
+/** Returns a function from a distance on the course to its planned elapsed time. */
+function createSchedule(plan: PacePlan): (distM: number) => number {
+  const { goal, grades, distanceM } = plan;
+  const totalM = distanceM - goal.startDistM;
+  const totalSec = goal.timeSec - goal.startElapsedSec;
+  const targetSecPerM = totalSec / totalM;
+  const splitFraction = plan.strategy === 'negative' ? NEGATIVE_SPLIT_FRACTION : 0;
+  const allClimbs = getClimbTotals(grades, goal.startDistM, distanceM);
   const recoverySecPerM = Math.min(
     (allClimbs.gainM * CLIMB_SEC_PER_GAIN_M) / Math.max(totalM - allClimbs.lengthM, 1),
     targetSecPerM * MAX_RECOVERY_FRACTION,
   );
-  const climbs = getClimbTotals(grades, goal.startDistM, distM);
-  const allowanceSec = climbs.gainM * CLIMB_SEC_PER_GAIN_M;
-  const recoverySec = (coveredM - climbs.lengthM) * recoverySecPerM;
 
-  const splitFraction = plan.strategy === 'negative' ? NEGATIVE_SPLIT_FRACTION : 0;
-  const baseSec = targetSecPerM * coveredM * (1 + splitFraction * (1 - coveredM / totalM));
-  return baseSec + allowanceSec - recoverySec;
+  function getUnscaledSec(coveredM: number, climbs: ClimbTotals): number {
+    const baseSec = targetSecPerM * coveredM * (1 + splitFraction * (1 - coveredM / totalM));
+    const allowanceSec = climbs.gainM * CLIMB_SEC_PER_GAIN_M;
+    const recoverySec = (coveredM - climbs.lengthM) * recoverySecPerM;
+    return baseSec + allowanceSec - recoverySec;
+  }
+
+  // This differs from `totalSec` only if recovery is at its limit.
+  const unscaledTotalSec = getUnscaledSec(totalM, allClimbs);
+  return (distM) => {
+    const endDistM = clamp(distM, goal.startDistM, distanceM);
+    const climbs = getClimbTotals(grades, goal.startDistM, endDistM);
+    const fraction = getUnscaledSec(endDistM - goal.startDistM, climbs) / unscaledTotalSec;
+    return goal.startElapsedSec + fraction * totalSec;
+  };
 }

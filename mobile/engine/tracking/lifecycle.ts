@@ -51,7 +51,6 @@ export function finishRun(
   timestampMs: number,
 ): void {
   const { state, context } = draft;
-
   endRun(state, 'finished', Math.max(timestampMs, getLastSignalMs(state)));
   draft.transitions.push({ type: 'finished', cause, isComplete: isRunComplete(state, context) });
 }

@@ -1,4 +1,4 @@
-import { createLocalProjection, type Vector } from '../../lib/geo';
+import type { Vector } from '../../lib/geo';
 import { MS_PER_SEC } from '../../lib/units';
 import { getLastSignalMs } from './clock';
 import { advanceDistance } from './distance';
@@ -17,9 +17,8 @@ export function applyLocation(draft: TrackingDraft, sample: LocationSample): voi
   const { state } = draft;
   if (state.startedAtMs !== null && sample.timestampMs < state.startedAtMs) return;
 
-  const previousFix = state.filter.lastFix;
   const intervalMs = sample.timestampMs - getLastSignalMs(state);
-  const { filter, fix, isReanchored } = filterSample(state.filter, sample);
+  const { filter, fix, step } = filterSample(state.filter, sample);
   state.filter = filter;
   if (!fix) return;
 
@@ -28,11 +27,10 @@ export function applyLocation(draft: TrackingDraft, sample: LocationSample): voi
     draft.transitions.push({ type: 'signalRestored' });
   }
   // A position error that jumps across the start line is not a crossing.
-  if (isReanchored) state.startApproach = null;
+  if (!step) state.startApproach = null;
   if (applyStartLine(draft, fix)) return recordSample(draft, fix);
   if (state.status === 'corral') return;
 
-  const step = previousFix && !isReanchored ? createLocalProjection(previousFix)(fix) : null;
   applyStep(draft, fix, step, intervalMs);
   applyFinishLine(draft, fix);
   recordSample(draft, fix);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { getDistanceM, isValidPosition } from '../../lib/geo';
+import { createLocalProjection, isValidPosition, type Vector } from '../../lib/geo';
 import { getDurationSec } from '../../lib/units';
 import type { LocationSample } from './types';
 
@@ -34,8 +34,8 @@ interface FilterResult {
   filter: SampleFilter;
   /** Null if the sample is discarded. */
   fix: Fix | null;
-  /** The step from the previous fix is a position error, not movement. */
-  isReanchored: boolean;
+  /** The movement since the previous fix. Null for the first fix and after re-anchoring. */
+  step: Vector | null;
 }
 
 export function filterSample(filter: SampleFilter, sample: LocationSample): FilterResult {
@@ -43,16 +43,16 @@ export function filterSample(filter: SampleFilter, sample: LocationSample): Filt
   const fix = parseFix(sample);
   const newestMs = (outliers?.lastFix ?? lastFix)?.timestampMs ?? -Infinity;
   if (!fix || fix.timestampMs - newestMs < MIN_SAMPLE_INTERVAL_MS) {
-    return { filter, fix: null, isReanchored: false };
+    return { filter, fix: null, step: null };
   }
-  if (!lastFix || !isJump(lastFix, fix)) {
-    return { filter: { lastFix: fix, outliers: null }, fix, isReanchored: false };
-  }
-  const count = outliers && !isJump(outliers.lastFix, fix) ? outliers.count + 1 : 1;
+  const step = lastFix && measureStep(lastFix, fix);
+  if (!lastFix || step) return { filter: { lastFix: fix, outliers: null }, fix, step };
+
+  const count = outliers && measureStep(outliers.lastFix, fix) ? outliers.count + 1 : 1;
   if (count >= REANCHOR_SAMPLE_COUNT) {
-    return { filter: { lastFix: fix, outliers: null }, fix, isReanchored: true };
+    return { filter: { lastFix: fix, outliers: null }, fix, step: null };
   }
-  return { filter: { lastFix, outliers: { lastFix: fix, count } }, fix: null, isReanchored: false };
+  return { filter: { lastFix, outliers: { lastFix: fix, count } }, fix: null, step: null };
 }
 
 function parseFix(sample: LocationSample): Fix | null {
@@ -72,6 +72,9 @@ function keepInRange(value: number | null | undefined, min: number, max: number)
   return value != null && value >= min && value <= max ? value : null;
 }
 
-function isJump(from: Fix, to: Fix): boolean {
-  return getDistanceM(from, to) > MAX_SPEED_MPS * getDurationSec(from.timestampMs, to.timestampMs);
+/** The displacement between two fixes, or null if it is a jump. */
+function measureStep(from: Fix, to: Fix): Vector | null {
+  const step = createLocalProjection(from)(to);
+  const maxLengthM = MAX_SPEED_MPS * getDurationSec(from.timestampMs, to.timestampMs);
+  return Math.hypot(step.x, step.y) <= maxLengthM ? step : null;
 }
