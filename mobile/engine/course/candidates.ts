@@ -13,6 +13,8 @@ import { findIndexAfter, type RoutePoint } from './lookup';
 const OFFSET_SIGMA_M = 15;
 /** The window is this many standard deviations of the expected distance wide. */
 const WINDOW_SIGMA_COUNT = 4;
+/** Without a heading, the expected distance decides between two legs. */
+const NO_HEADING_WINDOW_SIGMA_COUNT = 6;
 /** Above the cost of any distance within the window, so that heading decides between two legs. */
 const OPPOSITE_HEADING_COST = 20;
 
@@ -40,24 +42,27 @@ export function findBestCandidate(
   const { heading, expectedDistM, minDistM, maxDistM, maxOffsetM } = query;
   const project = createLocalProjection(query.position);
   const position = project(query.position);
-  const distanceSigmaM = (maxDistM - minDistM) / WINDOW_SIGMA_COUNT;
+  const sigmaCount = heading ? WINDOW_SIGMA_COUNT : NO_HEADING_WINDOW_SIGMA_COUNT;
+  const distanceSigmaM = (maxDistM - minDistM) / sigmaCount;
   const firstIndex = clamp(findIndexAfter(route, minDistM), 1, route.length - 1);
 
   let best: Candidate | null = null;
   let bestCost = Infinity;
+  let end = project(route[firstIndex - 1]!);
   for (let index = firstIndex; index < route.length; index++) {
     const startPoint = route[index - 1]!;
     const endPoint = route[index]!;
     if (startPoint.distM > maxDistM) break;
-    const start = project(startPoint);
-    const end = project(endPoint);
+    const start = end;
+    end = project(endPoint);
     const { fraction, offsetM } = projectOntoSegment(position, start, end);
-    if (offsetM > maxOffsetM) continue;
+    const offsetCost = (offsetM / OFFSET_SIGMA_M) ** 2;
+    if (offsetM > maxOffsetM || offsetCost >= bestCost) continue;
 
     const distM = interpolate(startPoint.distM, endPoint.distM, fraction);
     const alignment = heading && getDotProduct(heading, getDirection(start, end));
     const cost =
-      (offsetM / OFFSET_SIGMA_M) ** 2 +
+      offsetCost +
       ((distM - expectedDistM) / distanceSigmaM) ** 2 +
       (OPPOSITE_HEADING_COST * (1 - (alignment ?? 1))) / 2;
     if (cost < bestCost) {

@@ -101,9 +101,9 @@ export function matchCoursePosition(
     maxDistM: match.distM + input.stepM + match.aheadM + WINDOW_MARGIN_PER_NOISE_M * input.noiseM,
     maxOffsetM: MAX_OFFSET_M + OFFSET_PER_NOISE_M * input.noiseM,
   });
-  if (match.status === 'offCourse') return updateOffCourse(match, candidate, input);
+  if (match.status === 'offCourse') return updateRejoin(match, candidate, input);
   if (!candidate) return updateUnmatched(match, input.stepM);
-  return updateMatched(match, candidate, { ...input, stepM: input.expectedStepM });
+  return updateMatched(match, candidate, input);
 }
 
 function updateMatched(match: CourseMatch, candidate: Candidate, input: MatchInput): CourseMatch {
@@ -111,9 +111,11 @@ function updateMatched(match: CourseMatch, candidate: Candidate, input: MatchInp
   if (candidate.alignment === null || match.status === 'reacquiring') {
     return followCandidate(match, candidate, input);
   }
-  const advanced = advanceByGps(match, input.stepM);
+  const advanced = advanceByGps(match, input.expectedStepM);
   const isReversing = candidate.alignment <= -MIN_ALIGNMENT;
-  return isReversing ? { ...advanced, distM: candidate.distM } : advanced;
+  // In heavy noise a standing runner's heading crosses the route; the estimate must not run ahead.
+  const maxDistM = candidate.distM + MAX_OFFSET_M;
+  return { ...advanced, distM: isReversing ? candidate.distM : Math.min(advanced.distM, maxDistM) };
 }
 
 function isAligned({ alignment }: Candidate): boolean {
@@ -124,7 +126,7 @@ function getCorrectedDistM(match: CourseMatch, candidate: Candidate, input: Matc
   if (match.status === 'reacquiring' || match.status === 'offCourse') return candidate.distM;
   const correctionSec = CORRECTION_TIME_SEC + CORRECTION_TIME_PER_NOISE_SEC * input.noiseM;
   const gain = Math.min(input.stepSec / correctionSec, 1);
-  return interpolate(match.distM + input.stepM, candidate.distM, gain);
+  return interpolate(match.distM + input.expectedStepM, candidate.distM, gain);
 }
 
 /** Narrows the window to the estimate and the candidate. */
@@ -185,7 +187,7 @@ function updateUnmatched(match: CourseMatch, stepM: number): CourseMatch {
   };
 }
 
-function updateOffCourse(
+function updateRejoin(
   match: CourseMatch,
   candidate: Candidate | null,
   input: MatchInput,

@@ -65,7 +65,7 @@ export function updateMovement(movement: Movement, fix: Fix, step: Vector | null
   }
   const departureMs = findDepartureMs(track, movement.stopCenter);
   if (departureMs === null) {
-    return { ...movement, track, stopCenter: updateStopCenter(movement.stopCenter, point) };
+    return { ...movement, track, stopCenter: updateStopCenter(track, movement.stopCenter) };
   }
   return advanceMovement(endStop(movement, departureMs), truncateTrack(track), fix);
 }
@@ -100,7 +100,7 @@ function advanceMovement(movement: Movement, track: Track, fix: Fix): Movement {
   const { points } = track;
   const odometer = advanceOdometer(movement.odometer, points[points.length - 1]!, track.noiseM);
   const { distanceM } = odometer;
-  const trackDistancesM = movement.trackDistancesM.concat(distanceM).slice(-points.length);
+  const trackDistancesM = [...movement.trackDistancesM, distanceM].slice(-points.length);
   const speedHistory = recordSpeed(movement.speedHistory, { timestampMs, distanceM }, fix.speedMps);
 
   let { gait } = movement;

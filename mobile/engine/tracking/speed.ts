@@ -10,8 +10,8 @@ const LONG_WINDOW_MS = 150_000;
 /** A smaller difference between the two windows is noise; a larger one is a change of pace. */
 const NOISE_DIFFERENCE_MPS = 0.1;
 const REAL_DIFFERENCE_MPS = 0.3;
-/** Above this noise, both differences grow in proportion. */
-const NORMAL_NOISE_M = 1;
+/** Above this noise, both differences grow with its square root. */
+const NORMAL_NOISE_M = 0.6;
 const REPORTED_SPEED_TIME_CONSTANT_SEC = 10;
 const REPORTED_SPEED_TIMEOUT_MS = 5000;
 
@@ -70,8 +70,9 @@ export function estimateSpeedMps(
   );
   const longSpeedMps = getMeanSpeedMps(oldest, current);
   const shortSpeedMps = getMeanSpeedMps(shortStart ?? oldest, current);
-  const difference = Math.abs(shortSpeedMps - longSpeedMps) / Math.max(noiseM / NORMAL_NOISE_M, 1);
-  const weight = getFraction(NOISE_DIFFERENCE_MPS, REAL_DIFFERENCE_MPS, difference);
+  const noiseScale = Math.sqrt(Math.max(noiseM / NORMAL_NOISE_M, 1));
+  const differenceMps = Math.abs(shortSpeedMps - longSpeedMps) / noiseScale;
+  const weight = getFraction(NOISE_DIFFERENCE_MPS, REAL_DIFFERENCE_MPS, differenceMps);
   return interpolate(longSpeedMps, shortSpeedMps, weight);
 }
 

@@ -1,4 +1,5 @@
 import { trackRun } from '../../dev/simulation/trackRun';
+import { getMean } from '../../lib/math';
 import {
   getTimestampMs,
   getTransitions,
@@ -64,6 +65,16 @@ describe('automatic pause', () => {
     ];
 
     expect(trackRun(simulatePhases(phases, { noiseSigmaM: 3 })).progress.state).toBe('running');
+  });
+
+  it('resumes less than twice on average in 5 min at 0.5 m/s with 3 m of noise', () => {
+    const phases = [RUNNING, { speedMps: 0.5, durationSec: 300 }];
+    const resumeCounts = Array.from({ length: 10 }, (_, seed) => {
+      const run = trackRun(simulatePhases(phases, { noiseSigmaM: 3, seed }));
+      return getTransitions(run, 'resumed').length;
+    });
+
+    expect(getMean(resumeCounts)).toBeLessThan(2);
   });
 
   it('makes one transition at most while speed wavers between 0.4 and 0.6 m/s', () => {

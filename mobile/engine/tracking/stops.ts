@@ -6,11 +6,14 @@ import { getGracePeriodMs, getSpeedMps, type Track, type TrackPoint } from './tr
 export const STOP_SPEED_MPS = 0.5;
 /** Above `STOP_SPEED_MPS`, so that a speed near that limit does not toggle the pause. */
 const DEPARTURE_SPEED_MPS = 0.7;
+/** Noise adds to the measured speed. The limit still lets a runner walk away from a stop. */
+const DEPARTURE_SPEED_PER_NOISE_MPS = 0.8;
+const MAX_DEPARTURE_SPEED_MPS = 1.2;
 const DEPARTURE_RADIUS_M = 10;
 const DEPARTURE_RADIUS_PER_NOISE_M = 10;
 /** How far noise alone moves a standing fix. */
-const DRIFT_PER_NOISE_M = 4;
-const CENTER_SMOOTHING = 0.01;
+const DRIFT_PER_NOISE_M = 6;
+const CENTER_TIME_CONSTANT_SEC = 100;
 const MAX_STATIONARY_GAP_M = 30;
 
 /** Whether the speed stayed below the stop speed for longer than the grace period. */
@@ -46,8 +49,14 @@ export function isStationaryGap(before: TrackPoint, after: TrackPoint): boolean 
 export function findDepartureMs({ points, noiseM }: Track, center: Vector): number | null {
   const newest = points[points.length - 1]!;
   const radiusM = DEPARTURE_RADIUS_M + DEPARTURE_RADIUS_PER_NOISE_M * noiseM;
-  if (getPlanarDistanceM(center, newest) < radiusM) return null;
-  if (getSpeedMps(points[0]!, newest) < DEPARTURE_SPEED_MPS) return null;
+  const distanceM = getPlanarDistanceM(center, newest);
+  if (distanceM < radiusM) return null;
+
+  // The center trails steady movement by its time constant, which gives a speed nearly free of noise.
+  const isSustained = distanceM / CENTER_TIME_CONSTANT_SEC >= DEPARTURE_SPEED_MPS;
+  const marginMps = isSustained ? 0 : DEPARTURE_SPEED_PER_NOISE_MPS * noiseM;
+  const minSpeedMps = Math.min(DEPARTURE_SPEED_MPS + marginMps, MAX_DEPARTURE_SPEED_MPS);
+  if (getSpeedMps(points[0]!, newest) < minSpeedMps) return null;
 
   let index = points.length - 1;
   while (index > 0 && getSpeedMps(points[index - 1]!, points[index]!) >= STOP_SPEED_MPS) index--;
@@ -55,9 +64,10 @@ export function findDepartureMs({ points, noiseM }: Track, center: Vector): numb
 }
 
 /** Lets the center of a stop follow slow GPS drift. */
-export function updateStopCenter(center: Vector, point: Vector): Vector {
-  return {
-    x: interpolate(center.x, point.x, CENTER_SMOOTHING),
-    y: interpolate(center.y, point.y, CENTER_SMOOTHING),
-  };
+export function updateStopCenter({ points }: Track, center: Vector): Vector {
+  const newest = points[points.length - 1]!;
+  const previous = points[points.length - 2] ?? newest;
+  const weight =
+    getDurationSec(previous.timestampMs, newest.timestampMs) / CENTER_TIME_CONSTANT_SEC;
+  return { x: interpolate(center.x, newest.x, weight), y: interpolate(center.y, newest.y, weight) };
 }

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { getDirection, getPlanarDistanceM, projectOntoSegment, type Vector } from '../../lib/geo';
+import { getCrossProduct, getDirection, getPlanarDistanceM, type Vector } from '../../lib/geo';
 import { interpolate } from '../../lib/math';
-import { getDurationSec } from '../../lib/units';
+import { getDurationSec, MS_PER_SEC } from '../../lib/units';
 
 const GRACE_PERIOD_MS = 10_000;
 const GRACE_PERIOD_PER_NOISE_MS = 4000;
@@ -13,7 +13,9 @@ const INITIAL_NOISE_M = 0.3;
 const HEAVY_NOISE_M = 2;
 const NOISE_SMOOTHING = 0.1;
 const HEADING_BASELINE_M = 10;
-const HEADING_BASELINE_PER_NOISE_M = 10;
+const HEADING_BASELINE_PER_NOISE_M = 14;
+/** After a gap or a stop, the noise must be measured again before a heading can be trusted. */
+const MIN_HEADING_TRACK_MS = 9000;
 
 export const vectorSchema = z.object({ x: z.number(), y: z.number() });
 
@@ -42,7 +44,7 @@ export function getGracePeriodMs(noiseM: number): number {
 }
 
 export function appendTrackPoint(track: Track, point: TrackPoint): Track {
-  const points = track.points.concat(point);
+  const points = [...track.points, point];
   const noiseM = interpolate(track.noiseM, measureJitterM(points) ?? track.noiseM, NOISE_SMOOTHING);
   const windowStartMs = point.timestampMs - getGracePeriodMs(noiseM);
   while (points.length > 2 && points[1]!.timestampMs < windowStartMs) points.shift();
@@ -62,6 +64,7 @@ export function getSpeedMps(from: TrackPoint, to: TrackPoint): number {
 /** The direction of travel, or null if the movement is too small to tell from noise. */
 export function getHeading({ points, noiseM }: Track): Vector | null {
   const newest = points[points.length - 1]!;
+  if (newest.timestampMs - points[0]!.timestampMs < MIN_HEADING_TRACK_MS) return null;
   const baselineM = HEADING_BASELINE_M + HEADING_BASELINE_PER_NOISE_M * noiseM;
   for (let index = points.length - 2; index >= 0; index--) {
     const point = points[index]!;
@@ -83,12 +86,28 @@ export function extrapolateTrack({ points }: Track, timestampMs: number): TrackP
   };
 }
 
-/** How far the second newest fix lies from the line between its neighbors, per second. */
+/**
+ * The change between the latest two sideways offsets, in which a steady bend cancels. For a random
+ * walk that change is √3 times one offset.
+ */
 function measureJitterM(points: readonly TrackPoint[]): number | null {
   const count = points.length;
-  if (count < 3) return null;
-  const before = points[count - 3]!;
-  const after = points[count - 1]!;
-  const intervalSec = getDurationSec(before.timestampMs, after.timestampMs) / 2;
-  return projectOntoSegment(points[count - 2]!, before, after).offsetM / Math.max(intervalSec, 1);
+  if (count < 4) return null;
+  const changeM = getSidewaysOffsetM(points, count - 2) - getSidewaysOffsetM(points, count - 3);
+  return Math.abs(changeM) / Math.sqrt(3);
+}
+
+/**
+ * The signed offset of a fix from the line between its neighbors, scaled to fixes 1 s apart. Over a
+ * few seconds GPS error is a random walk, which grows with the square root of the interval.
+ */
+function getSidewaysOffsetM(points: readonly TrackPoint[], index: number): number {
+  const before = points[index - 1]!;
+  const point = points[index]!;
+  const after = points[index + 1]!;
+  const step = { x: point.x - before.x, y: point.y - before.y };
+  const beforeMs = point.timestampMs - before.timestampMs;
+  const afterMs = after.timestampMs - point.timestampMs;
+  const harmonicMeanSec = (2 * beforeMs * afterMs) / (beforeMs + afterMs) / MS_PER_SEC;
+  return getCrossProduct(step, getDirection(before, after)) / Math.sqrt(harmonicMeanSec);
 }
