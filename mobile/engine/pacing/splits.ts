@@ -19,6 +19,8 @@ export type CompletedSplit = z.infer<typeof completedSplitSchema>;
 export const timedDistanceSchema = z.object({ distanceM: z.number(), timerSec: z.number() });
 export type TimedDistance = z.infer<typeof timedDistanceSchema>;
 
+export const START_TOTALS: TimedDistance = { distanceM: 0, timerSec: 0 };
+
 export interface SplitRules {
   unitM: number;
   getPlannedDurationSec(startDistM: number, endDistM: number): number | null;

@@ -1,4 +1,4 @@
-import { getCrossingTimeSec, type TimedDistance } from '../pacing/splits';
+import { getCrossingTimeSec, START_TOTALS, type TimedDistance } from '../pacing/splits';
 import type { RunContext, RunSample, TrackingState } from '../tracking';
 import { getLastSignalMs, getTimerSec } from '../tracking/clock';
 
@@ -8,8 +8,6 @@ export interface RecordedRun {
   context: RunContext;
   samples: readonly RunSample[];
 }
-
-export const START_TOTALS: TimedDistance = { distanceM: 0, timerSec: 0 };
 
 /** Removes a warm-up that was recorded before the clock restarted. */
 export function dropWarmUp({ state, context, samples }: RecordedRun): RecordedRun {

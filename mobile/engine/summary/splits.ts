@@ -1,9 +1,14 @@
 import type { Split } from '../../api/types.gen';
 import { roundTo } from '../../lib/math';
 import type { Units } from '../../lib/units';
-import { type CompletedSplit, findCompletedSplits, MIN_SPLIT_DISTANCE_M } from '../pacing/splits';
+import {
+  type CompletedSplit,
+  findCompletedSplits,
+  MIN_SPLIT_DISTANCE_M,
+  START_TOTALS,
+} from '../pacing/splits';
 import { getSplitRules } from '../tracking/goals';
-import { getFinalTotals, type RecordedRun, START_TOTALS } from './recordedRun';
+import { getFinalTotals, type RecordedRun } from './recordedRun';
 
 /** Every whole kilometer or mile as it was spoken, then the remainder. */
 export function buildSplits({ state, context, samples }: RecordedRun, units: Units): Split[] {

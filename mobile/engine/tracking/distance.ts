@@ -99,6 +99,7 @@ function advanceOnRoute(state: TrackingState, step: Step, route: readonly RouteP
 function updateOffCourse({ state, transitions }: TrackingDraft, stepM: number): void {
   const { status, hasMatched } = state.match;
   state.offCourseM = status === 'offCourse' ? state.offCourseM + stepM : 0;
+  if (status === 'offCourse') state.totalOffCourseM += stepM;
   const isOffCourse = state.offCourseM > (hasMatched ? OFF_COURSE_NOTICE_M : MAX_START_APPROACH_M);
   if (isOffCourse === state.isOffCourse) return;
   state.isOffCourse = isOffCourse;

@@ -132,6 +132,25 @@ describe('finish line', () => {
     expectNear(run.progress.elapsedTimeSec, 750, 0.5);
   });
 
+  it.each([
+    [1000, 'finished'],
+    [6000, 'running'],
+  ])('after %s m off course, is %s beyond the end of the route', (offCourseM, expectedState) => {
+    const sideM = offCourseM / 2;
+    const buildPath = (corner: { x: number; y: number }) => [
+      { x: 0, y: -500 },
+      { x: 0, y: 0 },
+      corner,
+      { x: sideM, y: sideM },
+      { x: sideM + 1000, y: sideM },
+    ];
+    const { points, distanceM } = buildCourse({ path: buildPath({ x: sideM, y: 0 }) });
+    const samples = simulatePhases([{ speedMps: 5, untilDistM: distanceM + 300 }], { points });
+    const run = trackRun(samples, { course: buildCourse({ path: buildPath({ x: 0, y: sideM }) }) });
+
+    expect(run.progress).toMatchObject({ state: expectedState, isComplete: true });
+  });
+
   it('does not finish when an earlier lap passes the line', () => {
     const lapCourse = buildLapCourse();
     const samples = simulatePhases([{ speedMps: 5, untilDistM: 4200 }], {

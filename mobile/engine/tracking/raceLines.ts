@@ -18,6 +18,8 @@ const MAX_RESTART_DIST_M = 200;
 /** The run finishes this close to the line, in case the last fix falls just short of it. */
 const FINISH_TOLERANCE_M = 10;
 const FINISH_RADIUS_M = 25;
+/** More is a redrawn course, not a detour: its finish may have moved, so the runner ends the race. */
+const MAX_DETOUR_DISTANCE_M = 5000;
 
 /** Starts or restarts the run at a forward crossing, and returns whether it did. */
 export function applyStartLine(draft: TrackingDraft, fix: Fix): boolean {
@@ -46,9 +48,10 @@ export function applyFinishLine(draft: TrackingDraft, fix: Fix): void {
 
   const finish = course.points[course.points.length - 1];
   if (!finish || state.match.status === 'reacquiring') return;
-  const isOnRoute = state.match.status === 'confirmed';
-  const remainingM = isOnRoute ? course.distanceM - state.match.distM : getDistanceM(fix, finish);
-  if (remainingM > (isOnRoute ? FINISH_TOLERANCE_M : FINISH_RADIUS_M)) return;
+  if (state.totalOffCourseM > MAX_DETOUR_DISTANCE_M) return;
+  const isMatched = state.match.status === 'confirmed';
+  const remainingM = isMatched ? course.distanceM - state.match.distM : getDistanceM(fix, finish);
+  if (remainingM > (isMatched ? FINISH_TOLERANCE_M : FINISH_RADIUS_M)) return;
 
   const speedMps = Math.max(getCurrentSpeedMps(state.movement) ?? 0, MAX_WALKING_SPEED_MPS);
   state.distanceM = course.distanceM;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { courseMatchSchema, createCourseMatch } from '../course/matching';
 import { startApproachSchema } from '../course/startLine';
 import { createStartGoal, goalSchema, pacingStrategySchema } from '../pacing/plan';
-import { completedSplitSchema, timedDistanceSchema } from '../pacing/splits';
+import { completedSplitSchema, START_TOTALS, timedDistanceSchema } from '../pacing/splits';
 import { createMovement, movementSchema } from './movement';
 import { sampleFilterSchema } from './sampleFilter';
 
@@ -44,6 +44,8 @@ export const trackingStateSchema = z.object({
   /** GPS distance since the match was lost. */
   offCourseM: z.number(),
   isOffCourse: z.boolean(),
+  /** GPS distance off course in the whole run. A checkpoint without it has none. */
+  totalOffCourseM: z.number().default(0),
   startApproach: startApproachSchema.nullable(),
   /** Once true, crossing the start line no longer restarts the clock. */
   hasLeftStart: z.boolean(),
@@ -76,11 +78,12 @@ export function createTrackingState(setup: RunSetup): TrackingState {
     match: createCourseMatch(0),
     offCourseM: 0,
     isOffCourse: false,
+    totalOffCourseM: 0,
     startApproach: null,
     hasLeftStart: false,
     goal: goalTimeSec ? createStartGoal(goalTimeSec) : null,
     firstSampleMs: null,
-    lastTotals: { distanceM: 0, timerSec: 0 },
+    lastTotals: START_TOTALS,
     lastSplit: { km: null, mi: null },
     percentTimesSec: [0],
   };

@@ -1,6 +1,5 @@
 import type { LatLon, LiveSample, LiveStats } from '../../api/types.gen';
-import { findCompletedSplits, type CompletedSplit } from '../../engine/pacing/splits';
-import { START_TOTALS } from '../../engine/summary/recordedRun';
+import { findCompletedSplits, type CompletedSplit, START_TOTALS } from '../../engine/pacing/splits';
 import type { RunProgress, RunSample } from '../../engine/tracking';
 import { roundTo } from '../../lib/math';
 import { METERS_PER_UNIT, type Units } from '../../lib/units';
