@@ -1,7 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { Portal } from 'react-native-paper';
-import { TouchTargetContext } from '../components/ui';
+import { SheetHost, TouchTargetContext } from '../components/ui';
 import { useSession } from '../hooks/data/useAuth';
 import { useRunController, useRunPhase } from '../hooks/run/useRun';
 import { useShareLinkListener } from '../hooks/usePendingShareCode';
@@ -47,12 +46,12 @@ export function RootNavigator(): ReactElement {
   const isInRun = flow === 'corral' || flow === 'run';
   useShareLinkListener();
 
-  // Sheets render in the portal host, so the context must be above it.
+  // Sheets render in SheetHost, so the context must be above it.
   return (
     <TouchTargetContext value={isInRun ? sizes.runTouchTarget : sizes.touchTarget}>
-      <Portal.Host>
+      <SheetHost>
         <FlowStack flow={flow} />
-      </Portal.Host>
+      </SheetHost>
     </TouchTargetContext>
   );
 }

@@ -166,6 +166,15 @@ describe('ActiveRunScreen', () => {
     expect(getProgress(app).state).toBe('running');
   });
 
+  it('hides the screen behind an open sheet from screen readers', async () => {
+    await renderQuickRun();
+
+    fireEvent.press(await screen.findByLabelText('Run options'));
+    await screen.findByText('Share live tracking');
+
+    expect(screen.queryByLabelText('Pause')).toBeNull();
+  });
+
   it('closes an open sheet when Android back is pressed', async () => {
     const pressBack = mockHardwareBack();
     await renderQuickRun();

@@ -67,6 +67,7 @@ describe('RaceCatalogScreen', () => {
 
     fireEvent.press(screen.getByLabelText('State'));
     fireEvent(await screen.findByLabelText('Show races in'), 'valueChange', 'KS');
+    fireEvent.press(screen.getByText('Done'));
 
     expect(getRaceNames()).toEqual(['Prairie 10K']);
   });

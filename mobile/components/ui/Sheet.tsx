@@ -17,6 +17,7 @@ import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useScreenInsets } from '../../hooks/useLayout';
 import { colors, motion, opacities, radii, spacing } from '../../theme';
 import { IconButton } from './IconButton';
+import { useOpenSheetRegistration } from './SheetHost';
 import { Text } from './Text';
 
 const ANIMATION_CONFIG = { duration: motion.normalMs };
@@ -82,6 +83,7 @@ function SheetPanel({
   }, [isOpen]);
 
   useHardwareBack(onClose, isOpen);
+  useOpenSheetRegistration(isOpen);
 
   return (
     <KeyboardAvoidingView

@@ -22,6 +22,7 @@ export { SearchField } from './SearchField';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
+export { SheetHost } from './SheetHost';
 export { Skeleton, SkeletonRows } from './Skeleton';
 export { Sphere } from './Sphere';
 export { SpringPressable } from './SpringPressable';
