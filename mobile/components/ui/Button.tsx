@@ -9,7 +9,6 @@ import {
   opacities,
   radii,
   sizes,
-  spacing,
   typography,
   withOpacity,
 } from '../../theme';
@@ -24,14 +23,16 @@ export interface Action {
 
 const VARIANT_PROPS = {
   primary: { mode: 'contained' },
-  secondary: { mode: 'outlined', buttonColor: colors.surface, textColor: colors.text },
-  destructive: {
-    mode: 'contained',
-    buttonColor: withOpacity(colors.error, opacities.tint),
-    textColor: colors.error,
-  },
+  secondary: { mode: 'outlined', textColor: colors.text },
+  destructive: { mode: 'contained', buttonColor: 'transparent', textColor: colors.error },
   link: { mode: 'text', rippleColor: 'transparent' },
 } as const;
+
+/** On iOS, Paper paints a background on two layers, which would double a translucent one. */
+const WRAPPER_COLORS: Partial<Record<keyof typeof VARIANT_PROPS, string>> = {
+  secondary: colors.surface,
+  destructive: withOpacity(colors.error, opacities.tint),
+};
 
 interface ButtonProps extends Action {
   variant?: keyof typeof VARIANT_PROPS;
@@ -60,7 +61,9 @@ export function Button({
   const minHeight = Math.max(touchTargetSize, isLarge ? sizes.button : 0);
 
   return (
-    <Animated.View style={[style, scaleStyle]}>
+    <Animated.View
+      style={[styles.wrapper, { backgroundColor: WRAPPER_COLORS[variant] }, style, scaleStyle]}
+    >
       <PaperButton
         {...VARIANT_PROPS[variant]}
         // Without handlers, a loading button ignores presses and keeps its color.
@@ -88,6 +91,7 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
+  wrapper: { borderRadius: radii.pill },
   button: { borderRadius: radii.pill, borderColor: colors.border },
   padded: { paddingHorizontal: 10 },
   flushLabel: { marginHorizontal: 0 },

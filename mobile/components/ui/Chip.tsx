@@ -33,7 +33,7 @@ export function Chip({
   const { pressHandlers, scaleStyle } = usePressFeedback({ onPress });
   const color = isSelected ? colors.primary : colors.text;
   return (
-    <Animated.View style={scaleStyle}>
+    <Animated.View style={[styles.wrapper, isSelected && styles.selectedWrapper, scaleStyle]}>
       <PaperChip
         {...pressHandlers}
         mode="outlined"
@@ -43,7 +43,7 @@ export function Chip({
         icon={icon && (() => <Icon name={icon} size={iconSizes.sm} color={color} />)}
         accessibilityLabel={accessibilityLabel}
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        style={[styles.chip, isSelected && styles.selected]}
+        style={[styles.chip, isSelected && styles.selectedChip]}
         textStyle={[styles.label, { color }]}
       >
         {label}
@@ -59,11 +59,11 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  chip: { borderRadius: radii.pill, borderColor: colors.border, backgroundColor: colors.surface },
-  selected: {
-    borderColor: withOpacity(colors.primary, 0.5),
-    backgroundColor: withOpacity(colors.primary, opacities.tint),
-  },
+  // The wrapper paints the fill, because on iOS Paper would paint a translucent color twice.
+  wrapper: { borderRadius: radii.pill, backgroundColor: colors.surface },
+  selectedWrapper: { backgroundColor: withOpacity(colors.primary, opacities.tint) },
+  chip: { borderRadius: radii.pill, borderColor: colors.border, backgroundColor: 'transparent' },
+  selectedChip: { borderColor: withOpacity(colors.primary, 0.5) },
   // Paper sizes a chip by its label, so the label's size and margins make up the touch target.
   label: {
     ...typography.captionStrong,

@@ -7,8 +7,9 @@ import { colors, radii } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { TouchTargetContext } from './TouchTargetContext';
 
+/** The wrapper paints `neutral`, because on iOS Paper would paint a translucent color twice. */
 const CONTAINER_COLORS = {
-  neutral: colors.surfaceRaised,
+  neutral: 'transparent',
   primary: colors.primary,
   overlay: colors.overlay,
   plain: 'transparent',
@@ -40,9 +41,10 @@ export function IconButton({
   const touchTargetSize = useContext(TouchTargetContext);
   const { pressHandlers, scaleStyle } = usePressFeedback({ onPress });
   const diameter = size ?? touchTargetSize;
+  const dimensions = { width: diameter, height: diameter };
 
   return (
-    <Animated.View style={scaleStyle}>
+    <Animated.View style={[dimensions, variant === 'neutral' && styles.neutralWrapper, scaleStyle]}>
       <PaperIconButton
         {...pressHandlers}
         mode="contained"
@@ -52,12 +54,13 @@ export function IconButton({
         containerColor={CONTAINER_COLORS[variant]}
         disabled={isDisabled}
         accessibilityLabel={label}
-        style={[styles.button, { width: diameter, height: diameter }]}
+        style={[styles.button, dimensions]}
       />
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
+  neutralWrapper: { borderRadius: radii.pill, backgroundColor: colors.surfaceRaised },
   button: { margin: 0, borderRadius: radii.pill },
 });
