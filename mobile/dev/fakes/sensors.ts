@@ -37,7 +37,15 @@ export interface FakeHeartRateSource extends HeartRateSource {
 }
 
 export function createFakeHeartRateSource(device: FakeDevice): FakeHeartRateSource {
-  const storedReadings: HeartRateReading[] = [];
+  const sortedReadings: HeartRateReading[] = [];
+
+  /** Searches from the end, because a run reads and writes only its newest readings. */
+  function findFirstIndexFrom(timestampMs: number): number {
+    let index = sortedReadings.length;
+    while (index > 0 && sortedReadings[index - 1]!.timestampMs >= timestampMs) index -= 1;
+    return index;
+  }
+
   return {
     getPermission: async () => device.getState().heartRatePermission,
     async requestPermission() {
@@ -47,9 +55,13 @@ export function createFakeHeartRateSource(device: FakeDevice): FakeHeartRateSour
       return device.getState().heartRatePermission;
     },
     getReadings: async (fromMs, toMs) =>
-      storedReadings.filter(({ timestampMs }) => timestampMs >= fromMs && timestampMs <= toMs),
+      sortedReadings
+        .slice(findFirstIndexFrom(fromMs))
+        .filter(({ timestampMs }) => timestampMs <= toMs),
     addReadings(readings) {
-      storedReadings.push(...readings);
+      for (const reading of readings) {
+        sortedReadings.splice(findFirstIndexFrom(reading.timestampMs), 0, reading);
+      }
     },
   };
 }

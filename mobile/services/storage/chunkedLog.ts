@@ -28,17 +28,17 @@ interface ChunkedLogOptions<Item> {
 export function createChunkedLog<Item>(options: ChunkedLogOptions<Item>): ChunkedLog<Item> {
   const { documents, keyPrefix, chunkSize, encodeItem = (item) => item, itemSchema } = options;
   const chunkSchema = z.array(itemSchema);
-  const unsavedChunks = new Map<number, Item[]>();
+  // Both hold encoded items, so that rewriting the tail does not encode it again.
+  const unsavedChunks = new Map<number, unknown[]>();
+  let tailItems: unknown[] = [];
   let tailIndex = 0;
-  let tailItems: Item[] = [];
 
   const getLength = (): number => tailIndex * chunkSize + tailItems.length;
 
   async function readChunk(chunkIndex: number): Promise<Item[]> {
     const unsavedItems = unsavedChunks.get(chunkIndex);
-    return (
-      unsavedItems ?? (await documents.readDocument(keyPrefix + chunkIndex, chunkSchema)) ?? []
-    );
+    if (unsavedItems) return chunkSchema.safeParse(unsavedItems).data ?? [];
+    return (await documents.readDocument(keyPrefix + chunkIndex, chunkSchema)) ?? [];
   }
 
   async function findTailIndex(): Promise<number> {
@@ -62,7 +62,7 @@ export function createChunkedLog<Item>(options: ChunkedLogOptions<Item>): Chunke
 
     async restoreTail() {
       tailIndex = await findTailIndex();
-      tailItems = await readChunk(tailIndex);
+      tailItems = (await readChunk(tailIndex)).map(encodeItem);
     },
 
     appendItem(item) {
@@ -70,13 +70,13 @@ export function createChunkedLog<Item>(options: ChunkedLogOptions<Item>): Chunke
         tailIndex += 1;
         tailItems = [];
       }
-      tailItems = [...tailItems, item];
+      tailItems = [...tailItems, encodeItem(item)];
       unsavedChunks.set(tailIndex, tailItems);
     },
 
     async flushChunks() {
       for (const [chunkIndex, items] of [...unsavedChunks]) {
-        if (!(await documents.writeDocument(keyPrefix + chunkIndex, items.map(encodeItem)))) return;
+        if (!(await documents.writeDocument(keyPrefix + chunkIndex, items))) return;
         if (unsavedChunks.get(chunkIndex) === items) unsavedChunks.delete(chunkIndex);
       }
     },
