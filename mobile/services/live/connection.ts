@@ -28,7 +28,7 @@ type ConnectionStatus = 'closed' | 'connected' | 'failed';
 export interface LiveConnection {
   store: StoreApi<{ status: ConnectionStatus }>;
   setSocketNeeded(consumer: object, isNeeded: boolean): void;
-  /** Closes the socket for good. */
+  /** Closes the socket permanently. */
   closeSocket(): void;
   /** Attempts to connect now instead of at the next deadline. */
   retryConnection(): void;
@@ -105,7 +105,7 @@ export function createLiveConnection(
 
   async function awaitAcknowledgement(eventName: RequestName, payload: object): Promise<unknown> {
     if (!isConnected()) throw new Error(`The socket is not connected for event ${eventName}`);
-    // A silent connection is half open. Replacing it also rejects the pending acknowledgement.
+    // A timeout means a half-open connection. Replacing it also rejects the acknowledgement.
     const cancelTimeout = scheduler.setDeadline(ACKNOWLEDGEMENT_TIMEOUT_MS, () => {
       if (isConnected()) socket.openConnection();
     });

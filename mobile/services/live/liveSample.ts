@@ -8,7 +8,7 @@ import type { ChunkedLog } from '../storage/chunkedLog';
 
 /** About one meter. */
 const COORDINATE_DECIMAL_COUNT = 5;
-/** A sample this close to the start follows a restart of the clock, which voids earlier splits. */
+/** A sample this close to the start follows a restart of the clock, which resets the splits. */
 const MAX_RESTART_DISTANCE_M = 200;
 
 type SplitDurations = LiveStats['splitsSec'];

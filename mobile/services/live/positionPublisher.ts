@@ -4,7 +4,7 @@ import type { RunSnapshot } from '../../stores/runStore';
 import { RECONNECT_INTERVAL_MS } from './connection';
 import type { LiveDependencies } from './dependencies';
 import { createSplitReader, toLiveSample, toLiveStats } from './liveSample';
-import { startSession } from './session';
+import { startRoomMembership } from './roomMembership';
 
 const SAMPLE_INTERVAL_MS = 2000;
 const STATS_INTERVAL_MS = 30_000;
@@ -97,7 +97,7 @@ export function startPositionPublisher(
     connection.subscribeToEvent('run:status', (status) => void applyStatus(status)),
     connection.subscribeToEvent('run:watchers', (count) => store.setState(count)),
     scheduler.setRepeatingDeadline(SAMPLE_INTERVAL_MS, () => void publishPosition()),
-    startSession(dependencies, {
+    startRoomMembership(dependencies, {
       joinRoom,
       leaveRoom: () => connection.sendRequest('run:leave', { runId }),
     }),

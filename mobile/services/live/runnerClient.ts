@@ -30,7 +30,7 @@ interface TrackedRun {
   publisher: PositionPublisher | null;
 }
 
-/** Leaves out blocked senders, and keeps a pinned message a surprise until it is spoken. */
+/** Excludes blocked senders, and pinned messages that have not been spoken. */
 export function selectVisibleMessages(
   messages: SpectatorMessage[],
   blockedSenderIds: string[],

@@ -6,7 +6,7 @@ import { FOLLOWED_COURSE_QUERY_NAME, followsResource } from '../resources/follow
 import { createSerialExecutor } from '../serialExecutor';
 import type { LiveDependencies } from './dependencies';
 import type { MessageOutbox } from './messageOutbox';
-import { startSession } from './session';
+import { startRoomMembership } from './roomMembership';
 import { applyPosition, applySnapshot } from './watchedRunner';
 
 const STORED_COURSE_COUNT = 5;
@@ -29,7 +29,7 @@ export function createSpectatorClient(
   const { api, connection, platform, resourceCache, syncQueue } = dependencies;
   const store = createWatchStore();
   const runSerially = createSerialExecutor();
-  const sessions = new Map<string, { referenceCount: number; stopSession: Unsubscribe }>();
+  const memberships = new Map<string, { referenceCount: number; leaveRoom: Unsubscribe }>();
 
   const getRunner = (code: string): WatchedRunner | undefined => store.getState().runners[code];
   const getFollows = (): LiveSnapshot[] =>
@@ -61,7 +61,7 @@ export function createSpectatorClient(
 
   function handleSnapshot(snapshot: LiveSnapshot): void {
     const { code } = snapshot;
-    if (!sessions.has(code)) return;
+    if (!memberships.has(code)) return;
     setRunner(code, applySnapshot(getRunner(code), snapshot, platform.clock.getTimeMs()));
     setError(code, undefined);
     void cacheSnapshot(snapshot);
@@ -74,7 +74,7 @@ export function createSpectatorClient(
   }
 
   function startWatching(code: string): Unsubscribe {
-    return startSession(dependencies, {
+    return startRoomMembership(dependencies, {
       async joinRoom() {
         const { snapshot, messages } = await connection.sendRequest('watch', { code });
         handleSnapshot(snapshot);
@@ -86,18 +86,21 @@ export function createSpectatorClient(
   }
 
   function stopWatching(code: string): void {
-    sessions.get(code)?.stopSession();
-    sessions.delete(code);
+    memberships.get(code)?.leaveRoom();
+    memberships.delete(code);
     setError(code, undefined);
   }
 
   function watchRunner(code: string): Unsubscribe {
-    const session = sessions.get(code) ?? { referenceCount: 0, stopSession: startWatching(code) };
-    sessions.set(code, session);
-    session.referenceCount += 1;
+    const membership = memberships.get(code) ?? {
+      referenceCount: 0,
+      leaveRoom: startWatching(code),
+    };
+    memberships.set(code, membership);
+    membership.referenceCount += 1;
     return () => {
-      session.referenceCount -= 1;
-      if (session.referenceCount > 0 || sessions.get(code) !== session) return;
+      membership.referenceCount -= 1;
+      if (membership.referenceCount > 0 || memberships.get(code) !== membership) return;
       stopWatching(code);
       const runner = getRunner(code);
       const isFollowed = getFollows().some((follow) => follow.code === code);

@@ -2,7 +2,7 @@ import type { Squad, SquadPinRequest } from '../../api/types.gen';
 import type { Unsubscribe } from '../../platform/common';
 import { createSquadStore, type SquadStore } from '../../stores/liveStores';
 import type { LiveDependencies } from './dependencies';
-import { startSession } from './session';
+import { startRoomMembership } from './roomMembership';
 
 export interface SquadClient {
   store: SquadStore;
@@ -25,7 +25,7 @@ export function createSquadClient(dependencies: LiveDependencies): SquadClient {
       store.setState({ hasFailed: false });
       const cleanups = [
         connection.subscribeToEvent('squad', setSquad),
-        startSession(dependencies, {
+        startRoomMembership(dependencies, {
           joinRoom: () => connection.sendRequest('squad:watch', { raceId }).then(setSquad),
           leaveRoom: () => connection.sendRequest('squad:unwatch', { raceId }),
           onError: () => store.setState({ hasFailed: true }),

@@ -37,7 +37,7 @@ function getTilePackName(raceId: string, version: string): string {
 }
 
 /** Lets a race whose course was never downloaded still be coached by distance. */
-function createBareCourse(race: Race): Course {
+function createFallbackCourse(race: Race): Course {
   const { id: raceId, distanceM } = race;
   return {
     raceId,
@@ -127,7 +127,7 @@ export function createCourseCache(dependencies: Dependencies): CourseCache {
 
     async readCourse(race) {
       const detail = await resourceCache.readData(getRaceDetailResource(race.id));
-      if (!detail) return createBareCourse(race);
+      if (!detail) return createFallbackCourse(race);
       // A preview's points are too sparse for course matching.
       return detail.isPreview ? { ...detail.course, geometry: 'outline' } : detail.course;
     },

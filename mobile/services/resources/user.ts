@@ -3,7 +3,7 @@ import type { CoachId, User } from '../../api/types.gen';
 import { zUser } from '../../api/zod.gen';
 import type { Resource } from './resourceCache';
 
-/** For the rare launch that has no cached account. */
+/** Used when no account is cached. */
 export const DEFAULT_COACH_ID: CoachId = 'hype';
 
 export const userResource: Resource<User> = {

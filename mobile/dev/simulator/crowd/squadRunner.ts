@@ -5,7 +5,7 @@ import type { Course, LiveSample, RunUpload } from '../../../api/types.gen';
 import { getPositionAt } from '../../../engine/course/lookup';
 import { clamp } from '../../../lib/math';
 import { toIsoString } from '../../../services/isoTime';
-import { startSession } from '../../../services/live/session';
+import { startRoomMembership } from '../../../services/live/roomMembership';
 import type { SimulatedUser } from './simulatedUser';
 
 const SAMPLE_INTERVAL_MS = 2000;
@@ -60,7 +60,7 @@ export async function startSquadRunner(
   }
 
   const cancelSamples = scheduler.setRepeatingDeadline(SAMPLE_INTERVAL_MS, emitSample);
-  const stopSession = startSession(user, {
+  const stopSession = startRoomMembership(user, {
     joinRoom: () =>
       connection.sendRequest('run:join', { runId: run.id, raceId, cursor: 0 }).then(emitSample),
     leaveRoom: () => connection.sendRequest('run:leave', { runId: run.id }),

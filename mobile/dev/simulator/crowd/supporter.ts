@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { saveSupporterSpot, unfollowRunner } from '../../../api/sdk.gen';
 import type { CheerEmoji } from '../../../api/types.gen';
-import { startSession } from '../../../services/live/session';
+import { startRoomMembership } from '../../../services/live/roomMembership';
 import type { SimulatedUser } from './simulatedUser';
 
 export interface SimulatedSupporter {
@@ -18,7 +18,7 @@ export async function startSupporter(
 ): Promise<SimulatedSupporter> {
   const { api, connection } = user;
   await new Promise((resolve, reject) =>
-    startSession(user, {
+    startRoomMembership(user, {
       joinRoom: () => connection.sendRequest('watch', { code }).then(resolve),
       leaveRoom: () => connection.sendRequest('unwatch', { code }),
       onError: reject,

@@ -6,7 +6,7 @@ import { isPermanentError } from './protocol';
 
 const BACKOFF_KEY = 'join';
 
-interface SessionHandlers {
+interface RoomHandlers {
   joinRoom(): Promise<void>;
   leaveRoom(): Promise<unknown>;
   onError?(error: Error): void;
@@ -16,9 +16,9 @@ interface SessionHandlers {
  * Keeps the socket open and in a room until the returned function is called. The server forgets a
  * socket that disconnects, so the join is repeated after each connect and each transient error.
  */
-export function startSession(
+export function startRoomMembership(
   { connection, scheduler }: { connection: LiveConnection; scheduler: Scheduler },
-  handlers: SessionHandlers,
+  handlers: RoomHandlers,
 ): Unsubscribe {
   const { joinRoom, leaveRoom, onError } = handlers;
   const backoff = createBackoff(scheduler, attemptJoin);
