@@ -29,8 +29,9 @@ export function ActiveRunScreen(): ReactElement {
   const isCompact = useIsCompactWindow();
   const hasMessages = useReceivedMessages().length > 0;
   const isPaused = useRunPhase() === 'paused';
-  // On a small phone, messages and the finish button take the space of the progress strip.
-  const hasProgressStrip = !isCompact || !(hasMessages || isPaused);
+  const hasGoalOffer = useRunValue(({ coach }) => Boolean(coach.goalOffer));
+  // On a small phone, messages, an offer or the finish button take the progress strip's space.
+  const hasProgressStrip = !isCompact || !(hasMessages || hasGoalOffer || isPaused);
   const statusColor = useRunValue((run) => getRunStatus(run).color);
   const isRace = useRunValue(({ course }) => course !== null);
   const Figures = isRace ? RaceFigures : QuickRunFigures;

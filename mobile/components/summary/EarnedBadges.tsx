@@ -26,7 +26,8 @@ export function EarnedBadges({
 }): ReactElement | null {
   const navigation = useNavigation<RootNavigation>();
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const width = windowWidth / fontScale < MIN_THREE_COLUMN_WIDTH ? '50%' : '33.33%';
+  const hasThreeColumns = windowWidth / fontScale >= MIN_THREE_COLUMN_WIDTH;
+  const width = hasThreeColumns ? '33.33%' : '50%';
   if (codes.length === 0) return null;
   return (
     <>
@@ -48,7 +49,7 @@ export function EarnedBadges({
               adjustsFontSizeToFit
               style={styles.name}
             >
-              {breakBeforeLastWord(BADGES[code].name)}
+              {hasThreeColumns ? breakBeforeLastWord(BADGES[code].name) : BADGES[code].name}
             </Text>
           </View>
         ))}

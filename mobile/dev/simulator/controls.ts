@@ -1,5 +1,5 @@
 export type Gait = 'run' | 'walk' | 'stop';
-export type GpsQuality = 'exact' | 'good' | 'weak' | 'lost';
+type GpsQuality = 'exact' | 'good' | 'weak' | 'lost';
 
 export interface SimulatorControls {
   /** Becomes `stop` on entering the corral, and `run` when the run starts. */

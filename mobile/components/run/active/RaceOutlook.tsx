@@ -33,10 +33,8 @@ function FinishProjection({ isStacked }: { isStacked: boolean }): ReactElement |
   );
 }
 
-function GoalOffer(): ReactElement | null {
+function GoalOffer({ goalTimeSec }: { goalTimeSec: number }): ReactElement {
   const { dispatchEvent } = useRunController();
-  const goalTimeSec = useRunValue(({ coach }) => coach.goalOffer?.goalTimeSec);
-  if (!goalTimeSec) return null;
 
   return (
     <Card accentColor={colors.primary} style={styles.offer}>
@@ -91,14 +89,14 @@ function MarkerCorrection(): ReactElement | null {
 export function RaceOutlook({ isLocked }: { isLocked: boolean }): ReactElement {
   const canCorrectDistance = useRunValue(({ progress }) => progress.canCorrectDistance) ?? false;
   const hasMarkerButton = canCorrectDistance && !isLocked;
+  const offeredGoalSec = useRunValue(({ coach }) => coach.goalOffer?.goalTimeSec);
+  if (offeredGoalSec && !isLocked) return <GoalOffer goalTimeSec={offeredGoalSec} />;
+
   return (
-    <>
-      <View style={styles.row}>
-        <FinishProjection isStacked={hasMarkerButton} />
-        {hasMarkerButton && <MarkerCorrection />}
-      </View>
-      {!isLocked && <GoalOffer />}
-    </>
+    <View style={styles.row}>
+      <FinishProjection isStacked={hasMarkerButton} />
+      {hasMarkerButton && <MarkerCorrection />}
+    </View>
   );
 }
 

@@ -1,19 +1,17 @@
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COACHES } from '../../../engine/coach/roster';
 import { useRunValue } from '../../../hooks/run/useRun';
 import { useSpokenText, useTalkBack } from '../../../hooks/run/useTalkBack';
 import { useIsCompactWindow } from '../../../hooks/useLayout';
 import { spacing } from '../../../theme';
-import { CoachAvatar } from '../../coach/CoachAvatar';
+import { CoachAvatar, type CoachAvatarState } from '../../coach/CoachAvatar';
 import { SpringPressable, Text } from '../../ui';
 import { QuestionSheet } from './QuestionSheet';
 
 const AVATAR_SIZES = { compact: 72, regular: 88 } as const;
 /** A running thumb slides; the hold continues this far outside the button. */
 const PRESS_RETENTION_OFFSET = 80;
-
-type AvatarState = ComponentProps<typeof CoachAvatar>['state'];
 
 /** The coach's sphere: a hold-to-talk microphone, a question menu, or only an indicator. */
 export function TalkBackButton(): ReactElement | null {
@@ -25,7 +23,7 @@ export function TalkBackButton(): ReactElement | null {
   const isMuted = useRunValue(({ coach }) => coach.isMuted);
   if (!coachId) return null;
 
-  function getAvatarState(): AvatarState {
+  function getAvatarState(): CoachAvatarState {
     if (status !== 'idle') return 'listening';
     if (isSpeaking) return 'speaking';
     return isMuted ? 'muted' : 'idle';

@@ -34,12 +34,14 @@ export function PlanOptions({ plan, onChange }: PlanOptionsProps): ReactElement 
 
   return (
     <View style={styles.options}>
-      <SegmentedControl
-        label="Pacing"
-        options={PACING_OPTIONS}
-        value={plan.pacingStrategy}
-        onChange={(pacingStrategy) => onChange({ pacingStrategy })}
-      />
+      {plan.goalTimeSec !== null && (
+        <SegmentedControl
+          label="Pacing"
+          options={PACING_OPTIONS}
+          value={plan.pacingStrategy}
+          onChange={(pacingStrategy) => onChange({ pacingStrategy })}
+        />
+      )}
       <View style={styles.chips}>
         <Chip
           icon="pricetag-outline"
