@@ -38,6 +38,7 @@ export const ACCOUNT_SCENARIOS: Scenario[] = [
       'you-name-sheet': pressButtons(/Edit display name/),
       'coach-memory-empty': pressButtons('Close', /^Coach memory/),
       'blocked-empty': pressButtons('Back', /^Blocked supporters/),
+      privacy: pressButtons('Back', /^How your data/),
       credits: pressButtons('Back', /^Credits/),
       'you-account': runSteps(pressButtons('Back'), scrollToText('Delete account')),
       'you-sign-out-sheet': pressButtons(/^Sign out/),

@@ -121,6 +121,13 @@ export const RUN_SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'race without a route',
+    steps: {
+      'corral-outline': runSteps((phone) => openRaceSetup(phone, 'Boston Marathon'), enterCorral),
+      'active-run-outline': runSteps(pressButtons('Start'), advanceToDistance(3250)),
+    },
+  },
+  {
     name: 'denied permissions',
     steps: {
       'quick-run-setup-denied': runSteps(
