@@ -21,6 +21,7 @@ describe('parseIntent', () => {
   it.each([
     ['puts distress before any question', "where's the water, I feel dizzy", 'distress'],
     ['finds a symptom beside a denied one', 'no pain but I am lightheaded', 'distress'],
+    ['takes disorientation for distress', "I don't know where I am or what's going on", 'distress'],
     ['ignores a figure of speech', 'this hill is killing me', 'other'],
     [
       'answers the question after a complaint',
