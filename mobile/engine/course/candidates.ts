@@ -14,7 +14,7 @@ const OFFSET_SIGMA_M = 15;
 /** The window is this many standard deviations of the expected distance wide. */
 const WINDOW_SIGMA_COUNT = 4;
 /** Without a heading, the expected distance decides between two legs. */
-const NO_HEADING_WINDOW_SIGMA_COUNT = 6;
+const NO_HEADING_WINDOW_SIGMA_COUNT = 8;
 /** Above the cost of any distance within the window, so that heading decides between two legs. */
 const OPPOSITE_HEADING_COST = 20;
 
