@@ -74,6 +74,16 @@ describe('ActiveRunScreen', () => {
     expect(await screen.findByLabelText('Km 1.00')).toBeOnTheScreen();
   });
 
+  it('changes the callout frequency in mid-run', async () => {
+    const app = await renderQuickRun();
+
+    fireEvent.press(await screen.findByLabelText('Run options'));
+    fireEvent.press(await screen.findByText('Low'));
+    await app.advanceSeconds(1);
+
+    expect(app.simulator.getRun().coach.settings.calloutFrequency).toBe('low');
+  });
+
   it('keeps the screen awake', async () => {
     const app = await renderQuickRun();
     await screen.findByLabelText('Pause');

@@ -3,21 +3,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { User } from '../../api/types.gen';
 import { COACHES } from '../../engine/coach/roster';
-import { BANTER_INTERVALS_MS } from '../../engine/coach/rules/banter';
 import { useUpdateAccount } from '../../hooks/data/useAccount';
 import { useMemory } from '../../hooks/data/useMemory';
 import { formatCount, joinDetails } from '../../lib/format';
-import { MS_PER_MINUTE } from '../../lib/units';
 import type { RootNavigation } from '../../navigation/routes';
 import { sizes, spacing } from '../../theme';
+import { CalloutFrequencyPicker } from '../coach/CalloutFrequencyPicker';
 import { CoachAvatar } from '../coach/CoachAvatar';
 import { ListRow, SectionHeader, SegmentedControl } from '../ui';
-
-const FREQUENCY_OPTIONS = [
-  { value: 'low', label: 'Low' },
-  { value: 'normal', label: 'Normal' },
-  { value: 'high', label: 'High' },
-] as const;
 
 const UNIT_OPTIONS = [
   { value: 'mi', label: 'Miles' },
@@ -29,7 +22,6 @@ export function CoachingSettings({ user }: { user: User }): ReactElement {
   const updateAccount = useUpdateAccount();
   const factCount = useMemory().data?.length;
   const coach = COACHES[user.coachId];
-  const banterIntervalMinutes = BANTER_INTERVALS_MS[user.calloutFrequency] / MS_PER_MINUTE;
 
   return (
     <>
@@ -50,18 +42,9 @@ export function CoachingSettings({ user }: { user: User }): ReactElement {
         }
         onPress={() => navigation.navigate('CoachMemory')}
       />
-      <ListRow
-        icon="chatbubbles"
-        title="Callout frequency"
-        subtitle={`Small talk every ${banterIntervalMinutes} minutes. Turns, water and hills are always called.`}
-        hasDivider={false}
-      />
-      <SegmentedControl
-        label="Callout frequency"
-        options={FREQUENCY_OPTIONS}
+      <CalloutFrequencyPicker
         value={user.calloutFrequency}
         onChange={(calloutFrequency) => updateAccount({ calloutFrequency })}
-        style={styles.control}
       />
       <ListRow
         icon="speedometer"

@@ -5,6 +5,7 @@ import { useShare } from '../../../hooks/data/useShares';
 import { useRunController, useRunValue } from '../../../hooks/run/useRun';
 import { formatDuration } from '../../../lib/format';
 import type { RootNavigation } from '../../../navigation/routes';
+import { CalloutFrequencyPicker } from '../../coach/CalloutFrequencyPicker';
 import { useSharingSwitch } from '../../live/share/useSharingSwitch';
 import { ListRow, Sheet, showToast } from '../../ui';
 import { GoalSheet } from '../GoalSheet';
@@ -22,6 +23,7 @@ export function RunOptions({ isDisabled }: { isDisabled: boolean }): ReactElemen
   const [openSheet, setOpenSheet] = useState<'options' | 'goal' | 'block' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const raceId = useRunValue((run) => run.raceId);
+  const settings = useRunValue(({ coach }) => coach.settings);
   const share = useShare(raceId);
   const { setSharing, squadQuestion } = useSharingSwitch(share);
   const race = useRunValue(
@@ -67,6 +69,17 @@ export function RunOptions({ isDisabled }: { isDisabled: boolean }): ReactElemen
               subtitle={race.goalTimeSec === null ? 'No goal' : formatDuration(race.goalTimeSec)}
               icon="stopwatch"
               onPress={() => setOpenSheet('goal')}
+            />
+          )}
+          {settings && (
+            <CalloutFrequencyPicker
+              value={settings.calloutFrequency}
+              onChange={(calloutFrequency) =>
+                void dispatchEvent({
+                  type: 'settingsChange',
+                  settings: { ...settings, calloutFrequency },
+                })
+              }
             />
           )}
           <MessageOptions onSkipped={closeSheet} onBlock={() => setOpenSheet('block')} />
