@@ -57,6 +57,7 @@ export function createAccountData(
   const resourceCache = createResourceCache({ api, documents, userId });
   const runStorage = createRunStorage(documents);
   const syncQueue = createSyncQueue({
+    clock: platform.clock,
     documents,
     scheduler,
     async sendWrite(write) {

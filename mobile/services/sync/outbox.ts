@@ -18,7 +18,8 @@ export interface OutboxEntry {
 /** The ordered, durable list of pending writes. Each entry is one document. */
 export interface Outbox {
   getEntries(): OutboxEntry[];
-  restoreEntries(): Promise<void>;
+  /** New entries are numbered from `minSequence` or after the stored ones, whichever is higher. */
+  restoreEntries(minSequence: number): Promise<void>;
   /** Takes effect at once, and resolves with whether every entry is in storage. */
   addWrite(write: Write): Promise<boolean>;
   /** Repeats failed writes, and resolves with whether every entry is in storage. */
@@ -82,10 +83,10 @@ export function createOutbox(
   return {
     getEntries: () => entries,
 
-    async restoreEntries() {
+    async restoreEntries(minSequence) {
       const keys = await documents.listKeys(KEY_PREFIX);
       const sequences = keys.map((key) => Number(key.slice(KEY_PREFIX.length)));
-      nextSequence = Math.max(-1, ...sequences) + 1;
+      nextSequence = Math.max(minSequence, ...sequences.map((sequence) => sequence + 1));
       setEntries((await Promise.all(sequences.sort((a, b) => a - b).map(readEntry))).flat());
       entries.forEach((entry) => storedEntries.set(entry.sequence, entry));
     },

@@ -33,6 +33,23 @@ describe('delivery', () => {
     expect(app.server.data.user.units).toBe('mi');
   });
 
+  it('keeps a stored write through a launch that cannot list storage keys', async () => {
+    muteWarnings();
+    const firstApp = await launchApp();
+    await setOnline(firstApp, false);
+    await enqueueWrite(firstApp, UNITS_WRITE);
+    const secondApp = await launchApp({
+      ...firstApp.killApp(1),
+      preparePlatform: ({ storage }) =>
+        jest.spyOn(storage, 'getAllKeys').mockRejectedValue(new Error('I/O error')),
+    });
+    await enqueueWrite(secondApp, { kind: 'updateAccount', update: { coachId: 'chill' } });
+
+    await setOnline(await launchApp(secondApp.killApp(1)), true);
+
+    expect(firstApp.server.data.user).toMatchObject({ units: 'mi', coachId: 'chill' });
+  });
+
   it('sends the writes for one resource in order', async () => {
     const run = buildRunDetail();
     const app = await launchApp({ data: { runs: [run] } });

@@ -1,3 +1,4 @@
+import type { Clock } from '../../platform/clock';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
@@ -29,6 +30,7 @@ export interface SyncQueue {
 }
 
 interface Dependencies {
+  clock: Clock;
   documents: DocumentStore;
   scheduler: Scheduler;
   sendWrite(write: Write): Promise<void>;
@@ -37,7 +39,7 @@ interface Dependencies {
 }
 
 export function createSyncQueue(dependencies: Dependencies): SyncQueue {
-  const { documents, scheduler, sendWrite, onAcknowledged } = dependencies;
+  const { clock, documents, scheduler, sendWrite, onAcknowledged } = dependencies;
   const store = createSyncStore<Write>();
   const outbox = createOutbox(documents, (pendingWrites) => store.setState({ pendingWrites }));
   const backoff = createBackoff(scheduler, startSending);
@@ -124,7 +126,8 @@ export function createSyncQueue(dependencies: Dependencies): SyncQueue {
       setNotices(store.getState().notices.filter((notice) => notice !== dismissedNotice)),
 
     async openQueue() {
-      await outbox.restoreEntries();
+      // Numbering from the time cannot overwrite a stored entry, even if listing the keys fails.
+      await outbox.restoreEntries(clock.getTimeMs());
       const notices = await documents.readDocument(NOTICES_KEY, z.array(z.string()));
       store.setState({ notices: notices ?? [] });
     },
