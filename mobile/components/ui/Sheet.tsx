@@ -102,6 +102,8 @@ function SheetPanel({
           ref={sheetRef}
           accessible={false}
           enablePanDownToClose
+          // Over-drag pads the sheet below the screen, and focusing a field can scroll that into view.
+          overDragResistanceFactor={0}
           enableContentPanningGesture={isContentDraggable}
           topInset={insets.top}
           animationConfigs={ANIMATION_CONFIG}

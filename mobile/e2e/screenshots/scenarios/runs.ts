@@ -51,6 +51,7 @@ export const RUN_SCENARIOS: Scenario[] = [
         runCrowdActions('addSquadRunner', 'addSquadRunner', 'addSquadRunner'),
         advanceSeconds(20),
         waitForText('3 runners with you'),
+        waitForText(/mi behind/),
       ),
       'active-run-messages': runSteps(
         pressButtons('Back to your run'),
