@@ -39,7 +39,7 @@ async function readManifest(directory: string): Promise<ManifestEntry[]> {
 }
 
 /** Lists the manifest's files, then the other route files, whose name is their race id. */
-export async function listRouteEntries(directory: string): Promise<RouteEntry[]> {
+async function listRouteEntries(directory: string): Promise<RouteEntry[]> {
   const manifest = await readManifest(directory);
   const unlisted = (await readdir(directory))
     .filter((file) => isRouteFileName(file) && !manifest.some((entry) => entry.file === file))
