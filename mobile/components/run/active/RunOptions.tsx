@@ -51,6 +51,7 @@ export function RunOptions({ isDisabled }: { isDisabled: boolean }): ReactElemen
         onPress={() => setOpenSheet('options')}
       />
       <Sheet title="Run options" isOpen={openSheet === 'options'} onClose={closeSheet}>
+        <FinishButton />
         <View>
           {raceId !== null && (
             <ListRow
@@ -71,6 +72,8 @@ export function RunOptions({ isDisabled }: { isDisabled: boolean }): ReactElemen
               onPress={() => setOpenSheet('goal')}
             />
           )}
+          <MessageOptions onSkipped={closeSheet} onBlock={() => setOpenSheet('block')} />
+          <SharingOptions share={share} onChange={changeSharing} />
           {settings && (
             <CalloutFrequencyPicker
               value={settings.calloutFrequency}
@@ -82,10 +85,7 @@ export function RunOptions({ isDisabled }: { isDisabled: boolean }): ReactElemen
               }
             />
           )}
-          <MessageOptions onSkipped={closeSheet} onBlock={() => setOpenSheet('block')} />
-          <SharingOptions share={share} onChange={changeSharing} />
         </View>
-        <FinishButton />
       </Sheet>
       {race && (
         <GoalSheet
