@@ -3,9 +3,10 @@ import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { getErrorCode } from './errors.js';
+import { getErrorCode, isDeadlock } from './errors.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const MAX_TRANSACTION_ATTEMPT_COUNT = 3;
 
 /** The pool or an open transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
@@ -28,6 +29,18 @@ export function createDatabase(client: pg.Pool | pg.PoolClient | pg.Client): Dat
   return drizzle({ client, casing: 'snake_case' });
 }
 
+/** Cascading deletes lock rows in no fixed order, so PostgreSQL can roll back either of two writers. */
+async function retryOnDeadlock<Result>(runTransaction: () => Promise<Result>): Promise<Result> {
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      return await runTransaction();
+    } catch (error) {
+      if (!isDeadlock(error) || attemptCount === MAX_TRANSACTION_ATTEMPT_COUNT) throw error;
+    }
+  }
+}
+
+/** A transaction's `task` runs again after a deadlock, so it must change only the database. */
 export function createPooledDatabase(pool: pg.Pool): Database {
   const db = createDatabase(pool);
   const databasesByClient = new WeakMap<pg.PoolClient, Database>();
@@ -37,7 +50,7 @@ export function createPooledDatabase(pool: pg.Pool): Database {
     try {
       const clientDb = databasesByClient.get(client) ?? createDatabase(client);
       databasesByClient.set(client, clientDb);
-      return await clientDb.transaction(task, config);
+      return await retryOnDeadlock(() => clientDb.transaction(task, config));
     } finally {
       client.release();
     }

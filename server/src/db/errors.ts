@@ -1,6 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 
 const FOREIGN_KEY_VIOLATION = '23503';
+const DEADLOCK_DETECTED = '40P01';
 
 // Socket errors, then the SQLSTATE classes for connection failure, shutdown and too many clients.
 const CONNECTION_ERROR_CODE =
@@ -22,6 +23,10 @@ export function getErrorCode(thrown: unknown): string | undefined {
 
 export function isForeignKeyViolation(error: unknown): boolean {
   return getErrorCode(error) === FOREIGN_KEY_VIOLATION;
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return getErrorCode(error) === DEADLOCK_DETECTED;
 }
 
 export function isConnectionError(thrown: unknown): boolean {

@@ -1,7 +1,12 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import { isConnectionError, isForeignKeyViolation, unwrapQueryError } from '../db/errors.js';
+import {
+  isConnectionError,
+  isDeadlock,
+  isForeignKeyViolation,
+  unwrapQueryError,
+} from '../db/errors.js';
 import { HttpError, RateLimitError } from '../http/errors.js';
 
 /** What Express and its body parsers throw for a malformed request. */
@@ -24,7 +29,7 @@ export function toHttpError(error: unknown): HttpError {
   if (isForeignKeyViolation(error)) {
     return new HttpError(409, 'conflict', 'A resource that the request refers to was deleted');
   }
-  if (isConnectionError(error)) {
+  if (isConnectionError(error) || isDeadlock(error)) {
     return new HttpError(503, 'unavailable', 'The service is unavailable; retry later');
   }
   return new HttpError(500, 'internal_error', 'The server failed to handle the request');

@@ -21,6 +21,9 @@ export async function updateAccount(
 /** Every table with a user's rows cascades from `users`. */
 export async function deleteAccount(dependencies: Dependencies, userId: string): Promise<void> {
   await revokeGrants(dependencies, userId);
-  await dependencies.db.delete(users).where(eq(users.id, userId));
+  // A transaction, unlike a single statement, is retried after a deadlock.
+  await dependencies.db.transaction((transaction) =>
+    transaction.delete(users).where(eq(users.id, userId)),
+  );
   await dependencies.events.emit('accountDeleted', { userId });
 }
