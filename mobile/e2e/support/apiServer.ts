@@ -36,6 +36,8 @@ export async function startApiServer(databaseUrl: string): Promise<RunningServer
     createInterface({ input: child.stdout }).on('line', (line) => {
       const port = /^Milecall API .*:(\d+)$/.exec(line)?.[1];
       if (port) resolve({ url: `http://127.0.0.1:${port}`, stop });
+      // The server logs warnings and errors as JSON; they explain a test that failed on a 500.
+      if (line.startsWith('{')) console.error(line);
     });
     child.on('exit', (status) => reject(new Error(`The API server exited with status ${status}`)));
   });
