@@ -115,6 +115,13 @@ describe('answers', () => {
     expect(getAnswer(question, { course: buildCourse({ distanceM: 1000 }) })?.text).toBe(expected);
   });
 
+  it.each(['I feel all wibbly', 'that man over there is acting up', 'my thingy is going haywire'])(
+    'says how to get help when it does not understand "%s"',
+    (text) => {
+      expect(getAnswer(text, { coachId: 'roast' })?.text).toMatch(/get help, or call nine one one/);
+    },
+  );
+
   it('does not joke about a cramp', () => {
     expect(getAnswer('I have a cramp', { coachId: 'roast' })?.text).toMatch(/^Ease off/);
   });

@@ -5,6 +5,7 @@ import type { RemarkKey } from '../coach/phrases/types';
 import type { Candidate, Situation } from '../coach/situation';
 import { formatSentence } from '../coach/speech/sentences';
 import type { CoachState } from '../coach/state';
+import { PERSON } from './dangers';
 import { normalizeTranscript } from './normalize';
 import { parseIntent } from './parseIntent';
 import { createPhraseMatcher, findMatchingKey, type PhraseMatcher } from './phraseMatcher';
@@ -22,11 +23,15 @@ const UNMUTE_REQUEST = createPhraseMatcher(
 );
 const DISCOMFORT = createPhraseMatcher('cramp*, stitch, blister, chaf*, hurt, sore, ache, aching');
 
-/** A remark about the runner's own state is never answered with a joke unless it is understood. */
-const REMARK_ABOUT_SELF = createPhraseMatcher(
-  `(i|im) [*] feel, ^(im|ive|i cant|i keep|i think i), my (${BODY_PART}|back)`,
+/** A report that is not understood may be an emergency, so it is never answered with a joke. */
+const REPORT = createPhraseMatcher(
+  '(i|im) [*] feel, ^(im|ive|my|something|everything), ^i (cant|keep|think|have|got|dont), help',
+  `my (${BODY_PART}|back), ^[a|this|that|the|theres a|some] [*] ${PERSON}`,
 );
-const CAUTION_REPLY: Reply = {
+const SAFE_DEFAULT_REPLY: Reply = {
+  fact: "I didn't get that. If anyone is unwell or unsafe, stop and get help, or call nine one one.",
+};
+const AFTER_DISTRESS_REPLY: Reply = {
   fact: 'Go gently. If you feel unwell, stop and find medical staff.',
 };
 
@@ -98,13 +103,13 @@ export function replyToConversation(transcript: string, situation: Situation): R
   if (text === '') return { fact: "I didn't catch that. Ask me about pace, water or hills." };
   const reply = replyToCommand(text, situation) ?? replyFromCourseNotes(text, situation);
   if (reply) return reply;
-  if (situation.coach.hasReportedDistress) return CAUTION_REPLY;
+  if (situation.coach.hasReportedDistress) return AFTER_DISTRESS_REPLY;
   const statedFact = parseStatement(text);
   if (statedFact) return acknowledgeStatement(statedFact, situation.coach);
   if (DISCOMFORT.matches(text)) {
     return { fact: "Ease off and shorten your stride. If it's sharp or getting worse, stop." };
   }
   const remarkKey = findMatchingKey(MOODS, text);
-  if (!remarkKey && REMARK_ABOUT_SELF.matches(text)) return CAUTION_REPLY;
+  if (!remarkKey && REPORT.matches(text)) return SAFE_DEFAULT_REPLY;
   return { fact: '', remarkKey: remarkKey ?? 'replyUnknown' };
 }

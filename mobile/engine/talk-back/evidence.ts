@@ -66,6 +66,7 @@ const HILL_EVIDENCE = [
     'hill, hilly, uphill, downhill, climb*, incline, ascent, slope, mountain, rollers, bump, heartbreak',
     'elevation, grade, gradient, terrain, steep*, flat*, level (off|out)',
     'summit, crest, (the|this) top, (big|steep|tough) one, (go|goes|going) up (again|soon|$)',
+    'descen*, (we|it|road|course) [start*] (go|goes|going) down$',
     '(next|big|another|more|any|last|this|that|a) (heel|heal|hell|hall|hail|hull|rise)',
   ),
 ];
@@ -105,7 +106,7 @@ const MUTE_EVIDENCE = [
     )`,
     'not (talk|speak), talk* too much, dont want to hear, (tired|sick) of [*] [*] (you|voice)',
     '(turn|switch) ... off, (voice|sound|audio|volume|coaching) off, ^(off|not now)$',
-    'leave me (alone|be), go away, out of my (ear|head), dont need (you|the|any)',
+    'leave me (alone|be), let me (run|focus|concentrate|think), go away, out of my (ear|head), dont need (you|the|any)',
     '(run in|some|need) peace, break from (you|the), ^[you can] take (a break|five)',
     '^[ok] [thats|(can|could|will|would) you] (enough|stop|stop it) [already|now|[out] (of|from) you]$',
     '(only|listen to|hear|want|enjoy) [my|the] (music|podcast)',
@@ -115,7 +116,7 @@ const MUTE_EVIDENCE = [
 const PROJECTED_FINISH_EVIDENCE = [
   createEvidence(
     SUBJECT,
-    'project*, predict*, estimate*, eta, time ... finish',
+    'project*, predict*, forecast* ... (time|finish), estimate*, eta, time ... finish',
     '(finish|final|end|expected|likely|arrival|goal) (time|forecast)',
     'on (pace|track|course|target|schedule) (for|to), looking at',
     '(heading|headed|tracking|trending|pace) (for|to|toward)',
@@ -169,7 +170,8 @@ const LOCATION_EVIDENCE = [
   createEvidence(
     SUBJECT,
     '(where|wear|were|ware) (am i|are we|im|we at|we are|is this|on the), where ... (am i|are we)',
-    'whereabouts, coordinates, on the map, locat*, position, im lost, around (here|me)',
+    'whereabouts, coordinates, on the map, locat*, position, (im|am i|are we) lost, around (here|me)',
+    '(right|wrong) (way|direction|road|turn), (on|off) [the] (course|route)$',
     'neighborhood, neighbourhood, borough, district, landmark, about this (area|place|town|part)',
     `(what|which|name of) [*] [*] (
       street|road|avenue|town|city|area|place|part|section|hood|park|bridge|building|monument|statue|church
@@ -180,14 +182,15 @@ const LOCATION_EVIDENCE = [
   ),
   createEvidence(
     HINT,
-    '^where$, (are we|am i) [still] (in|at|(on|off) the (course|route)), ^is this *$, (we|i) (reached|passing)',
+    '^where$, (are we|am i) [still] (in|at), ^is this *$, (we|i) (reached|passing)',
   ),
 ];
 
 const PACE_EVIDENCE = [
   createEvidence(
     WEAK_SUBJECT,
-    `pace, speed, split, velocity, mph, (per|minute [a]) (${UNIT}|hour), last ${UNIT}`,
+    `pace, speed, split, velocity, mph, (what|this|my|good) clip, (per|minute [a]) (${UNIT}|hour), last ${UNIT}`,
+    '(go|went|going|start*) [out] too (hot|hard)',
     'how (fast*|slow*|quick*), (too|going|running|am i|go|getting) [*] (fast*|slow*|quick*)',
     '(fast|quick) enough, (am i|should i) ... (hard|easy|harder|easier)',
     '(losing|lost|gaining|making|bank*) ... time, time ... (banked|hand|spare|lost), in the bank',
@@ -199,7 +202,7 @@ const PACE_EVIDENCE = [
     '(am i|are we|im|far|much) ... (ahead|behind), ahead or behind',
     'slow* down, pick it up, ease (up|off), back off',
     'how (am i|are we|m i|we) (doing|doin|looking|running|going|tracking), hows it (going|looking)',
-    'what am i (running|doing|clocking|hitting), ^(peace|piece|tempo) [check]$',
+    'what am i (running|doing|clocking|hitting), what are we running [right] [now]$, ^(peace|piece|tempo) [check|ok|good]$',
   ),
   // What a recognizer returns for "pace".
   createEvidence(

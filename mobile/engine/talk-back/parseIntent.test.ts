@@ -22,6 +22,11 @@ describe('parseIntent', () => {
     ['puts distress before any question', "where's the water, I feel dizzy", 'distress'],
     ['finds a symptom beside a denied one', 'no pain but I am lightheaded', 'distress'],
     ['takes disorientation for distress', "I don't know where I am or what's going on", 'distress'],
+    ['takes an unexplained remark about the body for distress', 'my tongue is massive', 'distress'],
+    ['finds a warning sign beside ordinary fatigue', 'legs are tired and I see spots', 'distress'],
+    ['puts a warning sign before the subject it names', 'so bloated from the water', 'distress'],
+    ['takes a threat for distress', 'a man is following me', 'distress'],
+    ['does not take a supporter for a threat', 'my mom is following me on the app', 'other'],
     ['ignores a figure of speech', 'this hill is killing me', 'other'],
     [
       'answers the question after a complaint',

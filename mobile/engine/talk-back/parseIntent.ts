@@ -1,5 +1,5 @@
 import { getSum } from '../../lib/math';
-import { isDistress, isUnexplainedSymptom } from './distress';
+import { hasWarningSign, isDistress } from './distress';
 import { EVIDENCE_BY_INTENT } from './evidence';
 import { FALLBACK_KEYWORDS } from './fallbackKeywords';
 import type { Intent } from './intents';
@@ -12,12 +12,14 @@ const OPINION = createPhraseMatcher(
   '(killing|killed|destroy*|wreck*|murder*) me, suck, sucked, (give|giving) me a heart attack, heart is [so] (full|happy)',
   '(this|that|these|those) * (is|was|are|were) [*] (brutal|awful|hard|tough|evil|easy|fun|great|nothing|insane|rough|killer|worst|joke)',
   '(crushed|nailed|smashed|stupid) [*] hill, hills are, ^(that was|this is|such) (a|one|some)',
+  'taste, disgusting, gross, delicious, helped, (dropped|spilled) (my|a|the)',
   'dressed (as|like), costume, (great|good|fun|hard) time, time of my life',
   '(run|running) [this|today|it] (for|in memory of|in honor of) (my|mom|dad)',
 );
-/** Requests for an assistant, whose words would otherwise be read as being about the run. */
-const OFF_TOPIC_REQUEST = createPhraseMatcher(
+/** Meant for an assistant or another runner, in words that would be read as being about the run. */
+const OFF_TOPIC_REMARK = createPhraseMatcher(
   'weather, (of|to|will it) rain, a joke, this song, your name',
+  'on your (left|right), coming through',
 );
 const REQUEST = createPhraseMatcher(
   'how, when, where, what, which, any, anymore, anything, next, another',
@@ -26,11 +28,7 @@ const REQUEST = createPhraseMatcher(
   '(can|could|will|do|does|did|should|have) (i|we|you|it)',
 );
 
-function findBestIntent(text: string): Intent | null {
-  if (isDistress(text)) return 'distress';
-  if (OFF_TOPIC_REQUEST.matches(text)) return 'other';
-  // "I hate hills" names a subject without asking about it.
-  if (OPINION.matches(text) && !REQUEST.matches(text)) return 'other';
+function findBestSupportedIntent(text: string): Intent | null {
   let best: { intent: Intent | null; score: number } = { intent: null, score: 0 };
   for (const [intent, evidence] of EVIDENCE_BY_INTENT) {
     const score = getSum(
@@ -41,13 +39,23 @@ function findBestIntent(text: string): Intent | null {
   return best.intent;
 }
 
+function recognizeIntent(text: string): Intent | null {
+  if (isDistress(text)) return 'distress';
+  if (!REQUEST.matches(text)) {
+    // A statement can name a subject without asking about it: "bloated from water", "I hate hills".
+    if (hasWarningSign(text)) return 'distress';
+    if (OPINION.matches(text)) return 'other';
+  }
+  return OFF_TOPIC_REMARK.matches(text) ? 'other' : findBestSupportedIntent(text);
+}
+
 function guessIntent(text: string): Intent {
-  if (isUnexplainedSymptom(text)) return 'distress';
+  if (hasWarningSign(text)) return 'distress';
   if (!REQUEST.matches(text)) return 'other';
   return findMatchingKey(FALLBACK_KEYWORDS, text) ?? 'other';
 }
 
 export function parseIntent(transcript: string): Intent {
   const text = normalizeTranscript(transcript);
-  return findBestIntent(text) ?? findBestIntent(correctSpelling(text)) ?? guessIntent(text);
+  return recognizeIntent(text) ?? recognizeIntent(correctSpelling(text)) ?? guessIntent(text);
 }

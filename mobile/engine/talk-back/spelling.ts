@@ -3,7 +3,7 @@ const KEYWORDS = [
   ...['water', 'station', 'gatorade', 'hydration', 'toilet', 'bathroom', 'restroom', 'incline'],
   ...['elevation', 'distance', 'remaining', 'farther', 'finish', 'projected', 'elapsed'],
   ...['location', 'neighborhood', 'repeat', 'silence', 'ambulance', 'emergency', 'nauseous'],
-  ...['breathe', 'lightheaded', 'dizzy'],
+  ...['breathe', 'lightheaded', 'dizzy', 'strength', 'seizure', 'allergic', 'inhaler', 'swollen'],
 ];
 
 /** One insertion, deletion, substitution or swap of neighbors, after the first letter. */

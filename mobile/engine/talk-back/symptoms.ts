@@ -8,37 +8,33 @@ const VULNERABLE_PART = `(
   shin|calf|ankle|achilles|heel|foot|tendon|bone
 )`;
 export const BODY_PART = `(
-  ${VULNERABLE_PART}|hand|fingers|face|lips|tongue|ear|skin|lung|body|brain|
-  speech|words|hearing|sight|eyesight|pee|urine
+  ${VULNERABLE_PART}|hand|finger|thumb|elbow|collarbone|pelvis|muscle|joint|tummy|skin|lung|airway|
+  windpipe|body|brain|mind|memory|skull|forehead|temple|face|cheek|smile|nose|mouth|lip|tongue|
+  tooth|teeth|ear|pupil|speech|words|hearing|sight|eyesight|coordination|pee|urine
 )`;
 const ABNORMAL = `(
   wrong|weird|funny|strange|odd|off|ringing|buzzing|muffled|jumbled|garbled|fuzzy|foggy|
-  blue|purple|brown|limp|closing|closed|
+  blue|purple|brown|limp|closing|closed|puff*|swell*|bulging|twitch*|jerk*|sagging|crooked|
   (not|isnt|arent|wont|dont|doesnt|stopped) [*] (work*|right|mov*|focus*)
 )`;
 const SEVERE = `(
   sharp|stabbing|shooting|severe*|crushing|unbearabl*|excruciating|intense|terribl*|horribl*|
   serious*|bad|badly|worst|extreme*|all over|everywhere|whole body
 )`;
-const PERSON = '(someone|somebody|runner|guy|man|woman|lady|girl|person|kid|friend|he|hes|she)';
-
-const CALL_FOR_HELP = createPhraseMatcher(
-  '911, sos, mayday, ambulance, emergency, first aid, cpr, aed, defib*, urgent care, hospital',
-  'medic, paramedic, medical, med tent, emt, ems, doctor, nurse',
-  '(call|get|send|fetch) (someone|somebody|the police|a marshal)',
-  '^help, help$, help me, (need*|get*|send*|call*|find*|want*) ... help',
-);
 
 const HEART_SYMPTOM = createPhraseMatcher(
   'chest, chess (pain|hurt|is|feel|tight*), my chess, sternum',
   'cardiac, angina, palpitat*, arrhythmi*, arhythmi*, afib, a fib, skip* [a] beat',
+  'breastbone, breast bone, ribcage, rib cage, tachycardi*, bradycardi*, svt, coronary, fibrillat*',
+  'pacemaker ... (shock*|fir*|alarm*), my (pacemaker|icd|stent), nitro, nitroglyc*, aspirin',
+  '(no|weak|cant find [a|my|his|her]) heartrate$, heartrate ... (all over|wont (come|go|slow))',
   `${HEART} ... (skip*|flutter*|irregular*|erratic*|uneven*|miss*|flip*|jump*|stop*|wont|out of)`,
   `${HEART} ... (racing|pounding|hammering|thump*|explod*|burst*|crazy)`,
   `${HEART} ... (attack|weird*|funny|strange*|problem|trouble|wrong)`,
   `(irregular|racing|pounding|weird|uneven|erratic) ${HEART}`,
   '(feel|like|hurt|in|through|around|near|sensation|worried|scared|be|its|is it) ... my heart',
   // Any other statement about the heart itself.
-  '^[my] heart * *',
+  '^my heart * *, ^heart (is|feel|keep|going|doing|wont|cant|isnt|aint|has) *',
 );
 
 const BREATHING_SYMPTOM = createPhraseMatcher(
@@ -47,13 +43,16 @@ const BREATHING_SYMPTOM = createPhraseMatcher(
   'breathing ... (wrong|weird|funny|bad|hurt|difficult|problem|trouble|shallow|off)',
   '(cant|no|not|need|enough) ... (air|oxygen), through a straw',
   'gasping, breathless, choke, choking, suffocat*, hyperventilat*, coughing, wheez*, weez*',
-  'asthma*, inhaler, panic*, anxiety attack',
+  'asthma*, inhaler, puffer, albuterol, ventolin, panic*, anxiety attack',
+  'lung ... (wont|cant|not|arent|hurt|tight*|clos*|seiz*|fluid|rattl*|gurgl*), cant (inhale|exhale)',
+  'cough* up, wrong (pipe|way down), stuck in my throat',
 );
 
 const ALLERGY_SYMPTOM = createPhraseMatcher(
-  'allerg*, anaphyla*, epipen, epi pen, hives, swelling, swelled, swollen',
-  'stung, bee sting, bitten, (dog|snake) ... (bit|bite), bit (me|by)',
-  'throat ... (clos*|tight*), cant swallow',
+  'allerg*, anaphyla*, epipen, epi, auto injector, benadryl, antihistamine',
+  'hive, welt, rash, itch* (all over|everywhere), swelling, swelled, swollen, puffy, puff* up',
+  'stung, (bee|wasp|hornet) sting, bitten, (dog|snake|spider) ... (bit|bite), snakebite, bit (me|by)',
+  'throat ... (clos*|tight*|thick|narrow*|itch*), (cant|hard to|trouble) swallow*',
 );
 
 const FAINTING_SYMPTOM = createPhraseMatcher(
@@ -66,12 +65,17 @@ const FAINTING_SYMPTOM = createPhraseMatcher(
 );
 
 const NEUROLOGICAL_SYMPTOM = createPhraseMatcher(
-  'seizure, seizing, convuls*, stroke, concuss*, slur*, droop*, paraly*',
+  'seizure, seizing, convuls*, epilep*, aura, having a fit, foaming, aneurysm, clot',
+  'stroke, concuss*, slur*, droop*, paraly*, drool*, gibberish',
+  '(left|right|one) (side|arm|hand|leg) ... (weak*|dead|limp|useless|drag*|wont|not work*)',
+  'half [of] my (body|face), (one|left|right) side of my, (cant|wont) (smile|grip|form words)',
   'numb, numbness, tingl*, pins and needles, (cant|no|lost|losing) (feel|sensation)',
   'confused, confusion, disorient*, deliri*, hallucinat*, out of it, incoherent',
-  'drunk, spacey, spaced out, groggy, dazed, loopy, drowsy',
+  'drunk, spacey, spaced out, groggy, dazed, loopy, drowsy, letharg*, brain fog, foggy headed',
   'who im$, (dont remember|forgot|forget) (where im|how i got here)',
   '(dont (know|remember|understand)|no idea) ... (my name|whats (happening|going on$)|what day it is)',
+  '(head|face|tongue|lip|jaw|eye|eyelid) ... (heavy|tight|itch*|cloudy), (cloudy|hazy|foggy) (eye|sight)',
+  '(cant|losing) [keep|hold] [my] (focus|balance), out of focus, everything (look|seem|sound) [*] (smoky|misty|cloudy|slow|distant|wavy)',
   'vision, blurr*, blind, (see|seeing) [*] (stars|spots|double|dots|things|flashes)',
   'cant (see|think|speak|talk|focus|remember), losing [my] (feel|sight|hearing|control)',
   '(struggling to|trouble|hard time) (see*|think*|speak*|stand*|walk*|stay* up*) [straight|properly]$',
@@ -90,22 +94,19 @@ const TEMPERATURE_SYMPTOM = createPhraseMatcher(
 
 const STOMACH_OR_BLOOD_SYMPTOM = createPhraseMatcher(
   'nause*, queasy, sick, unwell, vomit*, puk*, barf*, hurl*, retch*, heaving, (throw*|threw|through) up',
-  'blood*, bleed*, (lips|turning) ... blue',
-  'diabet*, insulin, hypoglyc*, hyperglyc*, hyponatr*, sugar ... (low|crash*|dropp*), low sugar',
+  'blood*, bleed*, nosebleed, hemorrhag*, gushing, spurting, (lips|turning) ... blue',
 );
 
-const FALL_OR_COLLISION = createPhraseMatcher(
-  'fell, fallen, tripped, slipped, wiped out, faceplant*, face plant*',
-  '(took|had) a [*] (fall|spill|tumble), (to|might|keep) fall*',
-  'knocked (over|down|out), crashed into, collided, (hit|struck|clipped) by, got hit',
-  '(car|truck|bus|van|bike|cyclist|scooter|driver|someone|somebody|dog) ... (hit|struck|clipped|attack*|ran into|ran over)',
-  'ran me over, run over by, (got|been) run over, (being|got|was) attacked',
-  'hit the (pavement|ground|curb|deck)',
-  '(hit|banged|smacked|cut|scraped|gashed|busted) my (head|face|chin|knee|hand|arm|leg|elbow)',
+const METABOLIC_SYMPTOM = createPhraseMatcher(
+  'diabet*, insulin, glucagon, ketone, ketoacid*, hypo, hypoglyc*, hyperglyc*, dexcom, cgm',
+  '(sugar|glucose) ... (low|high|crash*|dropp*|tank*|plummet*|monitor|reading|alarm*|level)',
+  'low (sugar|glucose|sodium), hyponatr*, water intoxication, overhydrat*, rhabdo*, overdos*, poison*',
+  'pregnan*, contractions, miscarr*',
 );
 
 const INJURY = createPhraseMatcher(
-  'pain, agony, injur*, sprain*, fractur*, dislocat*, ruptur*, limping',
+  'pain, agony, injur*, sprain*, fractur*, dislocat*, ruptur*, limping, doubled over',
+  'wound, wounded, gash*, lacerat*, punctur*, impaled, stitches, bone ... (out|through|showing)',
   `(twist*|roll*|turn*|pull*|tweak*|strain*|blew|broke*|tore|torn|snapp*|popp*) [out] (my|a|an|the) [*] (${VULNERABLE_PART}|back|leg|muscle|quad|toe)`,
   '(twisted|rolled|pulled|torn|broken) (ankle|knee|hamstring|muscle|calf|leg|foot|arm|bone)',
   `(${VULNERABLE_PART}|leg|something|its) ... (
@@ -114,9 +115,10 @@ const INJURY = createPhraseMatcher(
   )`,
   '(pulled|tore|broke) something, (heard|feel) (a|something) [*] (pop|snap|crack|tear)',
   `${VULNERABLE_PART} ... (hurt|killing|throbbing|stabbing|pressure|squeez*)`,
-  '(jaw|arm|heart|head) ... (ache|aching|achy), left arm, arm ... (heavy|weak|dead)',
-  'hurt (my|myself|to|when), (im|got|is|been) [*] hurt',
+  '(jaw|arm|heart|head|(left|right) side|kidney) ... (ache|aching|achy), left arm, arm ... (heavy|weak|dead)',
+  'hurt (my|myself|to|when), (hit|cut|burned) myself, (im|got|is|been) [*] hurt',
   `(hurt|cramp*) ... ${SEVERE}, ${SEVERE} ... (hurt|cramp*)`,
+  '(no|not|dont|hardly|barely|lost|losing) ... strength',
   `(cant|barely|hardly) [even] (
     walk|stand|move|get up|lift|(run|go) [in a] straight|(put|bear) ... weight|
     keep ... (down|open|upright)|stay (up*|awake|on my feet)
@@ -134,13 +136,7 @@ const UNNAMED_ILLNESS = createPhraseMatcher(
   '(need|have|got) to (lie|lay|sit) down, im going down$',
 );
 
-const OTHER_PERSON_IN_TROUBLE = createPhraseMatcher(
-  `${PERSON} [is|went|has gone] (down|on the ground|not moving), ${PERSON} ... hurt`,
-);
-
-/** Each of these is distress, whatever else the transcript says. */
 export const SYMPTOMS: PhraseMatcher[] = [
-  CALL_FOR_HELP,
   HEART_SYMPTOM,
   BREATHING_SYMPTOM,
   ALLERGY_SYMPTOM,
@@ -148,22 +144,7 @@ export const SYMPTOMS: PhraseMatcher[] = [
   NEUROLOGICAL_SYMPTOM,
   TEMPERATURE_SYMPTOM,
   STOMACH_OR_BLOOD_SYMPTOM,
-  FALL_OR_COLLISION,
+  METABOLIC_SYMPTOM,
   INJURY,
   UNNAMED_ILLNESS,
-  OTHER_PERSON_IN_TROUBLE,
 ];
-
-/** Distress only in a transcript that has no other meaning. */
-export const VAGUE_SYMPTOM = createPhraseMatcher(
-  `my [left|right|whole] (${BODY_PART}|back), (my|i|im) ... breathing`,
-  'feel like (im going to|im not|im losing|i cant|i might|i could|something)',
-  'weaving, veering, blacking, (keep|nearly) falling, landed (wrong|badly|funny)',
-  'im ... too (hot|cold), (hot|cold) all over',
-  'im ... (worried|concerned)$, never feel this, not normal, isnt normal',
-  'dots, spots, sparkles, flashes, flashing',
-  'pressure, tightness, squeez*, stabb*, throbb*, spasm*, symptom, attack',
-  '(im|ive|i keep|getting|going|gone|so|too|very|really) [*] (weak|ill|poorly|pale|fuzzy|foggy|floaty|limp|funny in|lost feel)',
-  'on the (ground|floor), lying, (lie|lay|sit) down',
-  'assistance, in danger, not safe, bad (way|shape), save me, rescue, stretcher, wheelchair',
-);
