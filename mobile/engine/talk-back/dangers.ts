@@ -16,7 +16,7 @@ const CALL_FOR_HELP = createPhraseMatcher(
 
 const FALL_OR_COLLISION = createPhraseMatcher(
   'fell, fallen, tripped, slipped, wiped out, faceplant*, face plant*, (went|gone) down hard',
-  '(took|had) a [*] (fall|spill|tumble|header|dive), (to|might|keep|from|after) fall*, tumbled',
+  '(took|had) a [*] (fall|spill|tumble|header|dive), (to|might|keep|from|after) fall*, tumbled, toppled',
   'knocked [me] (over|down|out), (crashed|slammed|smashed|plowed) into, collided, collision',
   '(hit|struck|clipped) by, got (hit|doored|trampled), ran me over, run over by, (got|been) run over',
   `(${VEHICLE}|someone|somebody|dog) ... (hit|struck|clipped|attack*|ran into|ran over)`,
@@ -33,6 +33,7 @@ const THREAT = createPhraseMatcher(
   `${PERSON} ... (wont (leave me|let (me|go)|go away|back off)|after me|keep following)`,
   'stalk*, harass*, assault*, grop*, mugged, mugging, mugger, kidnap*, abduct*, rape*, attacker',
   'knife, machete, weapon, pistol, rifle, (a|his|her) gun, gunman, gunshot, gunfire, shooter',
+  '(kicked|punched|hit|elbowed|struck) in the (head|face|stomach|throat|eye)',
   '(been|got|was) (shot|stabbed), shots fired, (heard|hear) shots, bomb$, explosion, stampede',
   '(dont|not) feel safe',
 );

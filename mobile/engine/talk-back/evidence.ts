@@ -75,7 +75,7 @@ const HEART_RATE_EVIDENCE = [
   createEvidence(STRONG_SUBJECT, 'heart, heartrate, beats, beating, cardio'),
   createEvidence(
     WEAK_SUBJECT,
-    '(what|which|my|in) zone, zone (#|one|two|three|four|five), redlin*, red lin*, my (pulls|polls)',
+    '(what|which|my|in) zone, zone (#|one|two|three|four|five), redlin*, red lin*, my (pulls|polls|strap)',
   ),
 ];
 
@@ -83,7 +83,7 @@ const REPEAT_EVIDENCE = [
   createEvidence(
     COMMAND,
     'repeat*, replay, rewind, pardon, come again, one more time, once more, another time',
-    '(say|said|tell me|play|read|hear) [*] [*] [*] again, say (that|it) over, run that (back|by)',
+    '(say|said|tell me|play|read|hear) [*] [*] [*] again, say (that|it) over, (run|play) (that|it) (back|by)',
     '(what|whatd) [did] (you|he|she|they|it) (say|said|tell|mention), (that|what) you said',
     'whatd you, whatcha say, were you saying, you said what, say what$',
     'what was (that|the|it) [again|message|last one]$, last (thing|part|bit|message|callout)',
@@ -125,7 +125,8 @@ const PROJECTED_FINISH_EVIDENCE = [
     'bq, pr, personal (best|record), qualif*, cutoff, cut off',
     '(make|making|hit|hitting|reach|meet|beat|miss|get|still|about) ... (goal|my time|target time)',
     'goal ... (possible|reach|alive|on|doable|realistic)',
-    'still (possible|doable|in reach|in play|in the cards|on for), within reach',
+    'still (possible|doable|in reach|in play|in the cards|on for|on$), within reach',
+    'clock ... (going to|will) ... (end|finish)',
     'will ... time be, time ... going to be, how long ... take, what will i (run|do|get)',
     '(when|what time) ... (finish|done|cross|get in|get there|arrive|come in|end up)',
     'what time ... (will|going to|on for|expect|get)',
@@ -162,6 +163,10 @@ const DISTANCE_LEFT_EVIDENCE = [
     '(almost|nearly|we) (there|done|over|home), (there|done|over|finish) yet, homestretch, home stretch',
     '(are we|am i) [getting] (close|near), when ... (end|over)',
     '(finish|end) ... (near|close|soon|coming|far)',
+  ),
+  createEvidence(
+    SUBJECT,
+    `(last|final) ${UNIT} yet, (is this|am i (in|on)) the (last|final) ${UNIT}$`,
   ),
   createEvidence(HINT, `how far, how long, distance, how many ${UNIT}, finish line`),
 ];

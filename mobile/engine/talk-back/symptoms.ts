@@ -8,7 +8,7 @@ const VULNERABLE_PART = `(
   shin|calf|ankle|achilles|heel|foot|tendon|bone
 )`;
 export const BODY_PART = `(
-  ${VULNERABLE_PART}|hand|finger|thumb|elbow|collarbone|pelvis|muscle|joint|tummy|skin|lung|airway|
+  ${VULNERABLE_PART}|hand|finger|thumb|elbow|collarbone|pelvis|muscle|joint|tummy|torso|insides|skin|lung|airway|
   windpipe|body|brain|mind|memory|skull|forehead|temple|face|cheek|smile|nose|mouth|lip|tongue|
   tooth|teeth|ear|pupil|speech|words|hearing|sight|eyesight|coordination|pee|urine
 )`;
@@ -58,7 +58,7 @@ const ALLERGY_SYMPTOM = createPhraseMatcher(
 const FAINTING_SYMPTOM = createPhraseMatcher(
   'dizzy, (feel|im|so|really|getting) disney, feel busy, faint, lightheaded, woozy, giddy, vertigo',
   'wobbly, unsteady, stagger*, stumbling, swaying, spinning, (off|my|no) balance',
-  '(ground|road|world) ... (moving|tilting|tipping)',
+  '(ground|road|world) ... (moving|tilting|tipping|round and round)',
   '(pass*|past|black*|blank*|whit*) out, blackout, collaps*, keel*',
   'conscious*, unconscious*, unresponsive, not respon*',
   '(going to|might|could) (drop|go down|topple|tip over|hit the (deck|floor|ground)) [dead]$',
@@ -78,7 +78,7 @@ const NEUROLOGICAL_SYMPTOM = createPhraseMatcher(
   '(cant|losing) [keep|hold] [my] (focus|balance), out of focus, everything (look|seem|sound) [*] (smoky|misty|cloudy|slow|distant|wavy)',
   'vision, blurr*, blind, (see|seeing) [*] (stars|spots|double|dots|things|flashes)',
   'cant (see|think|speak|talk|focus|remember), losing [my] (feel|sight|hearing|control)',
-  '(struggling to|trouble|hard time) (see*|think*|speak*|stand*|walk*|stay* up*) [straight|properly]$',
+  '(struggling to|trouble|problem|hard time|(hard|difficult) to) (see*|think*|speak*|stand*|walk*|stay* up*) [up|straight|properly]$',
   '(everything|things|its all|world|eyes|head) ... (black|dark|dim|fading|gray|grey|white|light)',
   '(everything|things|its all|world|eyes|head) ... (fuzzy|foggy|hazy|swimming|sideways|far away|closing in)',
   'headache, migraine, head ... (pounding|splitting|explod*)',
@@ -116,6 +116,7 @@ const INJURY = createPhraseMatcher(
   '(pulled|tore|broke) something, (heard|feel) (a|something) [*] (pop|snap|crack|tear)',
   `${VULNERABLE_PART} ... (hurt|killing|throbbing|stabbing|pressure|squeez*)`,
   '(jaw|arm|heart|head|(left|right) side|kidney) ... (ache|aching|achy), left arm, arm ... (heavy|weak|dead)',
+  `${SEVERE} (pressure|tightness|discomfort)`,
   'hurt (my|myself|to|when), (hit|cut|burned) myself, (im|got|is|been) [*] hurt',
   `(hurt|cramp*) ... ${SEVERE}, ${SEVERE} ... (hurt|cramp*)`,
   '(no|not|dont|hardly|barely|lost|losing) ... strength',

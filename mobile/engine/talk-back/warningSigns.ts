@@ -13,7 +13,7 @@ const UNUSUAL_SENSATION = createPhraseMatcher(
   'im ... too (hot|cold), (hot|cold) all over, im [*] boiling, chattering, sleepy, bloated, sloshing',
   'im ... (worried|concerned)$, never feel this, not normal, isnt normal, getting worse, wont go away',
   'dots, spots, sparkles, flashes, flashing, halos, zigzag, ringing',
-  'pressure, tightness, weakness, squeez*, stabb*, throbb*, spasm*, twitch*, flutter*, symptom, attack',
+  'pressure, discomfort, tightness, weakness, squeez*, stabb*, throbb*, spasm*, twitch*, flutter*, symptom, attack',
   '(im|ive|i keep|getting|going|gone|went|so|too|very|really|all) [*] (weak|ill|poorly|pale|fuzzy|foggy|floaty|limp|funny in|lost feel)',
   'on the (ground|floor), lying, (lie|lay|sit) down, crawling, cant stop (coughing|crying)',
 );
