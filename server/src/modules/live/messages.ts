@@ -1,10 +1,10 @@
 import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
 import { shares, spectatorMessages, type MessageRow, type ShareRow } from '../../db/schema/live.js';
-import { users } from '../../db/schema/users.js';
 import type { Dependencies } from '../../dependencies.js';
 import { HttpError, NotFoundError } from '../../http/errors.js';
 import type { RateLimit } from '../../rate-limiter.js';
+import { getUser } from '../account/users.js';
 import { followRunner, isOnCourse } from './follows.js';
 import { containsProfanity } from './profanity.js';
 import { emitShareChanges } from './revisions.js';
@@ -101,8 +101,8 @@ function insertMessage(
   shareId: string,
   draft: Draft,
 ): Promise<MessageRow> {
-  const senderName = sql`(select ${users.displayName} from ${users} where ${users.id} = ${draft.senderId})`;
   return db.transaction(async (transaction) => {
+    const { displayName: senderName } = await getUser(transaction, draft.senderId);
     const [share] = await transaction
       .update(shares)
       .set({ lastMessageSeq: sql`${shares.lastMessageSeq} + 1` })

@@ -5,7 +5,7 @@ import { isShareOpen } from '../access.js';
 import { listSpots, listUnspokenMessages } from '../inbox.js';
 import type { ShareVersion } from '../revisions.js';
 import type { LiveSample } from '../schemas.js';
-import { ensureShare } from '../shares.js';
+import { ensureShare, findShare } from '../shares.js';
 import { KeyedQueue } from './keyed-queue.js';
 import { MultiMap } from './multi-map.js';
 import type { PositionBuffer } from './position-buffer.js';
@@ -117,7 +117,9 @@ export class RunnerSessions {
 
   private async reloadStatus(session: RunnerSession): Promise<RunnerStatus> {
     const { db, clock } = this.dependencies;
-    const share = await ensureShare(db, session.share.userId, session.share.raceId);
+    // A deleted share keeps its last copy until the next `sync` removes the session.
+    const share =
+      (await findShare(db, session.share.userId, session.share.raceId)) ?? session.share;
     const spots = await listSpots(db, share);
     session.share = share;
     if (this.isCurrent(session)) setRunnerRoom(session.socket, getRunRoom(share.code));
