@@ -1,6 +1,7 @@
 import CheapRuler from 'cheap-ruler';
 import type { LatLon } from '../../src/http/fields.js';
 import { addDistances, measureLengthM } from '../../src/modules/courses/polyline.js';
+import { getClamped } from '../../src/modules/courses/series.js';
 import type { DemoRace, GridPoint, Leg } from './types.js';
 
 /** Farmland, so that the fictional streets contradict no real town on the map. */
@@ -44,5 +45,8 @@ export function drawStreets({ legs, distanceM, gridBearingDeg }: DemoRace): Stre
   const positions = drawAtScale(distanceM / measureLengthM(drawAtScale(1)));
   // The projection changes the length slightly, and the last point must be at distanceM.
   const correction = distanceM / measureLengthM(positions);
-  return addDistances(positions).map((point) => ({ ...point, distM: point.distM * correction }));
+  return addDistances(positions).map(({ distM }, index) => ({
+    ...getClamped(positions, index),
+    distM: distM * correction,
+  }));
 }

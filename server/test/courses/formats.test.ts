@@ -65,6 +65,56 @@ describe('a file saved another way', () => {
   );
 });
 
+describe('GPX', () => {
+  const [firstHalf, secondHalf] = [sampleTrack.slice(0, 100), sampleTrack.slice(100)];
+
+  it.each([
+    ['a route element', gpx.replaceAll(/<\/?trkseg>/g, '').replaceAll('trk', 'rte')],
+    [
+      'two segments',
+      toGpx([firstHalf, secondHalf], markers).replace(/<\/trk>\n<trk>.*?<\/name>/, ''),
+    ],
+    ['a namespace prefix', gpx.replaceAll(/<(\/?)(?=[a-z])/g, '<$1g:')],
+    ['a point without a fix', gpx.replace('<trkpt', '<trkpt lat="" lon=""/><trkpt')],
+    ['a name in CDATA', gpx.replace('Water', '<![CDATA[Water]]>')],
+  ])('gives the same route with %s', async (_name, content) => {
+    expect(await parseRoute(content)).toEqual(await parseRoute(gpx));
+  });
+});
+
+describe('KML', () => {
+  const kml = textFiles.KML;
+  const coords = sampleTrack.map(
+    ({ lat, lon, ele }) => `<gx:coord>${lon} ${lat} ${ele}</gx:coord>`,
+  );
+  const nameData = '<ExtendedData><Data name="Name"><value>Water</value></Data></ExtendedData>';
+  const outline = '<LinearRing><coordinates>-89,40 -89,40.1 -89.1,40</coordinates></LinearRing>';
+
+  it.each([
+    ['spaces after commas', kml.replaceAll(',', ', ')],
+    [
+      'a recorded track',
+      kml.replace(/<LineString>.*<\/LineString>/, `<gx:Track>${coords.join('')}</gx:Track>`),
+    ],
+    ['a name in extended data', kml.replace('<name>Water</name>', nameData)],
+    ['a polygon', kml.replace('<Placemark>', `<Placemark>${outline}</Placemark><Placemark>`)],
+  ])('gives the same route with %s', async (_name, content) => {
+    expect(await parseRoute(content)).toEqual(await parseRoute(kml));
+  });
+});
+
+describe('TCX', () => {
+  const tcx = textFiles.TCX;
+
+  it.each([
+    ['a track for each lap', tcx.replace('</Trackpoint>', '</Trackpoint></Track><Track>')],
+    ['a point without a fix', tcx.replace('</Trackpoint>', '</Trackpoint><Trackpoint/>')],
+    ['an activity element', tcx.replaceAll('Course>', 'Activity>')],
+  ])('gives the same route with %s', async (_name, content) => {
+    expect(await parseRoute(content)).toEqual(await parseRoute(tcx));
+  });
+});
+
 describe('a file that is not a route', () => {
   const swappedTrack = sampleTrack.map(({ lat }) => ({ lat: -122, lon: lat }));
 
@@ -75,6 +125,9 @@ describe('a file that is not a route', () => {
     ['other XML', '<svg></svg>', /not GPX, KML or TCX/],
     ['other JSON', '{"message":"Not Found"}', /no readable map data/],
     ['a null coordinate', '{"type":"LineString","coordinates":[[null,40]]}', /not a number/],
+    ['a decimal comma', gpx.replace('lat="40.0', 'lat="40,0'), /not a number: 40,0/],
+    ['a missing end tag', gpx.replace('</trkpt>', ''), /damaged/],
+    ['deep nesting', `<gpx>${'<a>'.repeat(200)}${'</a>'.repeat(200)}</gpx>`, /damaged/],
     ['only waypoints', toGpx([], markers), /no track or route line/],
     ['a network link', '<kml><NetworkLink/></kml>', /links to an online map/],
     ['swapped coordinates', toGeoJson(swappedTrack), /latitude -122/],

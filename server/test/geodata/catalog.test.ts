@@ -29,9 +29,9 @@ function readTrace(fileName: string) {
     lat: Number(lat),
     lon: Number(lon),
   }));
-  return addDistances(positions).map((position) => ({
-    ...position,
-    distanceM: position.distM,
+  return addDistances(positions).map(({ distM }, index) => ({
+    ...positions[index]!,
+    distanceM: distM,
     accuracyM: null,
     moving: true,
   }));

@@ -53,21 +53,23 @@ function removeJitter(points: RoutePoint[]): RoutePoint[] {
 export function scaleLine(positions: LinePosition[], distanceM: number): ScaledLine {
   const rawPoints = addDistances(positions);
   const keptPoints = removeJitter(rawPoints);
-  const unscaledPoints = addDistances(keptPoints.map(({ lat, lon }) => ({ lat, lon })));
+  const unscaledPoints = addDistances(keptPoints);
   const lengthM = getClamped(unscaledPoints, Infinity).distM;
-  const points = unscaledPoints.map((point) => ({
-    ...point,
-    distM: (point.distM / lengthM) * distanceM,
+  const points = unscaledPoints.map(({ lat, lon, distM }) => ({
+    lat,
+    lon,
+    distM: (distM / lengthM) * distanceM,
   }));
   const distanceMap = keptPoints.map(({ distM }, index) => ({
     distM,
     scaledDistM: getClamped(points, index).distM,
   }));
-  const samples = rawPoints.flatMap(({ distM, elevation }) =>
-    elevation === null || elevation < MIN_VALID_ELEVATION
-      ? []
-      : { distM: interpolateAt(distanceMap, distM, (entry) => entry.scaledDistM), eleM: elevation },
-  );
+  const samples = positions.flatMap(({ elevation }, index) => {
+    if (elevation === null || elevation < MIN_VALID_ELEVATION) return [];
+    const rawDistM = getClamped(rawPoints, index).distM;
+    const distM = interpolateAt(distanceMap, rawDistM, (entry) => entry.scaledDistM);
+    return { distM, eleM: elevation };
+  });
   return { distanceM, points, rawElevation: prepareElevation(samples, points) };
 }
 

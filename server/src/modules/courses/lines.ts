@@ -42,11 +42,11 @@ function assertValidCoordinates({ lat, lon }: LatLon): void {
   }
 }
 
-function isOutlier(position: LinePosition, index: number, positions: LinePosition[]): boolean {
+function isOutlier(positions: LinePosition[], index: number): boolean {
+  const jumpM = getDistanceM(getClamped(positions, index - 1), getClamped(positions, index));
+  if (jumpM < MIN_OUTLIER_JUMP_M || index < 2 || index >= positions.length - 2) return false;
   const getStepM = (from: number, to: number): number =>
     getDistanceM(getClamped(positions, index + from), getClamped(positions, index + to));
-  const jumpM = getDistanceM(getClamped(positions, index - 1), position);
-  if (jumpM < MIN_OUTLIER_JUMP_M || index < 2 || index >= positions.length - 2) return false;
   return jumpM > MIN_OUTLIER_RATIO * Math.max(getStepM(-3, -1), getStepM(-1, 1), getStepM(1, 3));
 }
 
@@ -54,7 +54,7 @@ function createCandidate({ name, positions }: Line, index: number): CandidateLin
   positions.forEach(assertValidCoordinates);
   // Devices write 0, 0 while they have no fix.
   const fixes = positions.filter(({ lat, lon }) => lat !== 0 || lon !== 0);
-  const inliers = fixes.filter((...entry) => !isOutlier(...entry));
+  const inliers = fixes.filter((_, fixIndex) => !isOutlier(fixes, fixIndex));
   return {
     id: String(index + 1),
     name: name.slice(0, MAX_NAME_LENGTH),
@@ -120,6 +120,7 @@ function isDuplicate(line: CandidateLine, other: CandidateLine): boolean {
 }
 
 function listJoinedLines(lines: CandidateLine[], distanceM?: number): CandidateLine[] {
+  if (lines.length < 2) return [];
   const joins = new Map(lines.map((line) => [line, listJoins(line, lines)]));
   const successors = new Set(lines.map((line) => joins.get(line)?.[0]?.next));
   // A line that continues no other line is the likeliest start; in a loop, every line continues one.

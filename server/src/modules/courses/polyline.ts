@@ -21,13 +21,12 @@ export function getDistanceM(from: LatLon, to: LatLon): number {
   return new CheapRuler(from.lat, 'meters').distance([from.lon, from.lat], [to.lon, to.lat]);
 }
 
-export function addDistances<Position extends LatLon>(
-  positions: readonly Position[],
-): (Position & { distM: number })[] {
+/** Gives each position its distance along the line. */
+export function addDistances(positions: readonly LatLon[]): RoutePoint[] {
   let distM = 0;
   return positions.map((position, index) => {
     distM += getDistanceM(getClamped(positions, index - 1), position);
-    return { distM, ...position };
+    return { lat: position.lat, lon: position.lon, distM };
   });
 }
 

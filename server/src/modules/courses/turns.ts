@@ -43,14 +43,15 @@ function smoothPath(points: readonly RoutePoint[], distances: number[]): PlanePo
   }));
 }
 
+function getVector(path: PlanePoint[], index: number, fromM: number, toM: number): PlanePoint {
+  const from = getClamped(path, index + fromM / STEP_M);
+  const to = getClamped(path, index + toM / STEP_M);
+  return { x: to.x - from.x, y: to.y - from.y };
+}
+
 function measureAngleDeg(path: PlanePoint[], index: number, leg: typeof NEAR_LEG): number {
-  const getVector = (fromM: number, toM: number): PlanePoint => {
-    const from = getClamped(path, index + fromM / STEP_M);
-    const to = getClamped(path, index + toM / STEP_M);
-    return { x: to.x - from.x, y: to.y - from.y };
-  };
-  const before = getVector(-leg.outerM, -leg.innerM);
-  const after = getVector(leg.innerM, leg.outerM);
+  const before = getVector(path, index, -leg.outerM, -leg.innerM);
+  const after = getVector(path, index, leg.innerM, leg.outerM);
   const crossProduct = before.x * after.y - before.y * after.x;
   const dotProduct = before.x * after.x + before.y * after.y;
   return (Math.atan2(crossProduct, dotProduct) * 180) / Math.PI;
@@ -73,9 +74,8 @@ function getDirection({ angleDeg }: Corner): TurnDirection {
 
 /** The straight line between the ends of the two legs is shortest at a corner's apex. */
 function measureChordM(path: PlanePoint[], index: number): number {
-  const from = getClamped(path, index - NEAR_LEG.outerM / STEP_M);
-  const to = getClamped(path, index + NEAR_LEG.outerM / STEP_M);
-  return Math.hypot(to.x - from.x, to.y - from.y);
+  const chord = getVector(path, index, -NEAR_LEG.outerM, NEAR_LEG.outerM);
+  return Math.hypot(chord.x, chord.y);
 }
 
 /** Returns the peaks of heading change that are large enough for a turn, sharpest first. */
@@ -86,7 +86,9 @@ function findCorners(points: readonly RoutePoint[]): Corner[] {
   const angles = path.map((_, index) => measureAngleDeg(path, index, NEAR_LEG));
   const getSizeDeg = (index: number): number => Math.abs(getClamped(angles, index));
   const corners = distances.flatMap((distM, index) => {
-    const isPeak = getSizeDeg(index) >= Math.max(getSizeDeg(index - 1), getSizeDeg(index + 1));
+    const isPeak =
+      getSizeDeg(index) >=
+      Math.max(MIN_WIDE_TURN_DEG, getSizeDeg(index - 1), getSizeDeg(index + 1));
     if (!isPeak || Math.min(distM, distanceM - distM) < NEAR_LEG.outerM) return [];
     return {
       distM,

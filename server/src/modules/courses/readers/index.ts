@@ -1,8 +1,9 @@
 import { decode } from 'whatwg-encoding';
 import { assertRouteFileSize, RouteFileError } from '../route-file-error.js';
 import { extractRouteFiles } from './archive.js';
+import { mergeContents } from './content.js';
 import { readFit } from './fit.js';
-import { mergeContents, readGeoJson } from './geojson.js';
+import { readGeoJson } from './geojson.js';
 import type { RouteFileContent } from './types.js';
 import { readXml } from './xml.js';
 
