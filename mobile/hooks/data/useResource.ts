@@ -1,8 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
+import { hashKey, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
+import { getAffectedQueries } from '../../services/resources/affectedQueries';
 import type { CachedQuery, Resource } from '../../services/resources/resourceCache';
+import type { Write } from '../../services/sync/writes';
 import { useAccountServices } from '../useServices';
 
 /** Cached data takes precedence over a failed request, so `isError` implies that there is none. */
@@ -29,13 +32,23 @@ export function toDataResult<T>(
   };
 }
 
-/** `serverData` as it will be once the sync queue is empty. */
+function selectAffectingWrites(writes: Write[], { queryKey }: CachedQuery<unknown>): Write[] {
+  const queryHash = hashKey(queryKey);
+  return writes.filter((write) =>
+    getAffectedQueries(write).some((query) => hashKey(query.queryKey) === queryHash),
+  );
+}
+
+/** `serverData` as it will be once the sync queue is empty. Other writes cause no re-render. */
 export function useOptimisticData<T>(
   query: CachedQuery<T>,
   serverData: T | undefined,
 ): T | undefined {
   const { resourceCache, syncQueue } = useAccountServices();
-  const pendingWrites = useStore(syncQueue.store, (state) => state.pendingWrites);
+  const pendingWrites = useStore(
+    syncQueue.store,
+    useShallow((state) => selectAffectingWrites(state.pendingWrites, query)),
+  );
   return useMemo(
     () => resourceCache.applyWrites(query, serverData, pendingWrites),
     [resourceCache, query, serverData, pendingWrites],

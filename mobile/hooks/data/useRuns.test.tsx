@@ -1,19 +1,10 @@
-import { act, renderHook, waitFor } from '@testing-library/react-native';
-import type { ReactNode } from 'react';
+import { act, waitFor } from '@testing-library/react-native';
 
 import { buildRunDetail } from '../../test/fixtures/api';
 import { launchApp, type TestApp } from '../../test/launchApp';
+import { renderWithServices } from '../../test/renderWithServices';
 import { finishRun, launchIntoQuickRun } from '../../test/startRun';
-import { ServicesProvider } from '../useServices';
 import { useDeleteRun, useRenameRun, useRunDetail, useRuns } from './useRuns';
-
-function renderWithServices<T>({ services }: TestApp, useHook: () => T) {
-  return renderHook(useHook, {
-    wrapper: ({ children }: { children: ReactNode }) => (
-      <ServicesProvider services={services}>{children}</ServicesProvider>
-    ),
-  }).result;
-}
 
 async function renderRunList(app: TestApp) {
   const list = renderWithServices(app, () => ({
