@@ -1,11 +1,12 @@
 import type { ProfileRace, Race } from '../api/types.gen';
 import { formatDate } from './format';
 import { getZonedDate, getZonedTimestampMs } from './timeZone';
+import { HALF_MARATHON_M, MARATHON_M } from './units';
 
 export const RACE_CATEGORIES = [
   { label: '10K', distanceM: 10_000 },
-  { label: 'Half', distanceM: 21_097.5 },
-  { label: 'Marathon', distanceM: 42_195 },
+  { label: 'Half', distanceM: HALF_MARATHON_M },
+  { label: 'Marathon', distanceM: MARATHON_M },
 ] as const;
 
 export const PACING_STRATEGY_NAMES = { even: 'Even effort', negative: 'Negative split' } as const;
@@ -59,8 +60,12 @@ export function selectNextRace(
   nowMs: number,
 ): { nextRace: ProfileRace | undefined; otherRaces: ProfileRace[] } {
   const sorted = profileRaces
-    .map((profileRace) => ({ ...profileRace, race: applyWaveTime(profileRace) }))
-    .sort((a, b) => getRaceStartMs(a.race) - getRaceStartMs(b.race));
+    .map((profileRace) => {
+      const race = applyWaveTime(profileRace);
+      return { profileRace: { ...profileRace, race }, startMs: getRaceStartMs(race) };
+    })
+    .sort((a, b) => a.startMs - b.startMs)
+    .map(({ profileRace }) => profileRace);
   const past = sorted.filter(({ race }) => getRaceTiming(race, nowMs) === 'past').reverse();
   const [nextRace, ...later] = sorted.filter((profileRace) => !past.includes(profileRace));
   return { nextRace, otherRaces: [...later, ...past] };

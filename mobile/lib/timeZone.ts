@@ -1,20 +1,28 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
-/**
- * The wall clock of `timeZone` at `timestampMs`, to the minute, encoded as a UTC timestamp. It uses
- * only the Intl options that Hermes implements; @date-fns/tz needs polyfills there.
- */
+/** Creating a formatter costs far more than using one. */
+const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+/** Uses only the Intl options that Hermes implements; @date-fns/tz needs polyfills there. */
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  const formatter =
+    formattersByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+  formattersByTimeZone.set(timeZone, formatter);
+  return formatter;
+}
+
+/** The wall clock of `timeZone` at `timestampMs`, to the minute, encoded as a UTC timestamp. */
 function getWallClockMs(timestampMs: number, timeZone: string): number {
-  const formatter = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    hour12: false,
-    year: 'numeric',
-    month: 'numeric',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: 'numeric',
-  });
-  const fields = formatter.format(timestampMs).split(/\D+/).map(Number);
+  const fields = getFormatter(timeZone).format(timestampMs).split(/\D+/).map(Number);
   const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = fields;
   // With hour12 off, some engines print the first hour of a day as 24.
   return Date.UTC(year, month - 1, day, hour % 24, minute);
