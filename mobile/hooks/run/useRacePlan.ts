@@ -12,7 +12,7 @@ export function useRacePlan(
   const [edits, setEdits] = useState<Partial<RacePlan>>({});
 
   function updatePlan(update: Partial<RacePlan>): void {
-    setEdits({ ...edits, ...update });
+    setEdits((previousEdits) => ({ ...previousEdits, ...update }));
     saveProfileRace(profileRace.race, update);
   }
 

@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import { logFailure } from '../../services/logFailure';
 import { getTalkBackMode, type TalkBackMode } from '../../services/run/readiness';
 import type { TalkBackStatus } from '../../stores/speechStore';
 import { useAccountServices, useServices } from '../useServices';
@@ -19,9 +20,16 @@ export function useTalkBack(): TalkBackControls {
   const { data: readiness, refetch } = useReadiness();
   const status = useStore(speechStore, (state) => state.talkBackStatus);
 
+  async function requestMicrophone(): Promise<void> {
+    await platform.recognizer
+      .requestMicrophonePermission()
+      .catch(logFailure('Requesting the microphone permission'));
+    await refetch();
+  }
+
   function startListening(): void {
     if (readiness?.microphone === 'granted') void talkBack.startListening();
-    else void platform.recognizer.requestMicrophonePermission().then(() => refetch());
+    else void requestMicrophone();
   }
 
   return {
