@@ -1,6 +1,8 @@
-import { assignPoiIds, createEmptyCourse, mergeRoute } from '../../src/modules/courses/compose.js';
+import { assignPoiIds, createEmptyCourse } from '../../src/modules/courses/compose.js';
+import { mergeRoute } from '../../src/modules/courses/merge-route.js';
 import { buildRoute } from '../../src/modules/courses/build-route.js';
 import { getElevationAt } from '../../src/modules/courses/elevation.js';
+import { isOnHill } from '../../src/modules/courses/hills.js';
 import { getPositionAt } from '../../src/modules/courses/polyline.js';
 import type { Route, RoutePoi } from '../../src/modules/courses/route.js';
 import {
@@ -10,7 +12,7 @@ import {
 } from '../../src/modules/courses/schemas.js';
 import { getClamped, listDistances } from '../../src/modules/courses/series.js';
 import { nameTurns } from '../../src/modules/courses/turns.js';
-import { createStation } from '../../src/modules/courses/waypoints.js';
+import { createStation } from '../../src/modules/courses/stations.js';
 import { drawStreets } from './draw-streets.js';
 import type { DemoRace, Place } from './types.js';
 
@@ -96,9 +98,7 @@ export function buildDemoCourse(race: DemoRace, year: number): CourseContent {
     hills: route.hills.map((hill) => ({
       raceId,
       ...hill,
-      name: race.hillNames.find(
-        ([distM]) => distM >= hill.startDistM && distM <= hill.endDistM,
-      )?.[1],
+      name: race.hillNames.find(([distM]) => isOnHill(distM, hill))?.[1],
     })),
     pois: assignPoiIds(raceId, buildPois(race, route)),
     historicalSplits: buildSplits(race, route),

@@ -2,7 +2,7 @@ import { mkdir, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { parseInput } from '../http/validation.js';
-import { buildStandaloneCourse } from '../modules/courses/compose.js';
+import { buildStandaloneCourse } from '../modules/courses/merge-route.js';
 import { importOptionsSchema } from '../modules/courses/import-schemas.js';
 import { getRaceIdFromPath, processRouteDirectory } from '../modules/courses/route-directory.js';
 import { readRouteBytes, readRouteFile, requireRoute } from '../modules/courses/route-file.js';
@@ -40,15 +40,18 @@ await runCommand(async () => {
   const [input] = positionals;
   if (input === undefined || positionals.length > 1) throw new Error(USAGE);
   const path = resolveArgumentPath(input);
-  const outputDirectory = values['output-directory'];
-  if ((await stat(path)).isDirectory() !== (outputDirectory !== undefined)) throw new Error(USAGE);
-  if (outputDirectory !== undefined)
+  const { 'output-directory': outputDirectory, ...fileOptions } = values;
+  if ((await stat(path)).isDirectory()) {
+    if (outputDirectory === undefined || Object.keys(fileOptions).length > 0)
+      throw new Error(USAGE);
     return buildDirectory(path, resolveArgumentPath(outputDirectory));
+  }
+  if (outputDirectory !== undefined) throw new Error(USAGE);
 
   const options = {
-    distanceM: values['distance-m'],
-    lineId: values.line,
-    elevationUnit: values['elevation-unit'],
+    distanceM: fileOptions['distance-m'],
+    lineId: fileOptions.line,
+    elevationUnit: fileOptions['elevation-unit'],
   };
   const route = await readRouteFile(path, parseInput(importOptionsSchema, options, 'options'));
   console.log(JSON.stringify(buildStandaloneCourse(getRaceIdFromPath(path), route)));

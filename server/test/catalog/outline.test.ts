@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { buildOutlineCourse } from '../../src/modules/catalog/outline.js';
 import type { CatalogEntry } from '../../src/modules/catalog/schemas.js';
 import { getElevationAt } from '../../src/modules/courses/elevation.js';
-import { isStation } from '../../src/modules/courses/waypoints.js';
+import { isStation } from '../../src/modules/courses/stations.js';
 import { getPosition } from '../support/route-files.js';
 import { buildEntry, ORIGIN } from './support.js';
 

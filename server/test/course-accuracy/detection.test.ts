@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { detectCorrections } from '../../src/modules/course-accuracy/detection.js';
 import { observeRun, sumObservations } from '../../src/modules/course-accuracy/observations.js';
-import { mergeRoute } from '../../src/modules/courses/compose.js';
+import { mergeRoute } from '../../src/modules/courses/merge-route.js';
 import type { TrackSample } from '../../src/modules/runs/schemas.js';
 import { buildSampleOutline } from '../support/races.js';
 import { ROUTE, SHIFTED_CORNERS, simulateSamples } from './support.js';

@@ -34,6 +34,11 @@ describe('course:build', () => {
     );
   });
 
+  it("refuses a file's option for a directory", () => {
+    const { stderr } = runCourseBuild('.', '--output-directory', 'out', '--distance-m', '5100');
+    expect(stderr).toMatch(/^Usage: /);
+  });
+
   it('exits with one line for a file that is not a route', () => {
     expect(runCourseBuild('manifest.json')).toMatchObject({
       status: 1,

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { isStation } from '../../src/modules/courses/waypoints.js';
+import { isStation } from '../../src/modules/courses/stations.js';
 import { createMarker, drawTrack, parseRoute, sampleTrack, toGpx } from '../support/route-files.js';
 
 const outAndBack = drawTrack([

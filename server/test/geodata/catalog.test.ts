@@ -4,14 +4,14 @@ import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
 import { buildCatalog } from '../../src/modules/catalog/build/build-catalog.js';
 import { CATALOG_DIRECTORY, loadCatalog, readEntries } from '../../src/modules/catalog/entries.js';
-import { parseCsv } from '../../src/modules/courses/data-files.js';
+import { parseCsv } from '../../src/modules/courses/csv.js';
 import { detectCorrections } from '../../src/modules/course-accuracy/detection.js';
 import {
   MIN_RUN_COUNT,
   observeRun,
   sumObservations,
 } from '../../src/modules/course-accuracy/observations.js';
-import { buildStandaloneCourse } from '../../src/modules/courses/compose.js';
+import { buildStandaloneCourse } from '../../src/modules/courses/merge-route.js';
 import { addDistances } from '../../src/modules/courses/polyline.js';
 import { readRouteFile } from '../../src/modules/courses/route-file.js';
 import { sumValues } from '../../src/modules/courses/series.js';

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { syncCatalog } from '../../src/modules/catalog/sync.js';
 import { readRouteFile } from '../../src/modules/courses/route-file.js';
 import type { Route } from '../../src/modules/courses/route.js';
-import { hasWater } from '../../src/modules/courses/waypoints.js';
+import { hasWater } from '../../src/modules/courses/stations.js';
 import { importGeodata } from '../../src/modules/races/geodata-import.js';
 import { getSharedCourse } from '../../src/modules/races/public-races.js';
 import { listRaces } from '../../src/modules/races/service.js';

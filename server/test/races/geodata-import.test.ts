@@ -12,7 +12,7 @@ import {
 } from '../../src/modules/races/public-races.js';
 import { createDirectory } from '../support/geodata.js';
 import { defineSampleRace } from '../support/races.js';
-import { createMarker, sampleTrack, toGpx } from '../support/route-files.js';
+import { createMarker, sampleTrack, toGpx, toKml } from '../support/route-files.js';
 import { startTestServer } from '../support/server.js';
 
 const { db } = await startTestServer();
@@ -21,8 +21,8 @@ const { db } = await startTestServer();
 async function setUpDirectory() {
   const raceId = randomUUID();
   const directory = createDirectory({ [`routes/${raceId}.gpx`]: toGpx([sampleTrack]) });
-  const writeRoute = (id: string, content: string) =>
-    writeFile(join(directory, 'routes', `${id}.gpx`), content);
+  const writeRoute = (id: string, content: string, extension = 'gpx') =>
+    writeFile(join(directory, 'routes', `${id}.${extension}`), content);
   await savePublicRaces(db, 'catalog', [
     defineSampleRace({ raceId }),
     defineSampleRace({ raceId: 'other' }),
@@ -38,6 +38,14 @@ describe('importGeodata', () => {
     await writeRoute('other', '');
     expect((await runImport()).failures).toEqual(['other.gpx: This file is empty.']);
     expect((await getSharedCourse(db, raceId))?.geometry).toBe('route');
+  });
+
+  it('reports a second file for one race', async () => {
+    const { raceId, writeRoute, runImport } = await setUpDirectory();
+    await writeRoute(raceId, toKml(sampleTrack), 'kml');
+    expect((await runImport()).failures).toEqual([
+      `${raceId}.kml: ${raceId}.gpx also has the race id ${raceId}`,
+    ]);
   });
 
   it('counts every file and names those without a catalog entry', async () => {

@@ -41,26 +41,31 @@ async function signUpWithDraft(query = {}, content = gpx) {
 }
 
 describe('previewing a route', () => {
-  it("merges the file with the race's layers and changes nothing yet", async () => {
-    const user = await server.signUp();
-    const { draft } = (await upload(user, gpx, { raceId })).body;
+  const twoLines = toGpx([
+    sampleTrack,
+    drawTrack([
+      [0, 0],
+      [-10_000, 0],
+    ]),
+  ]);
+
+  it("merges the file with the race's layers", async () => {
+    const { draft } = (await upload(await server.signUp(), gpx, { raceId })).body;
     expect(draft.course).toMatchObject({ geometry: 'route', hills: [{ name: 'Mill Hill' }] });
-    expect((await user.api.get(`/races/${raceId}`)).body.race.hasRoute).toBe(false);
   });
 
-  it('asks a question, then accepts its answer', async () => {
-    const user = await server.signUp();
-    const twoLines = toGpx([
-      sampleTrack,
-      drawTrack([
-        [0, 0],
-        [-10_000, 0],
-      ]),
-    ]);
-    expect((await upload(user, twoLines)).body.question.kind).toBe('line');
-    expect((await upload(user, twoLines, { lineId: '2' })).body.draft.course.distanceM).toBe(
-      10_000,
-    );
+  it('leaves the race unchanged', async () => {
+    const { api } = await signUpWithDraft({ raceId });
+    expect((await api.get(`/races/${raceId}`)).body.race.hasRoute).toBe(false);
+  });
+
+  it('asks which of two lines is the course', async () => {
+    expect((await upload(await server.signUp(), twoLines)).body.question.kind).toBe('line');
+  });
+
+  it('uses the line that lineId names', async () => {
+    const { draft } = (await upload(await server.signUp(), twoLines, { lineId: '2' })).body;
+    expect(draft.course.distanceM).toBe(10_000);
   });
 
   it.each([
@@ -167,10 +172,15 @@ describe('a private race', () => {
     expect((await api.get('/profile/races')).body).toHaveLength(1);
   });
 
-  it('is hidden from other users', async () => {
-    const { id } = (await (await signUpWithDraft()).createRace()).body.race;
+  it('is not listed for other users', async () => {
+    await (await signUpWithDraft()).createRace().expect(201);
     const { api } = await server.signUp();
     expect((await api.get('/races')).body).toHaveLength(2);
+  });
+
+  it('answers 404 to other users', async () => {
+    const { id } = (await (await signUpWithDraft()).createRace()).body.race;
+    const { api } = await server.signUp();
     await api.get(`/races/${id}`).expect(404);
     await api.post('/profile/races').send({ raceId: id }).expect(404);
     await api.delete(`/races/${id}`).expect(404);

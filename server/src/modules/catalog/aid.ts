@@ -1,7 +1,7 @@
 import { METERS_PER_MILE } from '../courses/distances.js';
 import type { RoutePoi, RoutePoint } from '../courses/route.js';
 import type { Course } from '../courses/schemas.js';
-import { createStation } from '../courses/waypoints.js';
+import { createStation } from '../courses/stations.js';
 import type { CatalogEntry } from './schemas.js';
 
 const MAX_CURRENT_AID_AGE_YEARS = 2;

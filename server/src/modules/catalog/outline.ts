@@ -1,5 +1,6 @@
 import { assignPoiIds } from '../courses/compose.js';
 import { getElevationAt } from '../courses/elevation.js';
+import { isOnHill } from '../courses/hills.js';
 import { getPositionAt } from '../courses/polyline.js';
 import type { RoutePoi, RoutePoint } from '../courses/route.js';
 import {
@@ -19,7 +20,6 @@ import {
   type CatalogLandmark,
   type Layer,
 } from './schemas.js';
-import { isOnHill } from './validation.js';
 
 /** Sorts by distM. Of several items at one distance, the last is kept. */
 function dedupeByDistance<Item extends { distM: number }>(items: Item[]): Item[] {

@@ -1,4 +1,5 @@
 import { METERS_PER_MILE } from '../courses/distances.js';
+import { isOnHill } from '../courses/hills.js';
 import { catalogEntryFieldsSchema, listMileMarkerDistances, type CatalogEntry } from './schemas.js';
 
 function listDistancesByLayer(entry: CatalogEntry): Record<string, number[]> {
@@ -37,10 +38,6 @@ function checkHillNames({ hills, hillNames }: CatalogEntry): string[] {
   return (hillNames?.items ?? [])
     .filter(({ distM }) => !hills?.items.some((hill) => isOnHill(distM, hill)))
     .map(({ name, distM }) => `hillNames has "${name}" at ${distM} m, which is on no hill`);
-}
-
-export function isOnHill(distM: number, hill: { startDistM: number; endDistM: number }): boolean {
-  return distM >= hill.startDistM && distM <= hill.endDistM;
 }
 
 export const catalogEntrySchema = catalogEntryFieldsSchema.superRefine((entry, context) => {

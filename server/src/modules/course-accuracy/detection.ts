@@ -3,7 +3,7 @@ import { findPasses, getDistanceM, getPositionAt } from '../courses/polyline.js'
 import type { RoutePoint } from '../courses/route.js';
 import type { CourseContent } from '../courses/schemas.js';
 import { getClamped, getMedian, sortByDistance, sumValues } from '../courses/series.js';
-import { isStation } from '../courses/waypoints.js';
+import { isStation } from '../courses/stations.js';
 import { MIN_RUN_COUNT, OBSERVATION_SPACING_M, type Observation } from './observations.js';
 
 export const SAME_CORRECTION_TOLERANCE_M = 200;

@@ -2,7 +2,7 @@ import { getPositionAt } from '../courses/polyline.js';
 import type { Route, RoutePoint } from '../courses/route.js';
 import { sortByDistance } from '../courses/series.js';
 import { findTurns } from '../courses/turns.js';
-import { createStation, isSameStation } from '../courses/waypoints.js';
+import { createStation, isSameStation } from '../courses/stations.js';
 import { SAME_CORRECTION_TOLERANCE_M, type Correction } from './detection.js';
 import { OBSERVATION_SPACING_M } from './observations.js';
 

@@ -7,7 +7,8 @@ import type { Route, RoutePoint } from './route.js';
 import type { ElevationSample } from './schemas.js';
 import { getClamped, interpolateAt, listDistances, sortByDistance } from './series.js';
 import { findTurns, nameTurns } from './turns.js';
-import { findStations, findTurnCues } from './waypoints.js';
+import { findTurnCues } from './turn-cues.js';
+import { findStations } from './waypoints.js';
 
 const POINT_SPACING_M = 25;
 /** Removes a watch's jitter, which would add length wherever the runner slowed or stood. */

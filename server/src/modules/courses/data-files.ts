@@ -1,26 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { parse } from 'csv-parse/sync';
 import type { z } from 'zod';
-import { unwrapQueryError } from '../../db/errors.js';
 import { parseInput } from '../../http/validation.js';
-
-/** Accepts the separators, line endings, empty rows and unnamed last columns that spreadsheets write. */
-export function parseCsv(text: string): string[][] {
-  const rows = parse(text, {
-    delimiter: /[,;\t]/.exec(text)?.[0] ?? ',',
-    record_delimiter: ['\r\n', '\n', '\r'],
-    skip_empty_lines: true,
-    skip_records_with_empty_values: true,
-    trim: true,
-  });
-  const columnCount = (rows[0] ?? []).findLastIndex((name) => name !== '') + 1;
-  return rows.map((row) => row.slice(0, columnCount));
-}
-
-export function getErrorMessage(thrown: unknown): string {
-  const error = unwrapQueryError(thrown);
-  return error instanceof Error ? error.message : String(error);
-}
+import { getErrorMessage } from './error-message.js';
 
 /** Strips a byte order mark, and throws on bytes that are not UTF-8. */
 export function decodeText(bytes: Uint8Array): string {

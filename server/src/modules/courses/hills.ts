@@ -77,6 +77,10 @@ function exceedsNoise(climb: Climb, noise: readonly ElevationSample[]): boolean 
   return climb.gainM >= MIN_GAIN_TO_NOISE_RATIO * deviationM;
 }
 
+export function isOnHill(distM: number, hill: Climb): boolean {
+  return distM >= hill.startDistM && distM <= hill.endDistM;
+}
+
 export function getOverlapM(climb: Climb, other: Climb): number {
   return Math.min(climb.endDistM, other.endDistM) - Math.max(climb.startDistM, other.startDistM);
 }

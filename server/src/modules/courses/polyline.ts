@@ -21,6 +21,10 @@ export function getDistanceM(from: LatLon, to: LatLon): number {
   return new CheapRuler(from.lat, 'meters').distance([from.lon, from.lat], [to.lon, to.lat]);
 }
 
+export function sortByProximity<Place extends LatLon>(places: Place[], position: LatLon): Place[] {
+  return places.toSorted((a, b) => getDistanceM(position, a) - getDistanceM(position, b));
+}
+
 /** Gives each position its distance along the line. */
 export function addDistances(positions: readonly LatLon[]): RoutePoint[] {
   let distM = 0;

@@ -3,7 +3,9 @@ import { readdir } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { basename, join, parse } from 'node:path';
 import { z } from 'zod';
-import { getErrorMessage, readJsonFile } from './data-files.js';
+import { raceIdSchema } from '../../http/fields.js';
+import { readJsonFile } from './data-files.js';
+import { getErrorMessage } from './error-message.js';
 import { createImportPool } from './import-pool.js';
 import type { RouteImporter } from './import-route.js';
 import { importOptionsSchema, type ImportOptions } from './import-schemas.js';
@@ -15,7 +17,7 @@ const MAX_THREAD_COUNT = 4;
 
 const manifestEntrySchema = importOptionsSchema.extend({
   file: z.string(),
-  raceSlug: z.string().optional(),
+  raceSlug: raceIdSchema.optional(),
   source: z.string().optional(),
   courseYear: z.int().nullish(),
 });
@@ -43,6 +45,7 @@ async function listRouteEntries(directory: string): Promise<RouteEntry[]> {
   const manifest = await readManifest(directory);
   const unlisted = (await readdir(directory))
     .filter((file) => isRouteFileName(file) && !manifest.some((entry) => entry.file === file))
+    .sort()
     .map((file): ManifestEntry => ({ file }));
   return [...manifest, ...unlisted].map(({ file, raceSlug, source, courseYear, ...options }) => ({
     path: join(directory, file),
@@ -61,9 +64,16 @@ export async function processRouteDirectory(
   const threadCount = Math.min(availableParallelism(), MAX_THREAD_COUNT);
   const pool = createImportPool(threadCount);
   const failures: string[] = [];
+  const pathsByRaceId = new Map<string, string>();
+  const processUniqueEntry = async (entry: RouteEntry): Promise<void> => {
+    const otherPath = pathsByRaceId.get(entry.raceId);
+    if (otherPath) throw new Error(`${basename(otherPath)} also has the race id ${entry.raceId}`);
+    pathsByRaceId.set(entry.raceId, entry.path);
+    await processEntry(entry, pool.importRoute);
+  };
   const consumeEntries = async (): Promise<void> => {
     for (const entry of pendingEntries) {
-      await processEntry(entry, pool.importRoute).catch((error: unknown) => {
+      await processUniqueEntry(entry).catch((error: unknown) => {
         failures.push(`${basename(entry.path)}: ${getErrorMessage(error)}`);
       });
     }

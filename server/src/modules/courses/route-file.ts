@@ -8,12 +8,12 @@ import type { Route } from './route.js';
 function formatQuestion(question: ImportQuestion): string {
   if (question.kind === 'elevationUnit') {
     const range = `${question.minElevation} to ${question.maxElevation}`;
-    return `Is the elevation (${range}) in feet or meters? Pass --elevation-unit ft or m.`;
+    return `Is the elevation (${range}) in feet or meters? Set --elevation-unit, or elevationUnit in manifest.json, to ft or m.`;
   }
   const lines = question.lines.map(
     ({ id, name, lengthM }) => `${id} for "${name}", ${formatLength(lengthM)}`,
   );
-  return `Which line is the course? Pass --line with ${lines.join('; ')}.`;
+  return `Which line is the course? Set --line, or lineId in manifest.json, to ${lines.join('; ')}.`;
 }
 
 /** A command cannot wait for an answer, so a question becomes an error that names the option. */

@@ -1,15 +1,13 @@
 import { METERS_PER_MILE } from './distances.js';
-import { findPasses, getPositionAt, type Pass } from './polyline.js';
+import { findPasses, type Pass } from './polyline.js';
 import type { Waypoint } from './readers/types.js';
 import { RouteFileError } from './route-file-error.js';
 import type { RoutePoi, RoutePoint } from './route.js';
 import { sortByDistance } from './series.js';
-import type { TurnCue } from './turns.js';
+import { createStation, isSameStation, type StationKind } from './stations.js';
 
 const MAX_STATION_OFFSET_M = 100;
 const MAX_STATION_WAYPOINT_COUNT = 500;
-const MAX_CUE_COUNT = 2000;
-const MAX_CUE_OFFSET_M = 30;
 /** A second pass counts only on the same road as the closest one, not on the next street. */
 const ROAD_WIDTH_M = 30;
 const STATED_DISTANCE_TOLERANCE_M = 800;
@@ -17,7 +15,6 @@ const MIN_STATION_SPACING_M = 150;
 
 const TURN_CUE =
   /^(turn|keep|bear|slight|sharp|continue|head|make|start on|left|right|straight)\b|\bonto\b/i;
-const NAMED_TURN_CUE = /\b(left|right)\b[^;]{0,20}? onto ([\p{L}\d .'’-]{2,60})(?=[;,/(]|$)/iu;
 const PLACE_NAME =
   /\bwater (st|street|rd|road|ave|avenue|way|tower|works|park|front|treatment|crossing|view)\b/gi;
 const NOT_A_DRINK = /\b(first|medical)[ -]aid( station)?|\bno (water|aid|toilets?|restrooms?)\b/gi;
@@ -25,36 +22,6 @@ const AID_WORDS = /\b(aid|gels?|gatorade|powerade|nuun|sports drink|food|refresh
 const WATER_WORDS = /\b(water|waterstop|hydration|fluids?|drinks?|h2o)\b/i;
 const TOILET_WORDS = /\b(toilets?|(rest|bath) ?rooms?|wc|port[ -]?[ao][ -]?(pott|john|let)\w*)\b/i;
 const STATED_DISTANCE = /\b(mile|km)s? (\d+(?:\.\d+)?(?: ?(?:,|\/|&|and) ?\d+(?:\.\d+)?)*)/gi;
-
-type StationKind = 'water' | 'aid' | 'toilet';
-
-const STATION_TITLES: Record<StationKind, string> = {
-  water: 'Water',
-  aid: 'Aid station',
-  toilet: 'Toilets',
-};
-
-export function hasWater(poi: Pick<RoutePoi, 'kind'>): boolean {
-  return poi.kind === 'water' || poi.kind === 'aid';
-}
-
-export function isStation(poi: RoutePoi): boolean {
-  return hasWater(poi) || poi.kind === 'toilet';
-}
-
-export function createStation(
-  points: readonly RoutePoint[],
-  kind: StationKind,
-  distM: number,
-): RoutePoi {
-  return { kind, distM, ...getPositionAt(points, distM), title: STATION_TITLES[kind] };
-}
-
-export function isSameStation(station: RoutePoi, other: RoutePoi, toleranceM: number): boolean {
-  return (
-    hasWater(station) === hasWater(other) && Math.abs(station.distM - other.distM) < toleranceM
-  );
-}
 
 /** Merges markers for one stop, such as tables on both sides of the road. */
 function dedupeStations(stations: RoutePoi[]): RoutePoi[] {
@@ -110,17 +77,4 @@ export function findStations(points: readonly RoutePoint[], waypoints: Waypoint[
     ),
   );
   return dedupeStations(stations);
-}
-
-export function findTurnCues(points: readonly RoutePoint[], waypoints: Waypoint[]): TurnCue[] {
-  const cues = waypoints.flatMap((waypoint) => {
-    // The description comes first because devices truncate names to ten characters.
-    const [, side, street] = NAMED_TURN_CUE.exec(`${waypoint.description}; ${waypoint.name}`) ?? [];
-    return side && street ? { waypoint, side, street: street.trim() } : [];
-  });
-  return cues.slice(0, MAX_CUE_COUNT).flatMap(({ waypoint, side, street }) => {
-    const direction = side.toLowerCase() === 'left' ? 'left' : 'right';
-    const passes = findPasses(points, waypoint, MAX_CUE_OFFSET_M);
-    return passes.map(({ distM }): TurnCue => ({ distM, direction, street }));
-  });
 }

@@ -1,44 +1,12 @@
-import CheapRuler from 'cheap-ruler';
 import type { LatLon } from '../../http/fields.js';
-import { getDistanceM } from '../courses/polyline.js';
-import { findMinBy, getClamped, roundTo, sumValues } from '../courses/series.js';
-
-const CENTER_DECIMAL_COUNT = 4;
-
-export interface Bounds {
-  west: number;
-  south: number;
-  east: number;
-  north: number;
-}
+import { findMinBy, getClamped, sumValues } from '../courses/series.js';
+import { isInBounds, type Bounds } from './bounds.js';
 
 export interface Neighborhood extends Bounds {
   id: number;
   title: string;
   /** Closed rings, outer and inner alike. */
   boundary: LatLon[][];
-}
-
-/** The smallest box that holds every position with marginM to spare. */
-export function getBounds(positions: readonly LatLon[], marginM = 0): Bounds {
-  const lats = positions.map(({ lat }) => lat);
-  const lons = positions.map(({ lon }) => lon);
-  const [west, south, east, north] = new CheapRuler(getClamped(lats, 0), 'meters').bufferBBox(
-    [Math.min(...lons), Math.min(...lats), Math.max(...lons), Math.max(...lats)],
-    marginM,
-  );
-  return { west, south, east, north };
-}
-
-export function getCenter({ west, south, east, north }: Bounds): LatLon {
-  return {
-    lat: roundTo((south + north) / 2, CENTER_DECIMAL_COUNT),
-    lon: roundTo((west + east) / 2, CENTER_DECIMAL_COUNT),
-  };
-}
-
-export function isInBounds({ lat, lon }: LatLon, bounds: Bounds): boolean {
-  return lat >= bounds.south && lat <= bounds.north && lon >= bounds.west && lon <= bounds.east;
 }
 
 /** Counts the edges of the ring that a ray due east from position crosses. */
@@ -65,12 +33,4 @@ export function findContainingNeighborhood(
     neighborhoods.filter((neighborhood) => isInNeighborhood(position, neighborhood)),
     ({ west, south, east, north }) => (east - west) * (north - south),
   );
-}
-
-export function sortByProximity<Place extends LatLon>(places: Place[], position: LatLon): Place[] {
-  return places.toSorted((a, b) => getDistanceM(position, a) - getDistanceM(position, b));
-}
-
-export function hasOverlap(a: Bounds, b: Bounds): boolean {
-  return a.west <= b.east && b.west <= a.east && a.south <= b.north && b.south <= a.north;
 }

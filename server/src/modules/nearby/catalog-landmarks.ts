@@ -1,6 +1,6 @@
 import { loadCatalog } from '../catalog/entries.js';
 import type { CatalogLandmark } from '../catalog/schemas.js';
-import type { Bounds } from './boundary.js';
+import type { Bounds } from './bounds.js';
 import { GridIndex } from './grid-index.js';
 import { NOTABILITY_BY_TYPE, UNDATED_LISTING_FACT, type Landmark } from './landmark-file.js';
 

@@ -1,5 +1,5 @@
 import type { LatLon } from '../../http/fields.js';
-import { isInBounds, type Bounds } from './boundary.js';
+import { isInBounds, type Bounds } from './bounds.js';
 
 /** Finds places by bounding box, through cells of one degree of latitude and longitude. */
 export class GridIndex<Place extends LatLon> {

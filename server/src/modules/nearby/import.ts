@@ -6,7 +6,8 @@ import { ne, sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
 import { selectRows } from '../../db/select-rows.js';
 import { landmarks, nearbyImports, neighborhoods } from '../../db/schema/nearby.js';
-import { decodeText, getErrorMessage } from '../courses/data-files.js';
+import { decodeText } from '../courses/data-files.js';
+import { getErrorMessage } from '../courses/error-message.js';
 import { LANDMARK_FILE_NAME, parseLandmarkFile } from './landmark-file.js';
 import { NEIGHBORHOOD_FILE_NAME, parseNeighborhoodFile } from './neighborhood-file.js';
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema, type LatLon } from '../../http/fields.js';
-import { parseCsv, parseFileValue } from '../courses/data-files.js';
+import { parseCsv } from '../courses/csv.js';
+import { parseFileValue } from '../courses/data-files.js';
 import { classifyListing, formatListingTitle, type ListingType } from './register-names.js';
 import { latTextSchema, lonTextSchema } from './schemas.js';
 

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { createTextSchema, latSchema, lonSchema } from '../../http/fields.js';
 import { parseFileValue } from '../courses/data-files.js';
 import { limitPointCount } from '../courses/polyline.js';
-import { getBounds, type Neighborhood } from './boundary.js';
+import type { Neighborhood } from './boundary.js';
+import { getBounds } from './bounds.js';
 import { formatNeighborhoodTitle } from './neighborhood-names.js';
 
 export const NEIGHBORHOOD_FILE_NAME = 'poi/neighborhoods.geojson';

@@ -3,15 +3,10 @@ import type { Database } from '../../db/client.js';
 import { cachePreparedQuery } from '../../db/prepared-query.js';
 import { createBox, landmarks, neighborhoods } from '../../db/schema/nearby.js';
 import type { LatLon } from '../../http/fields.js';
-import { getDistanceM } from '../courses/polyline.js';
+import { getDistanceM, sortByProximity } from '../courses/polyline.js';
 import { listCatalogLandmarks } from './catalog-landmarks.js';
-import {
-  findContainingNeighborhood,
-  getBounds,
-  getCenter,
-  sortByProximity,
-  type Neighborhood,
-} from './boundary.js';
+import { findContainingNeighborhood, type Neighborhood } from './boundary.js';
+import { getBounds, getCenter } from './bounds.js';
 import { isNotable, type Landmark } from './landmark-file.js';
 import type { Nearby, NearbyLandmark, NearbyNeighborhood } from './schemas.js';
 import { listNearestTowns, TOWN_RADIUS_M } from './towns.js';

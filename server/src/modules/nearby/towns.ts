@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import type { LatLon } from '../../http/fields.js';
-import { getBounds, sortByProximity, type Bounds } from './boundary.js';
+import { sortByProximity } from '../courses/polyline.js';
+import { getBounds, type Bounds } from './bounds.js';
 import { GridIndex } from './grid-index.js';
 
 /** A town is one point. A position within this radius of it counts as in the town. */

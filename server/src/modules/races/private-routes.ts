@@ -1,5 +1,5 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
 import { raceRoutes, races } from '../../db/schema/races.js';
 import { HttpError, NotFoundError } from '../../http/errors.js';
@@ -89,7 +89,8 @@ export async function createPrivateRace(
   newRace: NewRace,
 ): Promise<RaceDetail> {
   const route = await getDraftRoute(db, userId, newRace.draftId);
-  if ((await db.$count(races, eq(races.ownerId, userId))) >= MAX_PRIVATE_RACE_COUNT) {
+  const isOtherOwnRace = and(eq(races.ownerId, userId), ne(races.id, newRace.draftId));
+  if ((await db.$count(races, isOtherOwnRace)) >= MAX_PRIVATE_RACE_COUNT) {
     const message = `You have ${MAX_PRIVATE_RACE_COUNT} imported races. Delete one to add another.`;
     throw new HttpError(409, 'too_many_races', message);
   }

@@ -1,7 +1,7 @@
 import { findPasses, getDistanceM, type Pass } from '../../courses/polyline.js';
 import type { Route } from '../../courses/route.js';
 import { findMinBy, roundTo, sortByDistance } from '../../courses/series.js';
-import { getBounds, isInBounds } from '../../nearby/boundary.js';
+import { getBounds, isInBounds } from '../../nearby/bounds.js';
 import { isNotable, NOTABILITY_BY_TYPE, type Landmark } from '../../nearby/landmark-file.js';
 import { classifyListing } from '../../nearby/register-names.js';
 import type { CatalogEntry, CatalogLandmark } from '../schemas.js';

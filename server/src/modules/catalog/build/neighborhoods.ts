@@ -2,13 +2,8 @@ import type { LatLon } from '../../../http/fields.js';
 import { getDistanceM } from '../../courses/polyline.js';
 import type { Route, RoutePoint } from '../../courses/route.js';
 import { findMinBy, getClamped } from '../../courses/series.js';
-import {
-  findContainingNeighborhood,
-  getBounds,
-  getCenter,
-  hasOverlap,
-  type Neighborhood,
-} from '../../nearby/boundary.js';
+import { findContainingNeighborhood, type Neighborhood } from '../../nearby/boundary.js';
+import { getBounds, getCenter, hasOverlap } from '../../nearby/bounds.js';
 import { listTowns, TOWN_RADIUS_M, type Town } from '../../nearby/towns.js';
 import type { CatalogEntry, Layer } from '../schemas.js';
 

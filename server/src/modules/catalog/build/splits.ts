@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { findMinBy, getClamped, getMedian, listDifferences } from '../../courses/series.js';
-import { parseCsv, readTextFile } from '../../courses/data-files.js';
+import { parseCsv } from '../../courses/csv.js';
+import { readTextFile } from '../../courses/data-files.js';
 import type { CatalogEntry } from '../schemas.js';
 import type { Geodata } from './geodata.js';
 

@@ -1,30 +1,8 @@
-import { assignPoiIds, replaceSources } from '../courses/compose.js';
 import { limitPointCount } from '../courses/polyline.js';
-import type { Course, CourseContent, CoursePoint } from '../courses/schemas.js';
+import type { Course, CoursePoint } from '../courses/schemas.js';
 import { getClamped } from '../courses/series.js';
-import { createStation, isStation } from '../courses/waypoints.js';
-import type { AidStation } from './schemas.js';
 
 const MAX_PREVIEW_POINT_COUNT = 300;
-
-export function applyAidStations(course: CourseContent, stations: AidStation[]): CourseContent {
-  // An unchanged station keeps its title, which may say what it offers.
-  const confirmed = stations.map(
-    ({ kind, distM }) =>
-      course.pois.find((poi) => poi.kind === kind && poi.distM === distM) ??
-      createStation(course.points, kind, distM),
-  );
-  const otherPois = course.pois.filter((poi) => !isStation(poi));
-  return {
-    ...course,
-    pois: assignPoiIds(course.raceId, [...otherPois, ...confirmed]),
-    aidStatus: 'confirmed',
-    sources: replaceSources(course.sources, ['aid', 'toilets'], {
-      source: 'Confirmed by you',
-      year: null,
-    }),
-  };
-}
 
 function startsSection(point: CoursePoint, previous: CoursePoint): boolean {
   return (

@@ -1,11 +1,20 @@
 import { describe, expect, it } from 'vitest';
-import { assignPoiIds, mergeRoute } from '../../src/modules/courses/compose.js';
+import { assignPoiIds } from '../../src/modules/courses/compose.js';
+import { mergeRoute } from '../../src/modules/courses/merge-route.js';
 import { getDistanceM } from '../../src/modules/courses/polyline.js';
-import { createStation, hasWater } from '../../src/modules/courses/waypoints.js';
+import { createStation, hasWater } from '../../src/modules/courses/stations.js';
 import { buildSampleOutline, SAMPLE_RACE_ID } from '../support/races.js';
 import { drawTrack, getPosition, parseRoute, sampleTrack, toGpx } from '../support/route-files.js';
 
 const route = await parseRoute(toGpx([sampleTrack]));
+const changedRoute = await parseRoute(
+  toGpx([
+    drawTrack([
+      [0, 0],
+      [-5000, 0],
+    ]),
+  ]),
+);
 const outline = buildSampleOutline();
 
 function mergeStations(catalogDistances: number[], fileDistances: number[]) {
@@ -43,6 +52,11 @@ describe('mergeRoute', () => {
     expect(mergeRoute(outline, { ...route, hills: [] }).hills).toEqual(outline.hills);
   });
 
+  it('drops a named hill that a changed route does not pass', () => {
+    const flatRoute = { ...changedRoute, elevation: [{ distM: 0, eleM: 100 }] };
+    expect(mergeRoute(outline, flatRoute).hills).toEqual([]);
+  });
+
   it("keeps the catalog's elevation when the route has none", () => {
     expect(mergeRoute(outline, { ...route, elevation: [], hills: [] }).elevation).toEqual(
       outline.elevation,
@@ -59,15 +73,7 @@ describe('mergeRoute', () => {
     });
   });
 
-  it('drops a landmark that a changed route does not pass', async () => {
-    const changedRoute = await parseRoute(
-      toGpx([
-        drawTrack([
-          [0, 0],
-          [-5000, 0],
-        ]),
-      ]),
-    );
+  it('drops a landmark that a changed route does not pass', () => {
     expect(mergeRoute(outline, changedRoute).pois.map((poi) => poi.kind)).toEqual(['water']);
   });
 
