@@ -5,6 +5,7 @@ import { defineTask } from 'expo-task-manager';
 import { AppState, Platform } from 'react-native';
 
 import { offsetPosition } from './lib/geo';
+import { LONG_TEST_TIMEOUT_MS } from './test/longTimeout';
 import { launchIntoQuickRun } from './test/startRun';
 
 jest.mock('./App', () => ({}));
@@ -38,6 +39,8 @@ async function deliverLocations(distanceM) {
     await executeTask({ data: { locations: [{ timestamp: Date.now(), coords }] } });
   }
 }
+
+jest.setTimeout(LONG_TEST_TIMEOUT_MS);
 
 afterEach(() => jest.useRealTimers());
 

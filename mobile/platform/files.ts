@@ -18,4 +18,6 @@ export interface SharedFile {
 export interface Sharing {
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the phone's copy of the last shared file. */
+  deleteSharedFiles(): Promise<void>;
 }

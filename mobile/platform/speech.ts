@@ -23,6 +23,6 @@ export interface SpeechRecognizer {
   recognizeSpeech(contextualStrings: readonly string[]): Promise<string>;
   /** Ends the recording and lets the recognizer deliver its final transcript. */
   stopRecognition(): void;
-  /** Ends the recording and discards its transcript. */
+  /** Ends the recording at once, with the words recognized so far as its transcript. */
   abortRecognition(): void;
 }

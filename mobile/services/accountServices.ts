@@ -4,6 +4,7 @@ import { authorizeApiClient, type ApiClient } from './api/apiClient';
 import { createTokenManager, type TokenManager } from './auth/tokenManager';
 import type { CoreServices } from './coreServices';
 import { createLiveClient, type LiveClient } from './live/liveClient';
+import { logFailure } from './logFailure';
 import { userResource } from './resources/user';
 import { createRunController, type RunController } from './run/runController';
 import { createTalkBack, type TalkBack } from './speech/talkBack';
@@ -81,6 +82,7 @@ export function createAccountServices(
   async function deleteLocalData(): Promise<void> {
     await tokens.revokeTokens();
     await documents.removeDocuments(await documents.listKeys(''));
+    await platform.sharing.deleteSharedFiles().catch(logFailure('Deleting exported files'));
     await data.courseCache.deleteTilePacks();
   }
 

@@ -1,4 +1,5 @@
 import { createFakeClock } from '../dev/fakes/clock';
+import { muteWarnings } from '../test/muteWarnings';
 import { createScheduler } from './scheduler';
 
 function createFixture() {
@@ -37,6 +38,19 @@ describe('scheduler', () => {
     clock.advanceTime(1000);
 
     expect(callback).not.toHaveBeenCalled();
+  });
+
+  it('fires the other deadlines when a callback throws', () => {
+    muteWarnings();
+    const { clock, scheduler, callback } = createFixture();
+    scheduler.setDeadline(1000, () => {
+      throw new Error('Native call failed');
+    });
+    scheduler.setDeadline(1000, callback);
+
+    clock.advanceTime(1000);
+
+    expect(callback).toHaveBeenCalledTimes(1);
   });
 
   it('collapses missed intervals into one call and keeps the phase', () => {

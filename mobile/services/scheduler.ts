@@ -1,5 +1,6 @@
 import type { Clock } from '../platform/clock';
 import type { Unsubscribe } from '../platform/common';
+import { logFailure } from './logFailure';
 import { createMonotonicClock } from './monotonicClock';
 
 const CHECK_INTERVAL_MS = 250;
@@ -21,6 +22,15 @@ interface Deadline {
   dueAtMs: number;
   intervalMs: number | null;
   callback: () => void;
+}
+
+/** An exception in a timer would crash a release build, and with it the run. */
+function invokeCallback(callback: () => void): void {
+  try {
+    callback();
+  } catch (error) {
+    logFailure('A deadline callback')(error);
+  }
 }
 
 export function createScheduler(clock: Clock): Scheduler {
@@ -48,7 +58,7 @@ export function createScheduler(clock: Clock): Scheduler {
       if (dueAtMs > nowMs || !deadlines.has(deadline)) continue;
       if (intervalMs === null) removeDeadline(deadline);
       else deadline.dueAtMs = nowMs + intervalMs - ((nowMs - dueAtMs) % intervalMs);
-      callback();
+      invokeCallback(callback);
     }
   }
 

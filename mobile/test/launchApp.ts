@@ -1,6 +1,5 @@
 import { createFakePlatform, type FakePlatform, type FakePlatformOptions } from '../dev/fakes';
 import { createMemoryStorage } from '../dev/fakes/storage';
-import { SIMULATION_START_MS } from '../dev/simulation/simulateRun';
 import { createSimulator, type Simulator, type SimulatorState } from '../dev/simulator/simulator';
 import { MS_PER_SEC } from '../lib/units';
 import type { AccountServices } from '../services/accountServices';
@@ -38,7 +37,7 @@ export interface TestApp {
 
 /** Starts the app's services, without a React tree, on a fake phone and against the stand-in. */
 export async function launchApp(options: LaunchOptions = {}): Promise<TestApp> {
-  const { signsIn = true, startMs = SIMULATION_START_MS, storedItems = new Map() } = options;
+  const { signsIn = true, startMs, storedItems = new Map() } = options;
   const server = options.server ?? (await startApiStandIn(options.data));
   const storage = createMemoryStorage(storedItems);
   const platform = createFakePlatform({ conditions: options.conditions, startMs, storage });

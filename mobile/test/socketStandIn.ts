@@ -4,6 +4,7 @@ import { Server, type Socket } from 'socket.io';
 
 import type * as Api from '../api/types.gen';
 import { SIMULATION_START_MS } from '../dev/simulation/simulateRun';
+import { MS_PER_HOUR } from '../lib/units';
 import type {
   Acknowledgement,
   EventName,
@@ -13,6 +14,9 @@ import type {
 import type { StandInData } from './apiStandIn/data';
 import { registerCleanup } from './cleanup';
 import { buildMessage, SHARE_CODE } from './fixtures/live';
+
+/** Longer than any test, because heartbeats run in real time. */
+const PING_INTERVAL_MS = MS_PER_HOUR;
 
 /** A result of undefined withholds the acknowledgement. */
 type Responder<Name extends RequestName> = (
@@ -92,7 +96,11 @@ function createResponders(data: StandInData): Responders {
 }
 
 export function attachSocketStandIn(httpServer: HttpServer, data: StandInData): SocketStandIn {
-  const io = new Server(httpServer, { transports: ['websocket'], serveClient: false });
+  const io = new Server(httpServer, {
+    transports: ['websocket'],
+    serveClient: false,
+    pingInterval: PING_INTERVAL_MS,
+  });
   const responders = createResponders(data);
   const payloadsByName = new Map<RequestName, never[]>();
   const getPayloads = (eventName: RequestName) => payloadsByName.get(eventName) ?? [];

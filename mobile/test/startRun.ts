@@ -32,12 +32,28 @@ export async function startRace(app: TestApp, goalTimeSec?: number): Promise<voi
   app.simulator.setControls({ gait: 'run' });
 }
 
+export async function raceToDistance(course: Course, distM: number): Promise<TestApp> {
+  const app = await launchWithRace(course);
+  await startRace(app);
+  await app.simulator.advanceToDistance(distM);
+  return app;
+}
+
 export function finishRun({ getAccount }: TestApp): Promise<void> {
   return getAccount().runController.dispatchEvent({ type: 'finish' });
 }
 
 export function getProgress({ simulator }: TestApp): RunProgress {
   return simulator.getRun()!.progress;
+}
+
+/** The difference between the run's distance and the simulated runner's true position. */
+export function getDistanceErrorM(app: TestApp): number {
+  return Math.abs(getProgress(app).distanceM - app.simulator.store.getState().motion.runner.distM);
+}
+
+export function isTrackingLocation({ platform }: TestApp): boolean {
+  return platform.device.getState().isTrackingLocation;
 }
 
 export async function setOnline(

@@ -8,14 +8,14 @@ const PLAYBACK_CHECK_INTERVAL_MS = 250;
 const CLIP_DURATION_MS = 3000;
 
 interface SilentPlayer {
-  play(durationMs: number): Promise<void>;
-  stop(): void;
+  playSilence(durationMs: number): Promise<void>;
+  stopPlayback(): void;
 }
 
 function createSilentPlayer(clock: Clock): SilentPlayer {
   let stopPlayback: (() => void) | null = null;
   return {
-    play(durationMs) {
+    playSilence(durationMs) {
       stopPlayback?.();
       const endMs = clock.getTimeMs() + durationMs;
       return new Promise((resolve) => {
@@ -28,7 +28,7 @@ function createSilentPlayer(clock: Clock): SilentPlayer {
         };
       });
     },
-    stop: () => stopPlayback?.(),
+    stopPlayback: () => stopPlayback?.(),
   };
 }
 
@@ -43,9 +43,9 @@ export function createFakeSynthesizer(device: FakeDevice, clock: Clock): SpeechS
           { text, voice, isMusicDucked, timestampMs: clock.getTimeMs() },
         ],
       }));
-      return player.play((text.length * SPEECH_MS_PER_CHARACTER) / voice.rate);
+      return player.playSilence((text.length * SPEECH_MS_PER_CHARACTER) / voice.rate);
     },
-    stopSpeaking: async () => player.stop(),
+    stopSpeaking: async () => player.stopPlayback(),
   };
 }
 
@@ -62,20 +62,20 @@ export function createFakeAudioSession(device: FakeDevice, clock: Clock): AudioS
     async playClip() {
       playingClipCount += 1;
       device.setState({ isPlayingClip: true });
-      await player.play(CLIP_DURATION_MS);
+      await player.playSilence(CLIP_DURATION_MS);
       playingClipCount -= 1;
       device.setState({ isPlayingClip: playingClipCount > 0 });
     },
-    stopClip: player.stop,
+    stopClip: player.stopPlayback,
   };
 }
 
 export function createFakeRecognizer(device: FakeDevice): SpeechRecognizer {
   let resolveTranscript: ((transcript: string) => void) | null = null;
 
-  function endRecording(transcript: string): void {
+  function endRecording(): void {
     device.setState({ isRecording: false });
-    resolveTranscript?.(transcript);
+    resolveTranscript?.(device.getState().transcript);
   }
 
   return {
@@ -94,7 +94,7 @@ export function createFakeRecognizer(device: FakeDevice): SpeechRecognizer {
         resolveTranscript = resolve;
       });
     },
-    stopRecognition: () => endRecording(device.getState().transcript),
-    abortRecognition: () => endRecording(''),
+    stopRecognition: endRecording,
+    abortRecognition: endRecording,
   };
 }

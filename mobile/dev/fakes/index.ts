@@ -2,6 +2,7 @@ import type { Platform } from '../../platform';
 import type { SocketFactory } from '../../platform/socket';
 import { createSocketIoSocket } from '../../platform/socketIo';
 import type { KeyValueStorage } from '../../platform/storage';
+import { SIMULATION_START_MS } from '../simulation/simulateRun';
 import { createFakeAudioSession, createFakeRecognizer, createFakeSynthesizer } from './audio';
 import { createFakeClock, type FakeClock } from './clock';
 import { createFakeDevice, type DeviceConditions, type FakeDevice } from './device';
@@ -33,7 +34,7 @@ export interface FakePlatformOptions {
 }
 
 export function createFakePlatform({
-  startMs = Date.now(),
+  startMs = SIMULATION_START_MS,
   conditions = {},
   storage = createMemoryStorage(),
   sendRequest = fetch,

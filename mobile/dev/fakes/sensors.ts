@@ -20,7 +20,11 @@ export function createFakeLocationSource(device: FakeDevice): FakeLocationSource
       }
       return device.getState().locationPermission;
     },
-    startUpdates: async () => device.setState({ isTrackingLocation: true }),
+    // As on Android, a start while location is off ends the earlier request and reports no error.
+    startUpdates: async () =>
+      device.setState(({ locationPermission }) => ({
+        isTrackingLocation: locationPermission !== 'disabled',
+      })),
     stopUpdates: async () => device.setState({ isTrackingLocation: false }),
     setListener(newListener) {
       listener = newListener;

@@ -58,6 +58,7 @@ export function createFakeSystemServices(device: FakeDevice): SystemServices {
         device.setState(({ sharedTexts }) => ({ sharedTexts: [...sharedTexts, text] })),
       shareFile: async (file) =>
         device.setState(({ sharedFiles }) => ({ sharedFiles: [...sharedFiles, file] })),
+      deleteSharedFiles: async () => device.setState({ sharedFiles: [] }),
     },
     systemSettings: { openPage: async (page) => device.setState({ openedSettingsPage: page }) },
   };

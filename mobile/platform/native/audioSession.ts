@@ -20,8 +20,8 @@ export function createAudioSession(): AudioSession {
   let clipController: AbortController | null = null;
 
   async function activateSession(): Promise<void> {
-    // Once only: on Android this also resets the audio route of a phone call.
-    if (!isModeSet) await setAudioModeAsync(AUDIO_MODE);
+    // Recognition changes the iOS category. On Android, each call also resets the audio route.
+    if (Platform.OS === 'ios' || !isModeSet) await setAudioModeAsync(AUDIO_MODE);
     isModeSet = true;
     await setIsAudioActiveAsync(true);
   }

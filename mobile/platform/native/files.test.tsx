@@ -47,3 +47,13 @@ describe('shareFile', () => {
     expect(firstFile.exists).toBe(false);
   });
 });
+
+describe('deleteSharedFiles', () => {
+  it('deletes the last export', async () => {
+    const file = await shareGpx('run.gpx');
+
+    await sharing.deleteSharedFiles();
+
+    expect(file.exists).toBe(false);
+  });
+});

@@ -18,15 +18,26 @@ export const filePicker: FilePicker = {
   },
 };
 
+function getExportDirectory(): Directory {
+  return new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
+}
+
+async function deleteSharedFiles(): Promise<void> {
+  const directory = getExportDirectory();
+  if (directory.exists) directory.delete();
+}
+
 export const sharing: Sharing = {
+  deleteSharedFiles,
+
   async shareText(text) {
     await Share.share({ message: text });
   },
 
   async shareFile({ name, mimeType, content }) {
     // The receiving app may read a file after the sheet closes, so it stays until the next export.
-    const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
-    if (directory.exists) directory.delete();
+    await deleteSharedFiles();
+    const directory = getExportDirectory();
     directory.create();
 
     const file = new File(directory, name.replace(RESERVED_FILE_NAME_CHARACTERS, '-'));

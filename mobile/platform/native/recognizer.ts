@@ -12,6 +12,7 @@ import { toPermissionStatus } from './permissions';
 const ANDROID_LOCALE = 'en-US';
 /** Android 13. Earlier versions treat on-device recognition as a preference. */
 const MIN_ANDROID_API_LEVEL = 33;
+const EXPECTED_ERRORS = ['aborted', 'no-speech'];
 
 /** The library's default would stop the music and switch Bluetooth to call quality. */
 const RECORDING_CATEGORY: SetCategoryOptions = {
@@ -25,6 +26,9 @@ const PLAYBACK_CATEGORY: SetCategoryOptions = {
   categoryOptions: ['duckOthers'],
   mode: 'default',
 };
+
+/** A stop before the `start` event would be overtaken on iOS, and leave the microphone on. */
+let startState = { hasStarted: false, isStopRequested: false };
 
 /** The English locale for which the system enforces `requiresOnDeviceRecognition`, if any. */
 function getOnDeviceLocale(): string | null {
@@ -53,6 +57,10 @@ function collectTranscript(): Promise<string> {
 
   return new Promise((resolve, reject) => {
     const subscriptions = [
+      Recognition.addListener('start', () => {
+        startState.hasStarted = true;
+        if (startState.isStopRequested) Recognition.stop();
+      }),
       Recognition.addListener('result', ({ isFinal, results }) => {
         const text = results[0]?.transcript.trim();
         if (!text) return;
@@ -65,18 +73,26 @@ function collectTranscript(): Promise<string> {
       Recognition.addListener('end', () => {
         subscriptions.forEach((subscription) => subscription.remove());
         const transcript = [...finalTexts, interimText].join(' ').trim();
-        if (failure?.error === 'aborted') resolve('');
-        else if (transcript || !failure || failure.error === 'no-speech') resolve(transcript);
+        if (transcript || !failure || EXPECTED_ERRORS.includes(failure.error)) resolve(transcript);
         else reject(new Error(`Recognition error ${failure.error}: ${failure.message}`));
       }),
     ];
   });
 }
 
+function restorePlaybackCategory(): void {
+  try {
+    Recognition.setCategoryIOS(PLAYBACK_CATEGORY);
+  } catch {
+    // iOS can refuse this during a phone call. The next `duckMusic` sets the category again.
+  }
+}
+
 async function recognizeSpeech(contextualStrings: readonly string[]): Promise<string> {
   const locale = getOnDeviceLocale();
   if (locale === null) throw new Error('On-device speech recognition is unavailable');
 
+  startState = { hasStarted: false, isStopRequested: false };
   const transcript = collectTranscript();
   Recognition.start({
     lang: locale,
@@ -90,8 +106,13 @@ async function recognizeSpeech(contextualStrings: readonly string[]): Promise<st
   try {
     return await transcript;
   } finally {
-    if (Platform.OS === 'ios') Recognition.setCategoryIOS(PLAYBACK_CATEGORY);
+    if (Platform.OS === 'ios') restorePlaybackCategory();
   }
+}
+
+function stopRecognition(): void {
+  startState.isStopRequested = true;
+  if (startState.hasStarted) Recognition.stop();
 }
 
 export const speechRecognizer: SpeechRecognizer = {
@@ -104,6 +125,6 @@ export const speechRecognizer: SpeechRecognizer = {
     await Recognition.androidTriggerOfflineModelDownload({ locale: ANDROID_LOCALE });
   },
   recognizeSpeech,
-  stopRecognition: () => Recognition.stop(),
+  stopRecognition,
   abortRecognition: () => Recognition.abort(),
 };

@@ -207,6 +207,19 @@ describe('sign-out', () => {
     });
   });
 
+  it('deletes the last exported file', async () => {
+    const { platform, services } = await launchApp();
+    await platform.sharing.shareFile({
+      name: 'data.json',
+      mimeType: 'application/json',
+      content: '{}',
+    });
+
+    await services.auth.signOut();
+
+    expect(platform.device.getState().sharedFiles).toEqual([]);
+  });
+
   it('revokes the refresh token', async () => {
     const app = await launchApp();
 

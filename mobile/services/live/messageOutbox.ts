@@ -5,7 +5,7 @@ import type * as Api from '../../api/types.gen';
 import type { Unsubscribe } from '../../platform/common';
 import { toIsoString } from '../isoTime';
 import { createSerialExecutor } from '../serialExecutor';
-import { createBackoff } from '../sync/backoff';
+import { createBackoff } from '../backoff';
 import type { LiveDependencies } from './dependencies';
 import {
   applyServerStatus,

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../../platform/common';
 import type { Scheduler } from '../scheduler';
-import { createBackoff } from '../sync/backoff';
+import { createBackoff } from '../backoff';
 import type { LiveConnection } from './connection';
 import { isPermanentError } from './protocol';
 

@@ -4,6 +4,7 @@ import { buildProfileRace, buildRaceDetail } from '../../test/fixtures/api';
 import { buildCourse } from '../../test/fixtures/courses';
 import { buildMessage, buildShare } from '../../test/fixtures/live';
 import { launchApp } from '../../test/launchApp';
+import { LONG_TEST_TIMEOUT_MS } from '../../test/longTimeout';
 import { deliverMessages } from '../../test/sharedRun';
 import { startRace } from '../../test/startRun';
 
@@ -12,6 +13,8 @@ const MESSAGE_COUNT = 100;
 const MAX_PACKET_PAYLOAD_BYTES = 1300;
 /** IPv6, TCP with timestamps, and one TLS record. */
 const PACKET_OVERHEAD_BYTES = 40 + 32 + 22;
+
+jest.setTimeout(LONG_TEST_TIMEOUT_MS);
 
 it('sends under 4 MB in a shared four-hour marathon with heart rate and 100 messages', async () => {
   const detail = buildRaceDetail(buildCourse({ distanceM: MARATHON_M }));

@@ -1,4 +1,4 @@
-import { reduceRun, type Callout, type RunEvent } from '../../engine';
+import type { Callout, RunEvent } from '../../engine';
 import { getRunProgress } from '../../engine/tracking';
 import type { Platform } from '../../platform';
 import { logFailure } from '../logFailure';
@@ -6,6 +6,7 @@ import type { Scheduler } from '../scheduler';
 import type { SpeechQueue } from '../speech/speechQueue';
 import { finalizeRun, type FinalizeDependencies } from './finalizeRun';
 import type { LoadedRun } from './loadRun';
+import { reduceEvents } from './reduceEvents';
 import { createRunRecorder } from './runRecorder';
 import { hasEnded } from './runState';
 import { toApiCallout } from './runUpload';
@@ -38,25 +39,6 @@ export interface ActiveRunDependencies extends FinalizeDependencies {
   speechQueue: SpeechQueue;
 }
 
-function reduceEvents(run: LoadedRun, events: RunEvent[]): RunOutput {
-  const output: RunOutput = { callouts: [], samples: [], transitions: [] };
-  const { offsetMs } = run.clock.getState();
-  for (const systemEvent of events) {
-    const event = { ...systemEvent, timestampMs: systemEvent.timestampMs + offsetMs };
-    try {
-      const { state, callouts, sample, transitions } = reduceRun(run.state, event, run.context);
-      run.state = state;
-      output.callouts.push(...callouts);
-      output.transitions.push(...transitions);
-      if (sample) output.samples.push(sample);
-    } catch (error) {
-      // One failing event must not discard the rest of its batch.
-      logFailure(`Applying the ${event.type} event`)(error);
-    }
-  }
-  return output;
-}
-
 export function createActiveRun(
   run: LoadedRun,
   listener: Required<RunListener>,
@@ -71,6 +53,11 @@ export function createActiveRun(
   let isStopped = false;
 
   const hasRunEnded = (): boolean => hasEnded(run.state.tracking.status);
+
+  function toRunTime(events: RunEvent[]): RunEvent[] {
+    const { offsetMs } = clock.getState();
+    return events.map((event) => ({ ...event, timestampMs: event.timestampMs + offsetMs }));
+  }
 
   function publishUpdate(output: RunOutput): void {
     if (isStopped) return;
@@ -108,7 +95,8 @@ export function createActiveRun(
 
   async function applyEvents(events: RunEvent[]): Promise<void> {
     if (isStopped || hasRunEnded()) return;
-    const output = reduceEvents(run, events);
+    const { state, output } = reduceEvents(run.state, toRunTime(events), context);
+    run.state = state;
     output.samples.forEach(record.samples.appendItem);
     output.callouts.map(toApiCallout).forEach(record.callouts.appendItem);
     const isLastUpdate = hasRunEnded();

@@ -12,6 +12,8 @@ import type { SyncQueue } from '../sync/syncQueue';
 
 const BACKFILLS_KEY = 'heartRateBackfills';
 const READ_TIMEOUT_MS = 3000;
+/** No screen waits for a backfill, and a marathon can have 18,000 readings. */
+const BACKFILL_READ_TIMEOUT_MS = 60_000;
 const BACKFILL_WINDOW_MS = 24 * MS_PER_HOUR;
 const BACKFILL_DELAYS_MS = [30_000, 120_000, 600_000];
 const BACKFILL_RESOLUTION_MS = 5000;
@@ -56,33 +58,59 @@ export function createHeartRateService(dependencies: Dependencies): HeartRateSer
     return (await platform.heartRate.getReadings(fromMs, toMs)).filter(isValidHeartRate);
   }
 
-  function getReadings(fromMs: number, toMs: number): Promise<HeartRateReading[]> {
-    return scheduler.applyTimeout(queryHealthStore(fromMs, toMs), READ_TIMEOUT_MS).catch(() => []);
+  function getReadings(
+    fromMs: number,
+    toMs: number,
+    timeoutMs = READ_TIMEOUT_MS,
+  ): Promise<HeartRateReading[]> {
+    return scheduler.applyTimeout(queryHealthStore(fromMs, toMs), timeoutMs).catch(() => []);
+  }
+
+  async function readBackfills(): Promise<Backfill[]> {
+    return (await documents.readDocument(BACKFILLS_KEY, z.array(backfillSchema))) ?? [];
   }
 
   function updateBackfills(
     update: (backfills: Backfill[]) => Backfill[] | Promise<Backfill[]>,
   ): Promise<void> {
     return runSerially(async () => {
-      const backfills = await documents.readDocument(BACKFILLS_KEY, z.array(backfillSchema));
-      await documents.writeDocument(BACKFILLS_KEY, await update(backfills ?? []));
+      await documents.writeDocument(BACKFILLS_KEY, await update(await readBackfills()));
     });
   }
 
-  async function uploadNewReadings(backfill: Backfill): Promise<Backfill> {
-    const { runId, fromMs, toMs, uploadedReadingCount } = backfill;
-    const readings = downsampleReadings(await getReadings(fromMs, toMs)).map(
-      ({ timestampMs, heartRateBpm }) => ({ t: toIsoString(timestampMs), hr: heartRateBpm }),
-    );
-    if (readings.length <= uploadedReadingCount) return backfill;
+  async function queryRunReadings({
+    runId,
+    fromMs,
+    toMs,
+  }: Backfill): Promise<[string, HeartRateReading[]]> {
+    return [runId, downsampleReadings(await getReadings(fromMs, toMs, BACKFILL_READ_TIMEOUT_MS))];
+  }
+
+  async function uploadNewReadings(
+    backfill: Backfill,
+    runReadings: HeartRateReading[] = [],
+  ): Promise<Backfill> {
+    const { runId, uploadedReadingCount } = backfill;
+    if (runReadings.length <= uploadedReadingCount) return backfill;
+    const readings = runReadings.map(({ timestampMs, heartRateBpm }) => ({
+      t: toIsoString(timestampMs),
+      hr: heartRateBpm,
+    }));
     await syncQueue.enqueueWrite({ kind: 'backfillHeartRate', runId, backfill: { readings } });
     return { ...backfill, uploadedReadingCount: readings.length };
   }
 
-  function uploadLateReadings(): Promise<void> {
-    return updateBackfills(async (backfills) => {
+  async function uploadLateReadings(): Promise<void> {
+    // The queries precede `updateBackfills`, because the finish of a run waits for its executor.
+    const queries = (await readBackfills()).map(queryRunReadings);
+    const readingsByRunId = new Map(await Promise.all(queries));
+    await updateBackfills(async (backfills) => {
       const minEndMs = platform.clock.getTimeMs() - BACKFILL_WINDOW_MS;
-      const updatedBackfills = await Promise.all(backfills.map(uploadNewReadings));
+      const updatedBackfills = await Promise.all(
+        backfills.map((backfill) =>
+          uploadNewReadings(backfill, readingsByRunId.get(backfill.runId)),
+        ),
+      );
       return updatedBackfills.filter(({ toMs }) => toMs > minEndMs);
     });
   }

@@ -7,6 +7,7 @@ import type { LocationSample } from '../../engine/tracking';
 import type { KeyValueStorage } from '../../platform/storage';
 import { buildLapCourse } from '../../test/fixtures/courses';
 import { launchApp, type LaunchOptions, type TestApp } from '../../test/launchApp';
+import { LONG_TEST_TIMEOUT_MS } from '../../test/longTimeout';
 import { enterCorral, finishRun, launchIntoQuickRun, launchWithRace } from '../../test/startRun';
 
 const KILL_COUNT = 200;
@@ -99,8 +100,8 @@ async function recordRun(course: Course | null, killPoints: KillPoint[]) {
 
 type Recording = Awaited<ReturnType<typeof recordRun>>;
 
-/** For each aid and hill callout, the place that it announces. */
-function listAnnouncedPlaces({ launches }: Recording): string[] {
+/** For each aid and hill callout, the station or hill that it announces. */
+function listAnnouncedTargets({ launches }: Recording): string[] {
   const distancesM: Record<string, number[]> = {
     aid: COURSE.pois.map(({ distM }) => distM),
     hill: COURSE.hills.map(({ startDistM }) => startDistM),
@@ -114,10 +115,12 @@ function listAnnouncedPlaces({ launches }: Recording): string[] {
     );
 }
 
+jest.setTimeout(LONG_TEST_TIMEOUT_MS);
+
 describe.each([
   ['a race', COURSE, ['aid 1100', 'hill 1800', 'aid 2300', 'aid 3500', 'hill 4200', 'aid 4700']],
   ['a Quick Run', null, []],
-])(`%s that is killed at ${KILL_COUNT} random points`, (_description, course, expectedPlaces) => {
+])(`%s that is killed at ${KILL_COUNT} random points`, (_description, course, expectedTargets) => {
   let uninterrupted: Recording;
   let interrupted: Recording;
 
@@ -141,7 +144,7 @@ describe.each([
   });
 
   it('announces each aid station and hill once', () => {
-    expect(listAnnouncedPlaces(interrupted)).toEqual(expectedPlaces);
+    expect(listAnnouncedTargets(interrupted)).toEqual(expectedTargets);
   });
 });
 

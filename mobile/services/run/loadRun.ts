@@ -2,14 +2,15 @@ import type { CoachMemory, Course } from '../../api/types.gen';
 import {
   createEngineContext,
   createRun,
-  reduceRun,
   type EngineContext,
+  type RunEvent,
   type RunState,
 } from '../../engine';
 import type { RunSample } from '../../engine/tracking';
 import { MS_PER_SEC } from '../../lib/units';
 import type { Clock } from '../../platform/clock';
 import { createMonotonicClock, type MonotonicClock } from '../monotonicClock';
+import { reduceEvents } from './reduceEvents';
 import type { RunHeader, RunRecord } from './runStorage';
 
 /** A run in memory, with its storage. */
@@ -29,18 +30,21 @@ export function createInitialState(header: RunHeader, memory: CoachMemory[]): Ru
   return createRun({ ...setup, settings, race, memory, seed: createdAtMs });
 }
 
+function toLocationEvent(sample: RunSample): RunEvent {
+  const { timestampMs, lat, lon, accuracyM, altitudeM, speedMps } = sample;
+  return { type: 'location', timestampMs, lat, lon, accuracyM, altitudeM, speedMps };
+}
+
 /** The callouts of a replay are stale, so they are discarded. */
 function replaySamples(state: RunState, samples: RunSample[], context: EngineContext): RunState {
-  let replayedState = state;
-  for (const { timestampMs, lat, lon, accuracyM, altitudeM, speedMps, timerSec } of samples) {
-    if (replayedState.tracking.status === 'corral') {
-      const start = { type: 'start', timestampMs: timestampMs - timerSec * MS_PER_SEC } as const;
-      replayedState = reduceRun(replayedState, start, context).state;
-    }
-    const location = { timestampMs, lat, lon, accuracyM, altitudeM, speedMps };
-    replayedState = reduceRun(replayedState, { type: 'location', ...location }, context).state;
+  const events = samples.map(toLocationEvent);
+  const [firstSample] = samples;
+  // Samples are stored only after the start, which is therefore newer than this checkpoint.
+  if (firstSample && state.tracking.status === 'corral') {
+    const timestampMs = firstSample.timestampMs - firstSample.timerSec * MS_PER_SEC;
+    events.unshift({ type: 'start', timestampMs });
   }
-  return replayedState;
+  return reduceEvents(state, events, context).state;
 }
 
 /**

@@ -1,3 +1,4 @@
+import { MS_PER_HOUR } from '../../lib/units';
 import { buildUser } from '../../test/fixtures/api';
 import { buildCourse } from '../../test/fixtures/courses';
 import { launchApp, type TestApp } from '../../test/launchApp';
@@ -5,6 +6,7 @@ import {
   enterCorral,
   finishRun,
   getProgress,
+  isTrackingLocation,
   launchIntoQuickRun,
   launchWithRace,
   setOnline,
@@ -12,11 +14,9 @@ import {
 } from '../../test/startRun';
 
 const COURSE = buildCourse({ distanceM: 1000, pois: [{ kind: 'water', distM: 600 }] });
-const HOUR_MS = 3_600_000;
 
 const listRunKeys = (app: TestApp) =>
   [...app.storedItems.keys()].filter((key) => /runs\//i.test(key));
-const isTrackingLocation = (app: TestApp) => app.platform.device.getState().isTrackingLocation;
 
 describe('starting', () => {
   it('waits in the corral until the runner crosses the start line', async () => {
@@ -80,7 +80,7 @@ describe('starting', () => {
     const app = await launchWithRace(COURSE);
     await enterCorral(app);
 
-    app.platform.clock.advanceTime(8 * HOUR_MS);
+    app.platform.clock.advanceTime(8 * MS_PER_HOUR);
     await app.platform.waitUntilIdle();
 
     expect(isTrackingLocation(app)).toBe(false);

@@ -2,7 +2,6 @@ import type { RunEvent } from '../../engine';
 import type { LocationSample } from '../../engine/tracking';
 import { MS_PER_HOUR } from '../../lib/units';
 import type { Unsubscribe } from '../../platform/common';
-import { logFailure } from '../logFailure';
 import { createSerialExecutor } from '../serialExecutor';
 import { createActiveRun, type ActiveRun, type ActiveRunDependencies } from './activeRun';
 import type { LoadedRun } from './loadRun';
@@ -37,7 +36,7 @@ type Dependencies = ActiveRunDependencies & MonitorDependencies & RepositoryDepe
 export function createRunController(dependencies: Dependencies): RunController {
   const { platform, runStorage, runStore, scheduler, speechQueue } = dependencies;
   const repository = createRunRepository(dependencies);
-  const locationUpdates = createLocationUpdates(platform.location, scheduler);
+  const locationUpdates = createLocationUpdates(platform, scheduler);
   const toLocationEvents = createLocationEventMapper();
   const runSerially = createSerialExecutor();
   const listeners = new Set<RunListener>();
@@ -58,12 +57,6 @@ export function createRunController(dependencies: Dependencies): RunController {
     listeners.forEach((listener) => listener.onUpdate?.(update));
   }
 
-  /** Android refuses this in the background, where the service is normally still running. */
-  function resumeLocationUpdates(): void {
-    if (!platform.appState.isForeground()) return;
-    locationUpdates.startUpdates().catch(logFailure('Resuming location updates'));
-  }
-
   function attachRun(run: LoadedRun): void {
     const listener: Required<RunListener> = {
       onUpdate: handleUpdate,
@@ -73,7 +66,7 @@ export function createRunController(dependencies: Dependencies): RunController {
     activeRun = createActiveRun(run, listener, dependencies);
     cleanups = [
       startMonitors(dispatchEvent, dependencies),
-      platform.appState.subscribe(resumeLocationUpdates),
+      locationUpdates.resumeInForeground(),
       scheduler.setDeadline(corralEndMs - platform.clock.getTimeMs(), () => void leaveCorral()),
     ];
   }
@@ -96,13 +89,13 @@ export function createRunController(dependencies: Dependencies): RunController {
     if (!run) return;
     attachRun(run);
     await dispatchEvent({ type: 'tick' });
-    if (activeRun) resumeLocationUpdates();
+    if (activeRun) locationUpdates.resumeUpdates();
   }
 
   /** Locations without a run mean that storage was unreadable, or that updates were never stopped. */
   async function restoreRunOrStopUpdates(): Promise<void> {
     await restoreRun();
-    if (!activeRun) await locationUpdates.stopUpdates();
+    if (!activeRun && (await runStorage.isReadable())) await locationUpdates.stopUpdates();
   }
 
   async function handleSamples(samples: LocationSample[]): Promise<void> {

@@ -1,9 +1,12 @@
 import { recordOfflineRace, type StorageSnapshot } from '../../dev/bench/recordOfflineRace';
+import { SEC_PER_HOUR } from '../../lib/units';
 import { buildTenMarathons } from '../../test/fixtures/marathon';
+import { LONG_TEST_TIMEOUT_MS } from '../../test/longTimeout';
 
 const ANDROID_MAX_TOTAL_BYTES = 6_000_000;
 const ANDROID_MAX_VALUE_BYTES = 2_000_000;
-const HOUR_SEC = 3600;
+
+jest.setTimeout(LONG_TEST_TIMEOUT_MS);
 
 describe('the storage of a six-hour offline run beside 10 cached marathons', () => {
   let hourOne: StorageSnapshot;
@@ -11,7 +14,7 @@ describe('the storage of a six-hour offline run beside 10 cached marathons', () 
   let hourSix: StorageSnapshot;
 
   beforeAll(async () => {
-    const elapsedTimesSec = [HOUR_SEC, 5 * HOUR_SEC, 6 * HOUR_SEC];
+    const elapsedTimesSec = [SEC_PER_HOUR, 5 * SEC_PER_HOUR, 6 * SEC_PER_HOUR];
     const snapshots = await recordOfflineRace(buildTenMarathons(), elapsedTimesSec);
     [hourOne, hourFive, hourSix] = [snapshots[0]!, snapshots[1]!, snapshots[2]!];
   });

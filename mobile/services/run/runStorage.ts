@@ -58,7 +58,7 @@ export interface RunRecord {
   closeRecord(): Promise<void>;
 }
 
-export interface RunStorage {
+export interface RunStorage extends Pick<DocumentStore, 'isReadable'> {
   listOpenRunIds(): Promise<string[]>;
   getRecord(runId: string): RunRecord;
   deleteRecord(runId: string): Promise<void>;
@@ -139,6 +139,8 @@ export function createRunStorage(documents: DocumentStore): RunStorage {
   const records = new Map<string, RunRecord>();
 
   return {
+    isReadable: documents.isReadable,
+
     async listOpenRunIds() {
       const keys = await documents.listKeys(HEADER_KEY_PREFIX);
       return keys.map((key) => key.slice(HEADER_KEY_PREFIX.length));

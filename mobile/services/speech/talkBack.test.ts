@@ -54,6 +54,19 @@ describe('talk-back', () => {
     expect(recognizeSpeech).not.toHaveBeenCalled();
   });
 
+  it('answers the words heard so far when no final transcript follows the release', async () => {
+    const app = await launchIntoQuickRun({ conditions: { transcript: 'My chest hurts' } });
+    jest.spyOn(app.platform.recognizer, 'stopRecognition').mockImplementation(() => undefined);
+    const { talkBack } = app.getAccount();
+    void talkBack.startListening();
+    await app.simulator.advanceSeconds(2);
+
+    talkBack.stopListening();
+    await app.simulator.advanceSeconds(3);
+
+    expect(app.getSpokenTexts().at(-1)).toMatch(/medical/i);
+  });
+
   it('recovers and restores the music when the recognizer never responds', async () => {
     muteWarnings();
     const { getAccount, platform, services, simulator } = await launchIntoQuickRun();

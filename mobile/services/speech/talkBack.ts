@@ -1,5 +1,6 @@
 import { RECOGNITION_HINTS } from '../../engine';
 import type { Platform } from '../../platform';
+import type { Unsubscribe } from '../../platform/common';
 import type { SpeechStore } from '../../stores/speechStore';
 import { logFailure } from '../logFailure';
 import type { RunController } from '../run/runController';
@@ -7,7 +8,9 @@ import type { Scheduler } from '../scheduler';
 import type { SpeechQueue } from './speechQueue';
 
 const MAX_RECORDING_DURATION_MS = 8000;
+/** From the end of the recording. The words heard until then are the question. */
 const TRANSCRIPT_TIMEOUT_MS = 3000;
+const ABORT_TIMEOUT_MS = 1000;
 
 export interface TalkBack {
   /** Silences the coach and records. Resolves once the question has reached the engine. */
@@ -26,6 +29,7 @@ interface Dependencies {
 export function createTalkBack(dependencies: Dependencies): TalkBack {
   const { platform, runController, scheduler, speechQueue, speechStore } = dependencies;
   const { haptics, recognizer } = platform;
+  const recordingDeadlines: Unsubscribe[] = [];
   let isRecording = false;
 
   const isListening = (): boolean => speechStore.getState().talkBackStatus === 'listening';
@@ -33,18 +37,22 @@ export function createTalkBack(dependencies: Dependencies): TalkBack {
   function stopListening(): void {
     if (!isListening()) return;
     speechStore.setState({ talkBackStatus: 'transcribing' });
-    if (isRecording) recognizer.stopRecognition();
+    if (!isRecording) return;
+    recordingDeadlines.push(
+      scheduler.setDeadline(TRANSCRIPT_TIMEOUT_MS, recognizer.abortRecognition),
+    );
+    recognizer.stopRecognition();
   }
 
   /** Resolves with an empty transcript on failure, which the coach answers by asking again. */
   async function recordTranscript(): Promise<string> {
-    const cancelDeadline = scheduler.setDeadline(MAX_RECORDING_DURATION_MS, stopListening);
+    recordingDeadlines.push(scheduler.setDeadline(MAX_RECORDING_DURATION_MS, stopListening));
     isRecording = true;
     haptics.playPattern('medium');
     try {
       return await scheduler.applyTimeout(
         recognizer.recognizeSpeech(RECOGNITION_HINTS),
-        MAX_RECORDING_DURATION_MS + TRANSCRIPT_TIMEOUT_MS,
+        MAX_RECORDING_DURATION_MS + TRANSCRIPT_TIMEOUT_MS + ABORT_TIMEOUT_MS,
       );
     } catch (error) {
       logFailure('Speech recognition')(error);
@@ -53,7 +61,7 @@ export function createTalkBack(dependencies: Dependencies): TalkBack {
     } finally {
       isRecording = false;
       haptics.playPattern('light');
-      cancelDeadline();
+      recordingDeadlines.splice(0).forEach((cancelDeadline) => cancelDeadline());
     }
   }
 

@@ -11,6 +11,8 @@ const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), data: z.un
 export interface DocumentStore {
   /** Null for a document that is absent, unreadable or invalid. It is left in storage. */
   readDocument<T>(key: string, schema: z.ZodType<T>): Promise<T | null>;
+  /** False while storage fails every read, as on an iPhone before its first unlock. */
+  isReadable(): Promise<boolean>;
   /** Resolves with whether the write succeeded. */
   writeDocument(key: string, data: unknown): Promise<boolean>;
   listKeys(keyPrefix: string): Promise<string[]>;
@@ -37,6 +39,11 @@ export function createDocumentStore(
         logFailure(`Reading ${key}`)(error);
         return null;
       }
+    },
+
+    async isReadable() {
+      const [result] = await Promise.allSettled([storage.getItem(namespace)]);
+      return result.status === 'fulfilled';
     },
 
     async writeDocument(key, data) {

@@ -98,15 +98,18 @@ export function createAccountData(
     }
   }
 
-  async function syncAccount(): Promise<void> {
-    await syncQueue.flushQueue();
-    if (isRunActive()) return;
-    await heartRateService.uploadLateReadings();
+  async function refreshOfflineData(): Promise<void> {
     await Promise.allSettled([
       ...PREFETCHED_RESOURCES.map((each) => resourceCache.fetchData(each)),
       fetchRaceInboxes(),
     ]);
     await courseCache.syncCourses();
+  }
+
+  async function syncAccount(): Promise<void> {
+    await syncQueue.flushQueue();
+    if (isRunActive()) return;
+    await Promise.all([heartRateService.uploadLateReadings(), refreshOfflineData()]);
   }
 
   resourceCache.subscribeToData(runListQuery, () => void evictOldRunDetails());

@@ -68,6 +68,10 @@ async function uploadSamples(
   { runId, fromIndex, toIndex }: SampleUpload,
 ): Promise<void> {
   const samples = await runStorage.getRecord(runId).samples.readRange(fromIndex, toIndex);
+  // A corrupt chunk is skipped, but unreadable storage may recover.
+  if (samples.length < toIndex - fromIndex && !(await runStorage.isReadable())) {
+    throw new Error(`Samples ${fromIndex} to ${toIndex} of run ${runId} are unreadable`);
+  }
   if (samples.length === 0) return;
   const body = { samples: samples.map(toTrackSample) };
   await api.sendRequest((options) =>

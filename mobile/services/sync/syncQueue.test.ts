@@ -1,8 +1,8 @@
-import { yieldToEventLoop } from '../../dev/fakes/network';
 import { buildRunDetail } from '../../test/fixtures/api';
 import { launchApp, type TestApp } from '../../test/launchApp';
 import { muteWarnings } from '../../test/muteWarnings';
 import { finishRun, launchIntoQuickRun, setOnline } from '../../test/startRun';
+import { waitUntil } from '../../test/waitUntil';
 import type { CachedQuery } from '../resources/resourceCache';
 import { flattenRunPages, runListQuery } from '../resources/runs';
 import { userResource } from '../resources/user';
@@ -93,7 +93,7 @@ describe('delivery', () => {
     const app = await launchApp();
     app.server.injectFault('PATCH /account', 'slow', 1);
     await app.getAccount().syncQueue.enqueueWrite(UNITS_WRITE);
-    while (app.server.getRequests('PATCH /account').length === 0) await yieldToEventLoop();
+    await waitUntil(() => app.server.getRequests('PATCH /account').length > 0);
 
     app.platform.clock.advanceTime(20_000);
     await app.simulator.advanceSeconds(3);
@@ -165,20 +165,32 @@ describe('optimistic data', () => {
 });
 
 describe('rejection', () => {
-  it('rolls the write back, tells the runner and sends the next write', async () => {
+  async function sendRefusedWriteBefore(nextWrite: Write) {
     const app = await launchApp();
     await setOnline(app, false);
     await enqueueWrite(app, { kind: 'updateAccount', update: { displayName: 'Refused' } });
-    await enqueueWrite(app, UNITS_WRITE);
+    await enqueueWrite(app, nextWrite);
     app.server.injectFault('PATCH /account', { status: 400, code: 'display_name_rejected' }, 1);
-
     await setOnline(app, true);
+    return app;
+  }
 
-    expect(await readData(app, userResource)).toMatchObject({
-      displayName: 'Test Runner',
-      units: 'mi',
-    });
+  it('rolls the write back', async () => {
+    const app = await sendRefusedWriteBefore(UNITS_WRITE);
+
+    expect(await readData(app, userResource)).toMatchObject({ displayName: 'Test Runner' });
+  });
+
+  it('tells the runner', async () => {
+    const app = await sendRefusedWriteBefore(UNITS_WRITE);
+
     expect(getSyncState(app).notices).toEqual([expect.stringContaining('display name')]);
+  });
+
+  it('sends the next write', async () => {
+    const app = await sendRefusedWriteBefore(UNITS_WRITE);
+
+    expect(app.server.data.user.units).toBe('mi');
   });
 
   it('keeps a notice across a relaunch', async () => {

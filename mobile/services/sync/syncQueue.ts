@@ -1,13 +1,13 @@
-import type { Clock } from '../../platform/clock';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { MS_PER_HOUR } from '../../lib/units';
+import type { Clock } from '../../platform/clock';
 import { createSyncStore, type SyncState } from '../../stores/syncStore';
 import { hasStatus, isRejection } from '../api/errors';
+import { createBackoff } from '../backoff';
 import type { Scheduler } from '../scheduler';
 import type { DocumentStore } from '../storage/documentStore';
-import { createBackoff } from './backoff';
 import { describeRejection, STORAGE_FULL_NOTICE } from './notices';
 import { createOutbox, type OutboxEntry } from './outbox';
 import { endsViewerAccess, getOrderingKey, type Write } from './writes';

@@ -56,6 +56,8 @@ export async function startApiStandIn(initialData: Partial<StandInData> = {}): P
     .use(requireAccessToken(data), testRouter, apiRouter)
     .use((_request, response) => sendError(response, 404, 'not_found'))
     .listen(0, '127.0.0.1');
+  // Closing an idle connection would race with the next request on a slow machine.
+  httpServer.keepAliveTimeout = 0;
   await once(httpServer, 'listening');
   registerCleanup(() => {
     httpServer.close();

@@ -1,5 +1,5 @@
-import type { Unsubscribe } from '../../platform/common';
-import type { Scheduler } from '../scheduler';
+import type { Unsubscribe } from '../platform/common';
+import type { Scheduler } from './scheduler';
 
 const INITIAL_DELAY_MS = 2000;
 const MAX_DELAY_MS = 120_000;
