@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -22,9 +22,13 @@ export function useIsDisconnected(): boolean {
 
 /** Watches `id` only while the screen can be seen, which saves data and keeps counts true. */
 export function useVisibleWatch(startWatching: (id: string) => Unsubscribe, id: string): void {
-  const isFocused = useIsFocused();
-  const isVisible = useIsForeground() && isFocused;
-  useEffect(() => (isVisible ? startWatching(id) : undefined), [id, isVisible, startWatching]);
+  const isForeground = useIsForeground();
+  useFocusEffect(
+    useCallback(
+      () => (isForeground ? startWatching(id) : undefined),
+      [id, isForeground, startWatching],
+    ),
+  );
 }
 
 /** What was sent to a share code or a squad member, oldest first. */

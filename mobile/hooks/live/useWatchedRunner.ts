@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import type { LatLon, LiveSnapshot } from '../../api/types.gen';
 import { advanceSnapshot } from '../../services/live/watchedRunner';
-import { useFollows } from '../data/useFollows';
+import { useFollow } from '../data/useFollows';
 import { useNow } from '../useNow';
 import { useLiveClient, useVisibleWatch } from './useLiveClient';
 
@@ -20,7 +20,7 @@ export function useWatchedRunner(code: string): WatchResult {
   useVisibleWatch(watchRunner, code);
   const runner = useStore(store, ({ runners }) => runners[code]);
   const error = useStore(store, ({ errors }) => errors[code]);
-  const listedSnapshot = useFollows().data?.find((follow) => follow.code === code);
+  const listedSnapshot = useFollow(code);
   const serverTimeMs = useNow(CLOCK_INTERVAL_MS) + (runner?.clockOffsetMs ?? 0);
 
   const isListNewer = (listedSnapshot?.serverTimeMs ?? 0) > (runner?.snapshot.serverTimeMs ?? 0);
