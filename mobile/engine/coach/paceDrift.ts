@@ -1,114 +1,135 @@
-import { getDurationSec, METERS_PER_KM, MS_PER_SEC } from '../../lib/units';
+import { getDurationSec, METERS_PER_KM } from '../../lib/units';
 import { classifyPace, DRIFT_TOLERANCE_RATIO, READING_INTERVAL_MS } from './paceTrend';
 import type { Situation } from './situation';
 import type { MarginReading, PaceTrend } from './state';
 
-/** The intervals of 60 s, and one more because a drift begins within an interval. */
-const DRIFT_INTERVAL_COUNT = 7;
-/** The first and the last intervals must have this share of the mean drift, or it was a brief one. */
-const EDGE_INTERVAL_COUNT = 2;
-const MIN_EDGE_DRIFT_FRACTION = 0.6;
+const MIN_DRIFT_DURATION_MS = 60_000;
+const DRIFT_INTERVAL_COUNT = MIN_DRIFT_DURATION_MS / READING_INTERVAL_MS;
 
 const MAX_CLEAN_SIGNAL_NOISE_M = 0.05;
 /** With a clean signal the shown pace, which lags, need only have begun to follow. */
 const MIN_SHOWN_DRIFT_RATIO = 0.01;
-const MIN_DRIFT_DURATION_MS = 60_000;
-/** Without a reported speed, the shown pace follows a change this much later. */
-const SHOWN_PACE_LAG_MS = 20_000;
-/** With 3 m of GPS noise: the worst error of any period in a race, and of a minute's intervals. */
-const MAX_PERIOD_ERROR_M = 18;
-const MAX_INTERVAL_ERROR_M = 4;
+
+/** With noise, one interval says little, so each end of a period is judged over several. */
+const EDGE_INTERVAL_COUNTS = [3, 5];
+/** Both ends of a period must have this share of its mean drift, or the drift was a brief one. */
+const MIN_EDGE_DRIFT_FRACTION = 0.7;
+/** Noise makes a drift seem to begin up to this many intervals early. */
+const ONSET_ERROR_INTERVAL_COUNT = 2;
+/** A period's measured distance can be wrong by this length plus this share, at 3 m of noise. */
+const MAX_DISTANCE_ERROR_M = 16;
+const MAX_DISTANCE_ERROR_RATIO = 0.01;
 
 interface PaceDrift {
   kind: 'pace_slow' | 'pace_fast';
   paceSecPerKm: number;
 }
 
-function getRecentReadings({ readings }: PaceTrend): MarginReading[] {
-  return readings.slice(-DRIFT_INTERVAL_COUNT - 1);
+/** The drift from `fromAge` to `toAge` intervals ago, positive in the suspected direction. */
+type DriftMeter = (fromAge: number, toAge?: number) => { lostSec: number; ratio: number };
+
+/** `ratio` is the lost time as a share of the planned time: 0.1 is 10% slower than planned. */
+function measureDrift(
+  readings: readonly MarginReading[],
+  fromAge: number,
+  toAge: number,
+): ReturnType<DriftMeter> {
+  const from = readings[readings.length - 1 - fromAge];
+  const to = readings[readings.length - 1 - toAge];
+  if (!from || !to) return { lostSec: 0, ratio: 0 };
+  const lostSec = from.secondsAhead - to.secondsAhead;
+  const plannedSec = getDurationSec(from.timestampMs, to.timestampMs) - lostSec;
+  return { lostSec, ratio: plannedSec > 0 ? lostSec / plannedSec : 0 };
 }
 
-/** The time lost against the plan from the first reading to the last. Negative if it was gained. */
-function getLostSec(readings: readonly MarginReading[]): number {
-  return (readings[0]?.secondsAhead ?? 0) - (readings.at(-1)?.secondsAhead ?? 0);
+function createDriftMeter({ readings }: PaceTrend, kind: PaceDrift['kind']): DriftMeter {
+  const sign = kind === 'pace_slow' ? 1 : -1;
+  return (fromAge, toAge = 0) => {
+    const { lostSec, ratio } = measureDrift(readings, fromAge, toAge);
+    return { lostSec: lostSec * sign, ratio: ratio * sign };
+  };
 }
 
-/** The lost time as a share of the planned time: 0.1 is 10% slower than planned. */
-function getDriftRatio(readings: readonly MarginReading[]): number {
-  const lostSec = getLostSec(readings);
-  const spanSec = getDurationSec(readings[0]?.timestampMs ?? 0, readings.at(-1)?.timestampMs ?? 0);
-  return spanSec > lostSec ? lostSec / (spanSec - lostSec) : 0;
+/** Every interval of the last 60 s was off plan, and the lost time is that of a full 60 s. */
+function isConfirmedByIntervals(measure: DriftMeter): boolean {
+  for (let age = 1; age <= DRIFT_INTERVAL_COUNT; age++) {
+    if (measure(age, age - 1).ratio <= DRIFT_TOLERANCE_RATIO) return false;
+  }
+  // The drift may cover only part of the first and the last interval.
+  const lostSecPerInterval =
+    measure(DRIFT_INTERVAL_COUNT - 1, 1).lostSec / (DRIFT_INTERVAL_COUNT - 2);
+  return measure(DRIFT_INTERVAL_COUNT + 1).lostSec >= lostSecPerInterval * DRIFT_INTERVAL_COUNT;
 }
 
-/** Whether the drift is beyond the tolerance from the first reading to the last. */
-function isDriftContinuous(readings: readonly MarginReading[], intervalErrorSec: number): boolean {
-  const meanRatio = getDriftRatio(readings);
-  const exceedsRatio = (part: readonly MarginReading[], minRatio: number): boolean =>
-    getDriftRatio(part) * Math.sign(meanRatio) > minRatio;
+/** The smallest of the drift ratios at the two ends of the last `intervalCount` intervals. */
+function getEdgeRatio(measure: DriftMeter, intervalCount: number): number {
+  const ratios = EDGE_INTERVAL_COUNTS.flatMap((edgeCount) => [
+    measure(intervalCount, intervalCount - edgeCount).ratio,
+    measure(edgeCount).ratio,
+  ]);
+  return Math.min(...ratios);
+}
+
+/** The reported speed does not share the errors of the positions, which need only agree with it. */
+function isConfirmedBySpeed(measure: DriftMeter, shownDurationMs: number): boolean {
+  return (
+    shownDurationMs >= MIN_DRIFT_DURATION_MS &&
+    getEdgeRatio(measure, DRIFT_INTERVAL_COUNT + 1) > DRIFT_TOLERANCE_RATIO
+  );
+}
+
+/** The drift is not a brief one, and has by now added up to more than GPS error explains. */
+function isConfirmedByDistance(
+  measure: DriftMeter,
+  readingCount: number,
+  plannedPaceSecPerKm: number,
+): boolean {
+  const minAge = DRIFT_INTERVAL_COUNT + ONSET_ERROR_INTERVAL_COUNT;
   const minEdgeRatio = Math.max(
     DRIFT_TOLERANCE_RATIO,
-    Math.abs(meanRatio) * MIN_EDGE_DRIFT_FRACTION,
+    measure(minAge).ratio * MIN_EDGE_DRIFT_FRACTION,
   );
-  const minIntervalRatio =
-    DRIFT_TOLERANCE_RATIO - (intervalErrorSec * MS_PER_SEC) / READING_INTERVAL_MS;
-  const edges = [
-    readings.slice(0, EDGE_INTERVAL_COUNT + 1),
-    readings.slice(-EDGE_INTERVAL_COUNT - 1),
-  ];
-  const intervals = readings.slice(1).map((_reading, index) => readings.slice(index, index + 2));
-  return (
-    exceedsRatio(readings, DRIFT_TOLERANCE_RATIO) &&
-    edges.every((edge) => exceedsRatio(edge, minEdgeRatio)) &&
-    intervals.every((interval) => exceedsRatio(interval, minIntervalRatio))
-  );
-}
+  if (getEdgeRatio(measure, minAge) <= minEdgeRatio) return false;
 
-/** Whether a drift in the direction of `sign` has by now added up to more than `errorSec`. */
-function exceedsError(readings: readonly MarginReading[], sign: number, errorSec: number): boolean {
-  return readings.some((_reading, index) => {
-    const period = readings.slice(index);
-    return (
-      getDriftRatio(period) * sign > DRIFT_TOLERANCE_RATIO && getLostSec(period) * sign > errorSec
-    );
-  });
-}
-
-/** The reported speed, which the shown pace follows, does not share the errors of the positions. */
-function isConfirmedDespiteNoise(
-  trend: PaceTrend,
-  plannedPaceSecPerKm: number,
-  { gps, nowMs }: Situation,
-): boolean {
-  const paceSecPerM = plannedPaceSecPerKm / METERS_PER_KM;
-  const sign = trend.kind === 'pace_slow' ? 1 : -1;
-  const startedAtMs = trend.startedAtMs - (gps.hasReportedSpeed ? 0 : SHOWN_PACE_LAG_MS);
-  return (
-    nowMs - startedAtMs >= MIN_DRIFT_DURATION_MS &&
-    isDriftContinuous(getRecentReadings(trend), MAX_INTERVAL_ERROR_M * paceSecPerM) &&
-    (gps.hasReportedSpeed || exceedsError(trend.readings, sign, MAX_PERIOD_ERROR_M * paceSecPerM))
-  );
+  const errorSec = (MAX_DISTANCE_ERROR_M / METERS_PER_KM) * plannedPaceSecPerKm;
+  for (let age = minAge; age < readingCount; age++) {
+    const { lostSec, ratio } = measure(age);
+    if (ratio <= DRIFT_TOLERANCE_RATIO) continue;
+    const plannedSec = lostSec / ratio;
+    if (lostSec > errorSec + plannedSec * MAX_DISTANCE_ERROR_RATIO) return true;
+  }
+  return false;
 }
 
 /**
  * The runner's pace, if it has been over 3% off plan for 60 s. Drift is measured along the course,
  * because the shown pace lags and follows GPS distance, which reads long.
  */
-export function findPaceDrift(situation: Situation): PaceDrift | null {
-  const trend = situation.coach.paceTrend;
-  const { paceSecPerKm, plannedPaceSecPerKm } = situation.progress;
+export function findPaceDrift({ coach, gps, nowMs, progress }: Situation): PaceDrift | null {
+  const trend = coach.paceTrend;
+  const { paceSecPerKm, plannedPaceSecPerKm } = progress;
   if (!trend || !paceSecPerKm || !plannedPaceSecPerKm) return null;
-  if (trend.readings.length <= DRIFT_INTERVAL_COUNT) return null;
 
-  const recentReadings = getRecentReadings(trend);
-  const measuredPaceSecPerKm = plannedPaceSecPerKm * (1 + getDriftRatio(recentReadings));
+  const { ratio } = measureDrift(trend.readings, DRIFT_INTERVAL_COUNT, 0);
+  const measuredPaceSecPerKm = plannedPaceSecPerKm * (1 + ratio);
   const kind = classifyPace(measuredPaceSecPerKm, plannedPaceSecPerKm);
   if (kind === 'pace_steady') return null;
 
+  const measure = createDriftMeter(trend, kind);
   const isShown = trend.kind === kind;
+  if (gps.noiseM <= MAX_CLEAN_SIGNAL_NOISE_M) {
+    const isConfirmed =
+      classifyPace(paceSecPerKm, plannedPaceSecPerKm, MIN_SHOWN_DRIFT_RATIO) === kind &&
+      isConfirmedByIntervals(measure);
+    return isConfirmed
+      ? { kind, paceSecPerKm: isShown ? paceSecPerKm : measuredPaceSecPerKm }
+      : null;
+  }
+
+  const shownDurationMs = isShown ? nowMs - trend.startedAtMs : 0;
+  if (shownDurationMs < READING_INTERVAL_MS) return null;
   const isConfirmed =
-    situation.gps.noiseM <= MAX_CLEAN_SIGNAL_NOISE_M
-      ? classifyPace(paceSecPerKm, plannedPaceSecPerKm, MIN_SHOWN_DRIFT_RATIO) === kind &&
-        isDriftContinuous(recentReadings, 0)
-      : isShown && isConfirmedDespiteNoise(trend, plannedPaceSecPerKm, situation);
-  return isConfirmed ? { kind, paceSecPerKm: isShown ? paceSecPerKm : measuredPaceSecPerKm } : null;
+    (gps.hasReportedSpeed && isConfirmedBySpeed(measure, shownDurationMs)) ||
+    isConfirmedByDistance(measure, trend.readings.length, plannedPaceSecPerKm);
+  return isConfirmed ? { kind, paceSecPerKm } : null;
 }
