@@ -21,7 +21,7 @@ const OUTCOME_REMARKS: Record<Outcome, RemarkKey> = {
 };
 
 const DISTRESS_CLOSING =
-  'You told me you felt unwell. Please get checked by a medical professional before you run again.';
+  'You told me something was wrong. If you were hurt or felt unwell, please get checked by a medical professional before you run again.';
 
 function describeResult({ coach, progress, recorded }: EndedRun, outcome: Outcome): string {
   const { units } = coach.settings;

@@ -1,5 +1,8 @@
+import type { CompletedSplit } from '../tracking';
+import { classifyPace } from './paceTrend';
 import { isOnClimb, type Situation } from './situation';
 import { spellMargin } from './speech/quantities';
+import type { PaceTrend } from './state';
 
 const MIN_TOLERANCE_SEC = 10;
 const TOLERANCE_RATIO = 0.004;
@@ -25,4 +28,11 @@ export function describeMargin(situation: Situation): string | null {
   if (marginSec === null) return null;
   if (Math.abs(marginSec) < MIN_SPOKEN_MARGIN_SEC) return 'Right on plan';
   return `${spellMargin(marginSec)} ${marginSec > 0 ? 'ahead' : 'behind'} overall`;
+}
+
+/** How a split compares with its planned time. Null without a plan. */
+export function classifySplit(split: CompletedSplit | null): PaceTrend['kind'] | null {
+  return split?.plannedDurationSec
+    ? classifyPace(split.durationSec, split.plannedDurationSec)
+    : null;
 }

@@ -2,7 +2,7 @@ import { findIndexAfter } from '../course/lookup';
 import { deliverCandidate, type CoachResult } from './delivery';
 import { getActiveScopes, RULES, type RuleEntry } from './priorities';
 import { SUPPORTER_NOTICE_DISTANCE_M } from './rules/supporters';
-import type { Candidate, Situation } from './situation';
+import { getSpokenAtMs, type Candidate, type Situation } from './situation';
 
 const SELECTION_INTERVAL_MS = 30_000;
 const DEFAULT_COOLDOWN_MS = 60_000;
@@ -11,9 +11,8 @@ function getEarliestStartMs(candidate: Candidate, rule: RuleEntry, situation: Si
   const { coach } = situation;
   if (candidate.kind === 'safety') return coach.micHeldUntilMs;
   if (coach.isMuted) return Infinity;
-  const spokenAtMs = coach.spokenAtMs[candidate.kind] ?? -Infinity;
   return Math.max(
-    spokenAtMs + (candidate.cooldownMs ?? DEFAULT_COOLDOWN_MS),
+    getSpokenAtMs(coach, candidate.kind) + (candidate.cooldownMs ?? DEFAULT_COOLDOWN_MS),
     coach.speakingUntilMs + (rule.silenceMs ?? 0),
     coach.micHeldUntilMs,
   );

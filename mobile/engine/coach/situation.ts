@@ -48,6 +48,11 @@ export function getSpokenCount(coach: CoachState, kind: CalloutKind): number {
   return coach.spokenCounts[kind] ?? 0;
 }
 
+/** When the last line of `kind` was spoken; negative infinity if there has been none. */
+export function getSpokenAtMs(coach: CoachState, kind: CalloutKind): number {
+  return coach.spokenAtMs[kind] ?? -Infinity;
+}
+
 /** The share of the race that is done, from 0 to 1. Null in a Quick Run. */
 export function getRaceFraction({ course, progress }: Situation): number | null {
   return course && progress.distanceM / course.distanceM;

@@ -4,7 +4,7 @@ import type { CalloutKind } from './callout';
 import { addNotice, addNoticeOnce, removeNotices } from './notices';
 import { composeFinish } from './rules/finish';
 import { composeSplit } from './rules/split';
-import type { Candidate, Situation } from './situation';
+import { getSpokenAtMs, type Candidate, type Situation } from './situation';
 import { spellMarker, spellRoundedDuration } from './speech/quantities';
 import type { CoachState } from './state';
 
@@ -45,7 +45,7 @@ function startCoaching({ coach, course, nowMs }: Situation, fact: string): Coach
 
 /** Nothing is reported before the first step, while the runner is still putting the phone away. */
 function isRoutineNoticeDue({ coach, nowMs, progress }: Situation, kind: CalloutKind): boolean {
-  const sinceLastNoticeMs = nowMs - (coach.spokenAtMs[kind] ?? -Infinity);
+  const sinceLastNoticeMs = nowMs - getSpokenAtMs(coach, kind);
   return progress.averagePaceSecPerKm !== null && sinceLastNoticeMs >= ROUTINE_NOTICE_INTERVAL_MS;
 }
 

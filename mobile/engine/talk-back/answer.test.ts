@@ -190,6 +190,15 @@ describe('distress', () => {
     ]);
   });
 
+  it.each([
+    ['someone is following me', /^Get to a safe place/],
+    ["it's like a knife in my chest", /^Stop now/],
+  ])('answers "%s" with %s', (text, expected) => {
+    expect(coachRun({ events: [buildQuestion(100, text)] }).getTexts('safety')[0]).toMatch(
+      expected,
+    );
+  });
+
   it('leaves only bare facts in a neutral voice for the rest of the run', () => {
     const { callouts } = coachRun({
       ...race,

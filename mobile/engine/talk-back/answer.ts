@@ -1,9 +1,11 @@
 import type { CalloutKind } from '../coach/callout';
 import type { Question } from '../coach/events';
-import type { Candidate, Situation } from '../coach/situation';
+import { getSpokenAtMs, type Candidate, type Situation } from '../coach/situation';
 import { replyToConversation, type Reply } from './conversation';
 import { answerLocation, answerNextAid, answerNextHill, answerNextToilet } from './courseAnswers';
+import { isThreat } from './distress';
 import type { Intent } from './intents';
+import { normalizeTranscript } from './normalize';
 import { parseIntent } from './parseIntent';
 import {
   answerDistanceLeft,
@@ -36,6 +38,12 @@ const DISTRESS_ANSWER: Candidate = {
   stateUpdate: { hasReportedDistress: true, goalOffer: null, notices: [] },
 };
 
+/** Stopping at once is the wrong advice for a runner who is being followed or attacked. */
+const THREAT_ANSWER: Candidate = {
+  ...DISTRESS_ANSWER,
+  fact: 'Get to a safe place near other people, then stop. Call nine one one, or find medical staff.',
+};
+
 const MUTE_REPLY: Reply = {
   fact: "Muted. I'll still answer questions.",
   remarkKey: 'replyMuted',
@@ -43,9 +51,9 @@ const MUTE_REPLY: Reply = {
 };
 
 function repeatLastLine(situation: Situation): string {
-  const { lastLine, spokenAtMs } = situation.coach;
+  const { lastLine } = situation.coach;
   if (!lastLine) return "I haven't said anything yet.";
-  const ageMs = situation.nowMs - (spokenAtMs[lastLine.kind] ?? 0);
+  const ageMs = situation.nowMs - getSpokenAtMs(situation.coach, lastLine.kind);
   if (ageMs <= MAX_VERBATIM_AGE_MS) return lastLine.text;
   const answerAgain = UPDATED_ANSWERS[lastLine.kind];
   if (answerAgain) return answerAgain(situation);
@@ -72,7 +80,7 @@ export function answerQuestion(question: Question, situation: Situation): Candid
   const intent = 'intent' in question ? question.intent : parseIntent(transcript);
   switch (intent) {
     case 'distress':
-      return DISTRESS_ANSWER;
+      return isThreat(normalizeTranscript(transcript)) ? THREAT_ANSWER : DISTRESS_ANSWER;
     case 'mute':
       return { ...MUTE_REPLY, kind: 'answer', intent };
     case 'other':

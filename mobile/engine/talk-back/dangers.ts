@@ -26,7 +26,7 @@ const FALL_OR_COLLISION = createPhraseMatcher(
   )`,
 );
 
-const THREAT = createPhraseMatcher(
+export const THREAT = createPhraseMatcher(
   '(following|followed|chasing|chased|tailing|trailing|circling|cornered|coming (after|at)) me',
   '(being|been|got|getting|was|im) (followed|chased|attacked|jumped|robbed|grabbed|threatened)',
   '(grabb*|punch*|kicked|shov*|tackl*|attack*|threaten*|touching|spray*|robbed|stabbed) me',

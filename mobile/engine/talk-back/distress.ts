@@ -1,4 +1,4 @@
-import { DANGERS } from './dangers';
+import { DANGERS, THREAT } from './dangers';
 import { createPhraseMatcher } from './phraseMatcher';
 import { BODY_PART, SYMPTOMS } from './symptoms';
 import { WARNING_SIGNS } from './warningSigns';
@@ -68,6 +68,12 @@ const EMERGENCIES = [...SYMPTOMS, ...DANGERS];
 export function isDistress(normalizedText: string): boolean {
   const literalText = HARMLESS_PHRASE.maskMatches(normalizedText);
   return EMERGENCIES.some((emergency) => emergency.matches(literalText));
+}
+
+/** False if there is also a symptom, which can be worded as an attack: "a knife in my chest". */
+export function isThreat(normalizedText: string): boolean {
+  const literalText = HARMLESS_PHRASE.maskMatches(normalizedText);
+  return THREAT.matches(literalText) && !SYMPTOMS.some((symptom) => symptom.matches(literalText));
 }
 
 /** Whether the text mentions the body, medicine or a hazard with no ordinary explanation. */

@@ -118,6 +118,18 @@ describe('banter', () => {
     expect(first).not.toEqual(second);
   });
 
+  it('consoles a runner who fades late in a race', () => {
+    const phases = [runUntil(6000), runUntil(8500, 345)];
+    const run = coachRun({
+      course: buildCourse(),
+      goalTimeSec: 3000,
+      calloutFrequency: 'high',
+      phases,
+    });
+
+    expect(run.getTexts('banter')).toContain(PHRASE_SETS.strict.banter.fading[0]);
+  });
+
   it('talks about the climb while on one', () => {
     const course = buildCourse({ hills: [{ startDistM: 100, endDistM: 1400, avgGradePct: 4 }] });
     const [line] = coachRun({ course, calloutFrequency: 'high' }).getTexts('banter');

@@ -3,7 +3,7 @@ import { findIndexAfter } from '../../course/lookup';
 import { findPaceDrift } from '../paceDrift';
 import { countPhraseUse, getNextBanter, getPhraseCount } from '../phrases/rotation';
 import type { Banter } from '../phrases/types';
-import { getPlanStanding } from '../planStanding';
+import { classifySplit, getPlanStanding } from '../planStanding';
 import {
   getRaceFraction,
   getSpokenCount,
@@ -30,6 +30,7 @@ const CLOSING_MAX_DISTANCE_M = 1000;
 /** Banter waits if a split or a course callout is due within this distance. */
 const CLEARANCE_M = 45;
 const GENERAL_LINES_PER_RACE_LINE = 3;
+const LINES_PER_SPECIFIC_LINE = 2;
 /** Quick Runs are frequent and their own pool is small, so it is drawn on sparingly. */
 const LINES_PER_QUICK_RUN_LINE = 4;
 
@@ -43,17 +44,17 @@ function getStagePool(situation: Situation): Pool {
 }
 
 function listSituationalPools(situation: Situation): Pool[] {
-  const { progress } = situation;
-  const isSlow = findPaceDrift(situation)?.kind === 'pace_slow';
-  const raceFraction = getRaceFraction(situation) ?? 0;
-  const isAhead = getPlanStanding(situation) === 'ahead' && !isSlow;
-  const pools: (Pool | false)[] = [
-    progress.currentHill !== null && 'climbing',
-    isSlow && isLateInRace(situation) && 'fading',
-    isAhead && raceFraction > EARLY_MAX_FRACTION && 'ahead',
-    isQuietStretch(situation) && 'quiet',
-  ];
-  return pools.filter((pool) => pool !== false);
+  const { progress, units } = situation;
+  const pools: Pool[] = [];
+  if (progress.currentHill) pools.push('climbing');
+  // Earlier in a race, a slow pace gets a reminder, and a lead is no achievement.
+  if (isLateInRace(situation)) {
+    const trend = findPaceDrift(situation)?.kind ?? classifySplit(progress.lastSplit[units]);
+    if (trend === 'pace_slow') pools.push('fading');
+    else if (getPlanStanding(situation) === 'ahead') pools.push('ahead');
+  }
+  if (isQuietStretch(situation)) pools.push('quiet');
+  return pools;
 }
 
 /** In order of preference. Specific and general lines alternate, so that neither runs out early. */
@@ -61,14 +62,14 @@ function listPools(situation: Situation): Pool[] {
   const { coach, progress } = situation;
   if (isWalkBreak(progress)) return ['recovering'];
   const stagePool = getStagePool(situation);
-  const specificPools = [...listSituationalPools(situation), stagePool];
-  if (stagePool === 'closing') return [...specificPools, 'late', 'race', 'general'];
+  if (stagePool === 'closing') return ['closing', 'late', 'race', 'general'];
 
+  const specificPools = [...listSituationalPools(situation), stagePool];
   const isRaceLineDue =
     getPhraseCount(coach, 'race') * GENERAL_LINES_PER_RACE_LINE < getPhraseCount(coach, 'general');
   const racePools: Pool[] = isRaceLineDue ? ['race', 'general'] : ['general', 'race'];
   const generalPools: Pool[] = stagePool === 'quickRun' ? ['general'] : racePools;
-  const period = stagePool === 'quickRun' ? LINES_PER_QUICK_RUN_LINE : 2;
+  const period = stagePool === 'quickRun' ? LINES_PER_QUICK_RUN_LINE : LINES_PER_SPECIFIC_LINE;
   return getSpokenCount(coach, 'banter') % period === 0
     ? [...specificPools, ...generalPools]
     : [...generalPools, ...specificPools];

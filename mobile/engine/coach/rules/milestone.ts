@@ -1,7 +1,15 @@
+import { convertDistance } from '../../../lib/units';
+import type { RunProgress } from '../../tracking';
 import { findOpenCue } from '../cues/openCues';
 import type { Candidate, Situation } from '../situation';
-import { spellDistance, spellRoundedDuration } from '../speech/quantities';
+import { spellDistance, spellDuration } from '../speech/quantities';
 import { formatSentence } from '../speech/sentences';
+
+/** The line can be spoken some way past `distM`, and should give the time at that distance. */
+function estimateCrossingSec(distM: number, progress: RunProgress): number {
+  const paceSecPerKm = progress.paceSecPerKm ?? progress.averagePaceSecPerKm ?? 0;
+  return progress.timerSec - convertDistance(progress.distanceM - distM, 'km') * paceSecPerKm;
+}
 
 export function proposeMilestone(situation: Situation): Candidate | null {
   const { cues, progress, units } = situation;
@@ -14,7 +22,7 @@ export function proposeMilestone(situation: Situation): Candidate | null {
   }
   const fact =
     milestone.type === 'halfway'
-      ? `Halfway in ${spellRoundedDuration(progress.timerSec)}`
+      ? `Halfway in ${spellDuration(estimateCrossingSec(cue.distM, progress))}`
       : `${spellDistance(progress.remainingDistanceM ?? 0, units)} to go`;
   return { ...base, fact: formatSentence(fact), remarkKey: milestone.type };
 }

@@ -45,6 +45,12 @@ describe('turn callouts', () => {
     ]);
   });
 
+  it('previews a turn in the same direction as another one', () => {
+    const turns = [600, 750].map((distM) => ({ ...left, distM }));
+
+    expect(getTurnTexts(turns)[0]).toContain('Another left follows.');
+  });
+
   it('skips a gentle bend', () => {
     expect(getTurnTexts([{ ...left, distM: 600, angleDeg: 25 }])).toEqual([]);
   });

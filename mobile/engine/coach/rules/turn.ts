@@ -42,11 +42,14 @@ function isLastTurn(distM: number, { course, cues }: Situation): boolean {
  */
 function previewNextTurn(afterDistM: number, situation: Situation): string | null {
   const { turns } = situation.cues;
-  const next = turns[findIndexAfter(turns, afterDistM)]?.subject;
+  const nextIndex = findIndexAfter(turns, afterDistM);
+  const next = turns[nextIndex]?.subject;
   if (!next?.direction || next.distM - afterDistM > MAX_PREVIEW_GAP_M) return null;
-  return isLastTurn(next.distM, situation)
-    ? `Then the last turn, a ${next.direction}${describeStreet(next)}`
-    : `A ${next.direction} follows`;
+  if (isLastTurn(next.distM, situation)) {
+    return `Then the last turn, a ${next.direction}${describeStreet(next)}`;
+  }
+  const isSameDirection = next.direction === turns[nextIndex - 1]?.subject.direction;
+  return `${isSameDirection ? 'Another' : 'A'} ${next.direction} follows`;
 }
 
 export function proposeTurn(situation: Situation): Candidate | null {

@@ -1,7 +1,13 @@
 import { MS_PER_SEC, MS_PER_MINUTE } from '../../../lib/units';
 import { findFact } from '../memory/facts';
 import { hasUnusedRemark } from '../phrases/rotation';
-import { isOnClimb, isWalkBreak, type Candidate, type Situation } from '../situation';
+import {
+  getSpokenAtMs,
+  isOnClimb,
+  isWalkBreak,
+  type Candidate,
+  type Situation,
+} from '../situation';
 import { isAidExpected } from './aid';
 
 const MIN_WALK_DURATION_SEC = 25;
@@ -27,7 +33,7 @@ export function proposeWalk(situation: Situation): Candidate | null {
   const { motionDurationSec, timerSec } = progress;
   if (!isWalkBreak(progress) || motionDurationSec < MIN_WALK_DURATION_SEC) return null;
   const isWarmUp = timerSec - motionDurationSec < MIN_RUNNING_TIME_SEC;
-  const isAlreadyRemarked = (coach.spokenAtMs.walk ?? 0) > nowMs - motionDurationSec * MS_PER_SEC;
+  const isAlreadyRemarked = getSpokenAtMs(coach, 'walk') > nowMs - motionDurationSec * MS_PER_SEC;
   if (isWarmUp || isAlreadyRemarked || isWalkExpected(situation)) return null;
   if (!hasUnusedRemark(coach, 'walk')) return null;
   return { kind: 'walk', fact: '', remarkKey: 'walk', cooldownMs: WALK_REMARK_INTERVAL_MS };

@@ -127,7 +127,7 @@ export const remarks: Remarks = {
     'Row added.',
     'Counter incremented.',
     'Filed.',
-    'The chart improves.',
+    'One more point on the chart.',
     'Data received.',
     'Continuing.',
   ],

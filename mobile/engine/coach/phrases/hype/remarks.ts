@@ -154,7 +154,7 @@ export const remarks: Remarks = {
   ],
   halfway: ['Now every step is heading home!', 'And the good half is next!'],
   countdown: [
-    "You've done that a hundred times!",
+    'Your legs know that distance!',
     'I can taste it!',
     'This is where you shine!',
     'Start hunting! Reel it in!',

@@ -250,7 +250,7 @@ export const remarks: Remarks = {
   ],
   debriefGoalMissed: [
     'So the goal got away. More minutes for your entry fee, really. Proud of you. Tell no one.',
-    'The time was fiction, but the finish is real. Eat something, then we plot revenge.',
+    'The goal was fiction, but the finish is real. Eat something, then we plot revenge.',
   ],
   debriefRace: [
     'No goal, so technically flawless. I see what you did there. Nice finish.',
