@@ -33,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
-      <BottomFade style={StyleSheet.absoluteFill} />
+      <BottomFade style={styles.fade} />
       <View style={styles.pill}>
         <BlurView intensity={40} tint="dark" style={StyleSheet.absoluteFill} />
         <View style={styles.tint} />
@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },
+  fade: { top: -spacing.xl, bottom: 0 },
   pill: {
     height: sizes.tabBar,
     padding: 5,

@@ -213,6 +213,13 @@ describe('ActiveRunScreen', () => {
     expect(app.getSpokenTexts().at(-1)).toMatch(/stop/i);
   });
 
+  it('offers no question about the course in a Quick Run', async () => {
+    await renderQuickRun({ recognitionSupport: 'unsupported' });
+    fireEvent.press(await screen.findByLabelText('Ask Blaze'));
+    await screen.findByLabelText('My pace');
+    expect(screen.queryByLabelText('Next water')).toBeNull();
+  });
+
   it('re-renders only the figures that changed', async () => {
     const renderStat = jest.spyOn(statModule, 'Stat');
     const app = await renderRace(500);

@@ -52,10 +52,15 @@ describe('AidStationsScreen', () => {
     expect(getSentBodies(app)).toEqual([{ stations: knownStations }]);
   });
 
-  it('expands a typed rule and copies it to the toilets', async () => {
-    const app = await openStations();
+  it('expands a typed rule', async () => {
+    await openStations();
     typeWater('every 5 miles');
     expect(screen.getByText('1 stop: 5 mi')).toBeOnTheScreen();
+  });
+
+  it('copies the water stops to the toilets', async () => {
+    const app = await openStations();
+    typeWater('every 5 miles');
     fireEvent.press(await screen.findByText('At every water stop'));
     fireEvent.press(await screen.findByText('Confirm stations'));
     await screen.findByText('Stations confirmed');

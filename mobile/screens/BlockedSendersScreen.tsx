@@ -21,7 +21,7 @@ export function BlockedSendersScreen(): ReactElement {
 
   return (
     <Screen header={<Header />} onRefresh={refetch}>
-      <ScreenTitle title="Blocked" subtitle="They can’t see your runs or send you messages." />
+      <ScreenTitle title="Blocked" subtitle="They can’t follow or message you." />
       {supporters && <OfflineBanner />}
       {isPending && <SkeletonRows rowCount={3} />}
       {isError && <ErrorState title="Couldn’t load this list" onRetry={refetch} />}
@@ -29,7 +29,7 @@ export function BlockedSendersScreen(): ReactElement {
         <EmptyState
           icon="shield-checkmark"
           title="Nobody is blocked"
-          message="To block someone, open Run options during a run, or “Who can see you” before one."
+          message="You can block someone from “Who can see you” before a run, or from Run options during it."
         />
       )}
       {supporters?.map((supporter) => (

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+
+import { DestructiveAction } from '../components/app/DestructiveAction';
 import { MemoryList, type MemoryItem } from '../components/coach/MemoryList';
 import {
-  Button,
   ConfirmSheet,
   EmptyState,
   ErrorState,
@@ -16,30 +16,24 @@ import { MAX_FACT_COUNT } from '../engine/coach/memory/facts';
 import { useUnits } from '../hooks/data/useAccount';
 import { useDeleteMemoryFact, useMemory, useResetMemory } from '../hooks/data/useMemory';
 import type { RootScreenProps } from '../navigation/routes';
-import { spacing } from '../theme';
 
 export function CoachMemoryScreen({ navigation }: RootScreenProps<'CoachMemory'>): ReactElement {
   const { data: memory, isPending, isError, refetch } = useMemory();
   const units = useUnits();
   const deleteFact = useDeleteMemoryFact();
   const resetMemory = useResetMemory();
-  const [openSheet, setOpenSheet] = useState<'forget' | 'reset' | null>(null);
+  const [isForgetSheetOpen, setIsForgetSheetOpen] = useState(false);
   // Outlives the sheet's closing animation, so that its text does not vanish first.
   const [selectedItem, setSelectedItem] = useState<MemoryItem | null>(null);
 
-  function askToForget(item: MemoryItem): void {
+  function openForgetSheet(item: MemoryItem): void {
     setSelectedItem(item);
-    setOpenSheet('forget');
+    setIsForgetSheetOpen(true);
   }
 
   function confirmForget(): void {
     if (selectedItem) deleteFact(selectedItem.key);
-    setOpenSheet(null);
-  }
-
-  function confirmReset(): void {
-    resetMemory();
-    setOpenSheet(null);
+    setIsForgetSheetOpen(false);
   }
 
   return (
@@ -61,35 +55,24 @@ export function CoachMemoryScreen({ navigation }: RootScreenProps<'CoachMemory'>
       )}
       {memory && memory.length > 0 && (
         <>
-          <MemoryList memory={memory} units={units} onForget={askToForget} />
-          <Button
+          <MemoryList memory={memory} units={units} onForget={openForgetSheet} />
+          <DestructiveAction
             label="Reset memory"
-            variant="destructive"
-            onPress={() => setOpenSheet('reset')}
-            style={styles.resetButton}
+            title="Reset coach memory?"
+            message="Your coach forgets everything here. Your runs and badges stay."
+            confirmLabel="Forget everything"
+            onConfirm={resetMemory}
           />
         </>
       )}
       <ConfirmSheet
-        isOpen={openSheet === 'forget'}
+        isOpen={isForgetSheetOpen}
         title="Forget this?"
         message={`“${selectedItem?.title}” will be removed. Your coach may learn it again.`}
         confirmLabel="Forget"
         onConfirm={confirmForget}
-        onClose={() => setOpenSheet(null)}
-      />
-      <ConfirmSheet
-        isOpen={openSheet === 'reset'}
-        title="Reset coach memory?"
-        message="Your coach forgets everything here. Your runs and badges stay."
-        confirmLabel="Forget everything"
-        onConfirm={confirmReset}
-        onClose={() => setOpenSheet(null)}
+        onClose={() => setIsForgetSheetOpen(false)}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  resetButton: { marginTop: spacing.xl },
-});

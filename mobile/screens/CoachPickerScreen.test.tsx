@@ -9,10 +9,14 @@ async function openPicker() {
 }
 
 describe('CoachPickerScreen', () => {
-  it('shows six coaches with the current one selected', async () => {
+  it('shows six coaches', async () => {
     await openPicker();
 
     expect(screen.getAllByRole('radio')).toHaveLength(6);
+  });
+
+  it('selects the current coach', async () => {
+    await openPicker();
     expect(screen.getByRole('radio', { name: /^Blaze/ })).toBeChecked();
   });
 
@@ -33,7 +37,7 @@ describe('CoachPickerScreen', () => {
     expect(await screen.findByRole('radio', { name: /^Roxy/, checked: true })).toBeOnTheScreen();
   });
 
-  it('plays a sample to its end without selecting the coach', async () => {
+  it('plays a sample to its end', async () => {
     const app = await openPicker();
 
     fireEvent.press(screen.getByLabelText('Play Willow’s sample'));
@@ -41,6 +45,11 @@ describe('CoachPickerScreen', () => {
     await app.advanceSeconds(4);
 
     expect(await screen.findByLabelText('Play Willow’s sample')).toBeOnTheScreen();
+  });
+
+  it('does not select the coach whose sample plays', async () => {
+    await openPicker();
+    fireEvent.press(screen.getByLabelText('Play Willow’s sample'));
     expect(screen.getByRole('radio', { name: /^Willow/ })).not.toBeChecked();
   });
 

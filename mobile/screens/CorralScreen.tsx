@@ -29,7 +29,7 @@ export function CorralScreen(): ReactElement | null {
   const header = (
     <RunBar>
       <LeaveCorralButton />
-      <Text variant="headline" role="heading" numberOfLines={2} style={styles.title}>
+      <Text variant="headline" role="heading" numberOfLines={1} style={styles.title}>
         {run.title}
       </Text>
       <View style={styles.signalPill}>
@@ -77,7 +77,7 @@ export function CorralScreen(): ReactElement | null {
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
-  signalPill: { marginHorizontal: spacing.md },
+  signalPill: { marginLeft: spacing.sm, marginRight: spacing.md },
   livePill: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   content: { gap: spacing.md, paddingBottom: spacing.md },
   map: { flex: 1, minHeight: MIN_MAP_HEIGHT, borderRadius: radii.card, overflow: 'hidden' },

@@ -47,7 +47,7 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
           />
         }
       />
-      {runs && <OfflineBanner message="You’re offline. Changes sync when you reconnect." />}
+      {runs && <OfflineBanner message="You’re offline. Changes will sync later." />}
       {query.isPending && (
         <>
           <Skeleton height={YEAR_CARD_HEIGHT} radius={radii.card} style={styles.cardSkeleton} />

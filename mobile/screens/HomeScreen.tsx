@@ -56,6 +56,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
       {profileRaces.isPending && <Skeleton height={RACE_CARD_HEIGHT} radius={radii.card} />}
       {profileRaces.isError && isOnline && (
         <Banner
+          tone="error"
           message="Couldn’t load your races."
           action={{ label: 'Retry', onPress: profileRaces.refetch }}
         />

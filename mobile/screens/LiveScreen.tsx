@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LiveSnapshot, LiveState } from '../api/types.gen';
 import { CodeForm } from '../components/live/follow/CodeForm';
@@ -11,13 +11,14 @@ import {
   Screen,
   ScreenTitle,
   SectionHeader,
-  SkeletonRows,
+  Skeleton,
 } from '../components/ui';
 import { useFollows } from '../hooks/data/useFollows';
 import { useRefetchOnFocus } from '../hooks/data/useRefetchOnFocus';
 import type { TabScreenProps } from '../navigation/routes';
-import { colors, spacing } from '../theme';
+import { colors, radii, spacing } from '../theme';
 
+const CARD_HEIGHT = 136;
 const STATE_RANKS: Record<LiveState, number> = {
   running: 0,
   stopped: 0,
@@ -27,13 +28,29 @@ const STATE_RANKS: Record<LiveState, number> = {
   ended: 3,
 };
 
+function FollowCardSkeletons(): ReactElement {
+  return (
+    <View accessible role="progressbar" aria-label="Loading" style={styles.cards}>
+      <Skeleton height={CARD_HEIGHT} radius={radii.card} />
+      <Skeleton height={CARD_HEIGHT} radius={radii.card} />
+    </View>
+  );
+}
+
 export function LiveScreen({ navigation }: TabScreenProps<'Live'>): ReactElement {
   useRefetchOnFocus();
   const { data, isPending, isError, refetch } = useFollows();
   const [selectedFollow, setSelectedFollow] = useState<LiveSnapshot>();
   const [isUnfollowing, setIsUnfollowing] = useState(false);
   const follows = [...(data ?? [])].sort((a, b) => STATE_RANKS[a.state] - STATE_RANKS[b.state]);
-  const openRunner = (shareCode: string): void => navigation.navigate('Spectator', { shareCode });
+  const openRunner = useCallback(
+    (shareCode: string) => navigation.navigate('Spectator', { shareCode }),
+    [navigation],
+  );
+  const openUnfollowSheet = useCallback((follow: LiveSnapshot) => {
+    setSelectedFollow(follow);
+    setIsUnfollowing(true);
+  }, []);
 
   return (
     <Screen onRefresh={refetch}>
@@ -41,7 +58,7 @@ export function LiveScreen({ navigation }: TabScreenProps<'Live'>): ReactElement
       {data && <OfflineBanner message="You’re offline. Positions may be old." />}
       <CodeForm onFollowed={openRunner} />
       {(isPending || follows.length > 0) && <SectionHeader title="Following" />}
-      {isPending && <SkeletonRows rowCount={3} />}
+      {isPending && <FollowCardSkeletons />}
       {isError && <ErrorState title="Couldn’t load your runners" onRetry={refetch} />}
       {data?.length === 0 && (
         <EmptyState
@@ -56,11 +73,8 @@ export function LiveScreen({ navigation }: TabScreenProps<'Live'>): ReactElement
           <FollowCard
             key={follow.code}
             follow={follow}
-            onPress={() => openRunner(follow.code)}
-            onUnfollow={() => {
-              setSelectedFollow(follow);
-              setIsUnfollowing(true);
-            }}
+            onOpen={openRunner}
+            onUnfollow={openUnfollowSheet}
           />
         ))}
       </View>

@@ -6,7 +6,7 @@ import { Header, Screen, ScreenTitle } from '../components/ui';
 export function PrivacyScreen(): ReactElement {
   return (
     <Screen header={<Header />}>
-      <ScreenTitle title="Privacy" subtitle="No ads and no analytics. Your runs stay yours." />
+      <ScreenTitle title="Privacy" subtitle="No ads. No analytics. Your runs are yours." />
       <InfoSections sections={PRIVACY_SECTIONS} />
     </Screen>
   );

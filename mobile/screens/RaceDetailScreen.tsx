@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { RaceDetail } from '../api/types.gen';
+import { DestructiveAction } from '../components/app/DestructiveAction';
 import { getPois } from '../components/race/courseFacts';
 import { AidSection } from '../components/race/detail/AidSection';
 import { ClimbsSection } from '../components/race/detail/ClimbsSection';
@@ -14,7 +15,7 @@ import { RaceDetailHeader } from '../components/race/detail/RaceDetailHeader';
 import { RaceDetailSkeleton } from '../components/race/detail/RaceDetailSkeleton';
 import { useRaceMapHeight } from '../components/race/detail/RaceMapHero';
 import { RaceOverview } from '../components/race/detail/RaceOverview';
-import { RemoveRaceButton } from '../components/race/detail/RemoveRaceButton';
+import { RouteImportRow } from '../components/race/detail/RouteImportRow';
 import { WaveTimeRow } from '../components/race/detail/WaveTimeRow';
 import {
   Button,
@@ -28,7 +29,11 @@ import {
   showToast,
 } from '../components/ui';
 import { useUnits } from '../hooks/data/useAccount';
-import { useProfileRace, useSaveProfileRace } from '../hooks/data/useProfileRaces';
+import {
+  useProfileRace,
+  useRemoveProfileRace,
+  useSaveProfileRace,
+} from '../hooks/data/useProfileRaces';
 import { useRaceDetail } from '../hooks/data/useRaces';
 import { applyWaveTime } from '../lib/races';
 import type { RootNavigation, RootScreenProps } from '../navigation/routes';
@@ -69,6 +74,7 @@ function RaceDetailContent({ detail }: { detail: RaceDetail }): ReactElement {
   const units = useUnits();
   const profileRace = useProfileRace(race.id);
   const saveProfileRace = useSaveProfileRace();
+  const removeProfileRace = useRemoveProfileRace();
   const mapHeight = useRaceMapHeight();
   const [isHeaderSolid, setIsHeaderSolid] = useState(false);
   const isOnProfile = profileRace !== undefined;
@@ -77,6 +83,11 @@ function RaceDetailContent({ detail }: { detail: RaceDetail }): ReactElement {
   function addToProfile(): void {
     saveProfileRace(race);
     showToast('Added to your profile');
+  }
+
+  function removeFromProfile(): void {
+    removeProfileRace(race.id);
+    showToast('Removed from your profile', 'info');
   }
 
   function openSetup(): void {
@@ -102,6 +113,12 @@ function RaceDetailContent({ detail }: { detail: RaceDetail }): ReactElement {
         />
         <View style={styles.sections}>
           <ClimbsSection course={course} units={units} />
+          {course.geometry === 'outline' && (
+            <>
+              <SectionHeader title="Route" />
+              <RouteImportRow detail={detail} />
+            </>
+          )}
           <AidSection
             course={course}
             units={units}
@@ -120,11 +137,16 @@ function RaceDetailContent({ detail }: { detail: RaceDetail }): ReactElement {
           <PoiTimeline title="Landmarks" pois={getPois(course, 'landmark')} units={units} />
           <ConditionsSection course={course} units={units} />
           <PoiTimeline title="Turns" pois={getPois(course, 'turn')} units={units} />
-          <CourseDataSection
-            detail={detail}
-            onImportRoute={() => navigation.navigate('RouteImport', params)}
-          />
-          {isOnProfile && <RemoveRaceButton race={race} />}
+          <CourseDataSection detail={detail} />
+          {isOnProfile && (
+            <DestructiveAction
+              label="Remove from profile"
+              title="Remove this race?"
+              message={`Your goal, bib and offline course for ${race.name} will be removed. Your runs stay in History.`}
+              confirmLabel="Remove race"
+              onConfirm={removeFromProfile}
+            />
+          )}
         </View>
       </ScrollView>
       <ScreenFooter>

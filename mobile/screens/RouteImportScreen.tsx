@@ -9,6 +9,7 @@ import { useRouteUpload } from '../components/race/import/useRouteUpload';
 import { RaceLoader } from '../components/race/RaceLoader';
 import { Button, Header, Screen } from '../components/ui';
 import type { RootScreenProps } from '../navigation/routes';
+import { isRejection } from '../services/api/errors';
 
 /** Imports a route for the race in the params, or else as a new private race. */
 export function RouteImportScreen({ route }: RootScreenProps<'RouteImport'>): ReactElement {
@@ -31,7 +32,11 @@ function ImportSteps({ detail }: { detail?: RaceDetail }): ReactElement {
     <Screen
       header={<Header />}
       footer={
-        <Button label="Choose another file" variant="secondary" onPress={upload.chooseFile} />
+        <Button
+          label="Choose another file"
+          variant={upload.error && isRejection(upload.error) ? 'primary' : 'secondary'}
+          onPress={upload.chooseFile}
+        />
       }
     >
       {preview && !upload.isPending && !upload.error ? (

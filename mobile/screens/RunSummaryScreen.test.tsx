@@ -39,10 +39,14 @@ async function finishQuickRunOffline() {
 }
 
 describe('RunSummaryScreen', () => {
-  it('compares a race with its goal and its plan', async () => {
+  it('compares a race with its goal', async () => {
     await openRaceSummary();
 
     expect(screen.getByText('1:08 under your goal')).toBeOnTheScreen();
+  });
+
+  it('compares a split with its plan', async () => {
+    await openRaceSummary();
     expect(screen.getByLabelText('Km 1, 6:04 /km, +0:04 against the plan')).toBeOnTheScreen();
   });
 
@@ -84,6 +88,6 @@ describe('RunSummaryScreen', () => {
     fireEvent.press(await screen.findByLabelText('See all badges'));
 
     expect(await screen.findByLabelText(/^First run, earned/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('10K, locked. Finish a race of 10 kilometers')).toBeOnTheScreen();
+    expect(screen.getByLabelText('10K, locked. Finish a 10K race')).toBeOnTheScreen();
   });
 });

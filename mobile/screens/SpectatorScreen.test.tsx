@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { buildPosition, buildSnapshot } from '../test/fixtures/live';
 import { renderApp } from '../test/renderApp';
 import { buildSentMessage } from '../test/socketStandIn';
@@ -96,6 +97,15 @@ describe('SpectatorScreen', () => {
     expect(screen.queryByRole('status')).toBeNull();
   });
 
+  it('dismisses the keyboard when a sheet opens', async () => {
+    await renderSpectator();
+    fireEvent.changeText(screen.getByLabelText('Message'), 'Go!');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+    fireEvent.press(screen.getByLabelText('Back'));
+    await screen.findByText('Leave without saving?');
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
   it('groups cheers', async () => {
     await renderSpectator();
 
@@ -119,23 +129,24 @@ describe('SpectatorScreen', () => {
     );
   });
 
-  it('saves a spot and shows the time until the runner reaches it', async () => {
-    const { server } = await renderSpectator();
+  it('shows the time until the runner reaches the spot', async () => {
+    await renderSpectator({ spotDistM: 7100 });
+    expect(await screen.findByText('Km 7.1 · in about 15 min')).toBeOnTheScreen();
+  });
 
+  it('saves a spot', async () => {
+    const { server } = await renderSpectator();
     fireEvent.press(await screen.findByText('Pick your spot'));
     fireEvent.press(await screen.findByLabelText('Increase distance'));
     fireEvent.press(screen.getByText('Save my spot'));
-
-    expect(await screen.findByText('Km 7.1 · in about 15 min')).toBeOnTheScreen();
     await waitFor(() => expect(server.data.snapshots[0]!.spotDistM).toBe(7100));
   });
 
   it('unfollows the runner', async () => {
     await renderSpectator();
 
-    fireEvent.press(screen.getByLabelText('More options'));
-    fireEvent.press(await screen.findByText('Unfollow'));
-    fireEvent.press(await screen.findByLabelText('Unfollow'));
+    fireEvent.press(screen.getByText('Unfollow this runner'));
+    fireEvent.press(await screen.findByRole('button', { name: 'Unfollow' }));
 
     expect(await screen.findByText('Nobody to follow yet')).toBeOnTheScreen();
   });

@@ -41,13 +41,18 @@ describe('SquadScreen', () => {
     expect(markers).not.toContainEqual(expect.objectContaining({ id: UNLOCATED_MEMBER.id }));
   });
 
-  it('sends a cheer with a haptic', async () => {
-    const { server, platform } = await renderSquad();
+  it('confirms a cheer with a haptic', async () => {
+    const { platform } = await renderSquad();
     const playPattern = jest.spyOn(platform.haptics, 'playPattern');
 
     fireEvent.press(await screen.findByLabelText('Cheer Runner Far'));
 
     expect(playPattern).toHaveBeenCalledWith('success');
+  });
+
+  it('sends a cheer', async () => {
+    const { server } = await renderSquad();
+    fireEvent.press(await screen.findByLabelText('Cheer Runner Far'));
     await waitFor(() =>
       expect(server.sockets.getPayloads('squad:cheer')).toMatchObject([
         { memberId: FAR_MEMBER.id },

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SQUAD_DESCRIPTION } from '../components/live/share/SquadQuestionSheet';
 import { SquadRoster } from '../components/live/squad/SquadRoster';
-import { RunBar, RunBarButton } from '../components/run/RunBar';
-import { Button, EmptyState, Screen, Text } from '../components/ui';
+import { RunBar } from '../components/run/RunBar';
+import { Button, DiscButton, EmptyState, Screen, Text } from '../components/ui';
 import { useSaveShare, useShare } from '../hooks/data/useShares';
 import { useRunValue } from '../hooks/run/useRun';
 import type { RootScreenProps } from '../navigation/routes';
@@ -14,27 +14,26 @@ export function SquadScreen({ route, navigation }: RootScreenProps<'Squad'>): Re
   const course = useRunValue((run) => run.course);
   const { isSharing, isInSquad } = useShare(raceId);
   const saveShare = useSaveShare();
-  const [isZoomed, setIsZoomed] = useState(true);
+  const [isNearbyOnly, setIsNearbyOnly] = useState(true);
   const isMember = isSharing && isInSquad === true;
 
   const header = (
     <RunBar>
-      <RunBarButton icon="chevron-back" label="Back to your run" onPress={navigation.goBack} />
+      <DiscButton icon="chevron-back" label="Back to your run" onPress={navigation.goBack} />
       <Text variant="subheading" role="heading" style={styles.title}>
         Squad
       </Text>
       {isMember && (
         <>
           <Button
-            label="Leave"
-            accessibilityLabel="Leave Squad"
+            label="Leave Squad"
             variant="link"
             onPress={() => saveShare({ raceId, isSharing, isInSquad: false })}
           />
-          <RunBarButton
-            icon={isZoomed ? 'map-outline' : 'locate'}
-            label={isZoomed ? 'Show the whole course' : 'Show runners near you'}
-            onPress={() => setIsZoomed(!isZoomed)}
+          <DiscButton
+            icon={isNearbyOnly ? 'map-outline' : 'locate'}
+            label={isNearbyOnly ? 'Show the whole course' : 'Show runners near you'}
+            onPress={() => setIsNearbyOnly(!isNearbyOnly)}
           />
         </>
       )}
@@ -44,7 +43,7 @@ export function SquadScreen({ route, navigation }: RootScreenProps<'Squad'>): Re
   if (isMember && course) {
     return (
       <Screen header={header} isScrollable={false}>
-        <SquadRoster course={course} isZoomed={isZoomed} />
+        <SquadRoster course={course} isNearbyOnly={isNearbyOnly} />
       </Screen>
     );
   }

@@ -29,7 +29,7 @@ export function YouScreen({ navigation }: TabScreenProps<'You'>): ReactElement {
       {isError && <ErrorState title="Couldn’t load your settings" onRetry={refetch} />}
       {user && (
         <>
-          <OfflineBanner message="You’re offline. Changes sync when you reconnect." />
+          <OfflineBanner message="You’re offline. Changes will sync later." />
           <ProfileCard user={user} />
           <BadgesCard units={user.units} onPress={() => navigation.navigate('Badges')} />
           <CoachingSettings user={user} />

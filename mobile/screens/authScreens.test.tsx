@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { renderApp } from '../test/renderApp';
 
 const NO_PROVIDER = { iosClientId: null, hasBrowserFlow: false };
@@ -32,6 +33,17 @@ describe('SignInScreen', () => {
 
     expect(await screen.findByText(/email and password don’t match/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('runner@example.com');
+  });
+
+  it('announces a field error to VoiceOver', async () => {
+    await renderApp({ signsIn: false });
+    submitForm({ Email: 'runner@example.com' }, 'Sign in');
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+        'Enter your password.',
+        { queue: true },
+      ),
+    );
   });
 
   it('names the connection as the cause when offline', async () => {

@@ -97,10 +97,15 @@ describe('a shared run', () => {
     await waitFor(() => expect(screen.queryByLabelText('Messages from supporters')).toBeNull());
   });
 
-  it('shows the watcher count until sharing is stopped', async () => {
+  it('shows the watcher count', async () => {
     const { server } = await renderApp(await launchIntoSharedRun());
     server.sockets.replayEvents('run:watchers', [{ watcherCount: 6 }]);
-    await screen.findByText('Live · 6 watching');
+    expect(await screen.findByText('Live · 6 watching')).toBeOnTheScreen();
+  });
+
+  it('hides the live status when sharing is stopped', async () => {
+    await renderApp(await launchIntoSharedRun());
+    await screen.findByText(/^Live/);
 
     await selectOption('Stop sharing');
 

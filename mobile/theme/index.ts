@@ -47,6 +47,7 @@ export const fonts = {
 
 export const typography = {
   hero: { fontFamily: fonts.extraBold, fontSize: 108, lineHeight: 116, letterSpacing: -5 },
+  heroCompact: { fontFamily: fonts.extraBold, fontSize: 72, lineHeight: 78, letterSpacing: -3 },
   heroTitle: { fontFamily: fonts.extraBold, fontSize: 72, lineHeight: 88, letterSpacing: -3 },
   display: { fontFamily: fonts.extraBold, fontSize: 56, lineHeight: 64, letterSpacing: -2.2 },
   title: { fontFamily: fonts.extraBold, fontSize: 32, lineHeight: 38, letterSpacing: -1 },
@@ -67,7 +68,7 @@ export const typography = {
   micro: { fontFamily: fonts.semiBold, fontSize: 11, lineHeight: 14 },
 } as const satisfies Record<string, TextStyle>;
 
-/** A button or chip has one line, so its label follows the system text size only this far. */
+/** A button, chip or table cell has one line, so it follows the system text size only this far. */
 export const MAX_CONTROL_FONT_SCALE = 1.3;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, screen: 20 } as const;

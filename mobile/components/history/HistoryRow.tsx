@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import type { Run } from '../../api/types.gen';
 import type { Units } from '../../lib/units';
 import type { RootNavigation } from '../../navigation/routes';
-import { RunRow } from '../home/RunRow';
+import { RunRow } from './RunRow';
 import { SwipeRow } from '../ui';
 import type { SwipeAction } from '../ui/SwipeRow';
 import type { RunSheetName } from './RunActionSheets';

@@ -5,7 +5,7 @@ import type { DataResult } from '../../hooks/data/useResource';
 import type { Units } from '../../lib/units';
 import type { TabScreenProps } from '../../navigation/routes';
 import { Banner, ListRow, SectionHeader, SkeletonRows } from '../ui';
-import { RunRow } from './RunRow';
+import { RunRow } from '../history/RunRow';
 
 export function LastRunSection({
   runs,
@@ -25,6 +25,7 @@ export function LastRunSection({
       {runs.isPending && <SkeletonRows rowCount={1} />}
       {runs.isError && (
         <Banner
+          tone="error"
           message="Couldn’t load your runs."
           action={{ label: 'Retry', onPress: runs.refetch }}
         />

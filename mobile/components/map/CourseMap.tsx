@@ -11,8 +11,10 @@ import {
   buildCourseLines,
   buildEndpointMarkers,
   buildRouteLine,
+  roundCoveredDistanceM,
   toMapMarker,
   type CourseMarker,
+  type CourseSection,
 } from './scene';
 import { SvgMap } from './SvgMap';
 
@@ -23,19 +25,21 @@ interface CourseMapProps {
   course?: Course | null;
   /** A recorded track; drawn when there is no `course`. */
   route?: LatLon[];
-  /** Set when `route` is a section of an outline, which is dashed and labelled. */
-  isOutline?: boolean;
+  /** Shows only this part of `course`. Keep it referentially stable. */
+  section?: CourseSection;
   /** Dims the course beyond this distance. */
   coveredDistanceM?: number;
   hasAidMarkers?: boolean;
-  /** False when `route` is only a section of a longer course. */
+  /** False when the line is only a part of the run. */
   hasEndpoints?: boolean;
   /** Where labels would overlap, earlier markers keep theirs. */
   markers?: CourseMarker[];
   /** Space to leave free for controls that lie on the map. */
   padding?: Partial<MapPadding>;
-  /** Allows panning and zooming on a tiled map. */
+  /** Allows pinching and panning. */
   isInteractive?: boolean;
+  /** False for a small map beside other controls. A tiled map never has the buttons. */
+  hasZoomButtons?: boolean;
   onPressCoordinate?: (coordinate: LatLon) => void;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -45,13 +49,14 @@ interface CourseMapProps {
 export function CourseMap({
   course,
   route,
-  isOutline = course?.geometry === 'outline',
+  section,
   coveredDistanceM,
   hasAidMarkers = false,
-  hasEndpoints = true,
+  hasEndpoints = section === undefined,
   markers = [],
   padding,
   isInteractive = false,
+  hasZoomButtons = true,
   onPressCoordinate,
   accessibilityLabel = 'Course map',
   style,
@@ -59,16 +64,18 @@ export function CourseMap({
   const { MapView } = useServices().platform.map;
   const [hasLoadError, setHasLoadError] = useState(false);
 
+  const isOutline = course?.geometry === 'outline';
+  const coveredM = coveredDistanceM && roundCoveredDistanceM(coveredDistanceM);
   const lines = useMemo(() => {
-    if (course) return buildCourseLines(course, coveredDistanceM);
-    return route && route.length > 1 ? [buildRouteLine(route, isOutline)] : [];
-  }, [course, route, isOutline, coveredDistanceM]);
+    if (course) return buildCourseLines(course, coveredM, section);
+    return route && route.length > 1 ? [buildRouteLine(route)] : [];
+  }, [course, route, section, coveredM]);
 
   const { bottom, ...otherPadding } = { ...DEFAULT_PADDING, ...padding };
   const viewProps: MapViewProps = {
     lines,
     markers: [
-      ...(course && hasAidMarkers ? buildAidMarkers(course) : []),
+      ...(course && hasAidMarkers ? buildAidMarkers(course, isInteractive) : []),
       ...(hasEndpoints ? buildEndpointMarkers(course?.points ?? route ?? []) : []),
       ...markers,
     ].map(toMapMarker),
@@ -79,13 +86,17 @@ export function CourseMap({
 
   return (
     <View style={[styles.map, style]}>
-      <View accessible role="img" aria-label={accessibilityLabel} style={StyleSheet.absoluteFill}>
-        {MapView && !hasLoadError ? (
+      {MapView && !hasLoadError ? (
+        <View accessible role="img" aria-label={accessibilityLabel} style={StyleSheet.absoluteFill}>
           <MapView {...viewProps} onLoadError={() => setHasLoadError(true)} />
-        ) : (
-          <SvgMap {...viewProps} />
-        )}
-      </View>
+        </View>
+      ) : (
+        <SvgMap
+          {...viewProps}
+          accessibilityLabel={accessibilityLabel}
+          hasZoomButtons={hasZoomButtons}
+        />
+      )}
       {isOutline && (
         <StatusPill
           label="Outline, not the exact route"

@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { radii } from '../../theme';
+
+import { useScreenInsets } from '../../hooks/useLayout';
+import { radii, spacing } from '../../theme';
 import { Sheet } from '../ui';
 
-const MAP_TO_WINDOW_RATIO = 0.66;
+/** The sheet's handle, title and padding, and a strip of the screen above it. */
+const RESERVED_HEIGHT = 112;
 
 interface MapSheetProps {
   isOpen: boolean;
@@ -14,17 +17,21 @@ interface MapSheetProps {
   children: ReactNode;
 }
 
-/** Holds a large map that pans and zooms. A map in a page is fixed, so that the page can scroll. */
+/** Fills the screen with a map that pans and zooms. A map in a scrolling page stays fixed. */
 export function MapSheet({ legend, children, ...sheetProps }: MapSheetProps): ReactElement {
-  const height = useWindowDimensions().height * MAP_TO_WINDOW_RATIO;
+  const { top, bottom } = useScreenInsets();
+  const height = useWindowDimensions().height - top - bottom - RESERVED_HEIGHT;
   return (
     <Sheet {...sheetProps} isContentDraggable={false}>
-      <View style={[styles.frame, { height }]}>{children}</View>
-      {legend}
+      <View style={[styles.content, { height }]}>
+        <View style={styles.frame}>{children}</View>
+        {legend}
+      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: radii.card, overflow: 'hidden' },
+  content: { gap: spacing.md },
+  frame: { flex: 1, borderRadius: radii.card, overflow: 'hidden' },
 });

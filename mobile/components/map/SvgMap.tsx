@@ -1,122 +1,110 @@
-import { useId, useMemo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Circle, Defs, Pattern, Rect } from 'react-native-svg';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
 import { useLayoutSize, type Size } from '../../hooks/useLayout';
-import type { MapMarker, MapViewProps } from '../../platform/map';
-import { colors, radii, spacing } from '../../theme';
-import { mapStyle } from '../../theme/map';
-import { Text } from '../ui';
-import { positionLabels } from './labelLayout';
-import { LineShape, MarkerShape } from './MapShapes';
-import { fitProjection, type MapProjection } from './projection';
+import type { Vector } from '../../lib/geo';
+import type { MapViewProps } from '../../platform/map';
+import { getCenter } from './camera';
+import { MapDrawing } from './MapDrawing';
+import { applyCamera, fitProjection, type MapProjection } from './projection';
+import { useMapCamera } from './useMapCamera';
+import { ZoomButtons } from './ZoomButtons';
 
-const DOT_SPACING = 20;
+const UNMEASURED_SIZE: Size = { width: 0, height: 0 };
 
-/** A map that needs no tiles: lines and markers on a dotted ground. */
-export function SvgMap({ lines, markers, padding, onPressCoordinate }: MapViewProps): ReactElement {
+interface SvgMapProps extends MapViewProps {
+  accessibilityLabel: string;
+  hasZoomButtons: boolean;
+}
+
+/**
+ * The pixel of the first glowing marker, such as a runner, or else of the line vertex nearest to
+ * the center, because the center of a loop course is empty.
+ */
+function findZoomFocus(
+  { lines, markers }: Pick<MapViewProps, 'lines' | 'markers'>,
+  projection: MapProjection,
+  center: Vector,
+): Vector | undefined {
+  const glowingMarker = markers.find(({ hasGlow }) => hasGlow);
+  if (glowingMarker) return projection.toPixel(glowingMarker.coordinate);
+  const getCenterDistance = ({ x, y }: Vector): number => Math.hypot(x - center.x, y - center.y);
+  return lines
+    .flatMap(({ coordinates }) => coordinates.map(projection.toPixel))
+    .sort((a, b) => getCenterDistance(a) - getCenterDistance(b))[0];
+}
+
+/** A map that needs no tiles. */
+export function SvgMap({
+  lines,
+  markers,
+  padding,
+  isInteractive,
+  hasZoomButtons,
+  accessibilityLabel,
+  onPressCoordinate,
+}: SvgMapProps): ReactElement {
   const [size, handleLayout] = useLayoutSize();
   const { top, right, bottom, left } = padding;
   // Markers move every second, so they decide the view only on a map without lines.
   const fittedMarkers = lines.length === 0 ? markers : null;
-
-  const projection = useMemo(() => {
+  const fittedProjection = useMemo(() => {
     const coordinates =
       fittedMarkers?.map((marker) => marker.coordinate) ??
       lines.flatMap((line) => line.coordinates);
     return size && fitProjection(coordinates, { ...size, padding: { top, right, bottom, left } });
   }, [lines, fittedMarkers, size, top, right, bottom, left]);
+  const { camera, gesture, zoomIn, zoomOut, resetZoom } = useMapCamera({
+    size: size ?? UNMEASURED_SIZE,
+    isInteractive,
+    onTap: onPressCoordinate && handleTap,
+  });
 
-  const tap = Gesture.Tap()
-    .withTestId('map-tap')
-    .enabled(onPressCoordinate !== undefined)
-    .runOnJS(true)
-    .onStart((event) => {
-      if (projection) onPressCoordinate?.(projection.toCoordinate(event));
-    });
+  function handleTap(pixel: Vector): void {
+    if (fittedProjection)
+      onPressCoordinate?.(applyCamera(fittedProjection, camera).toCoordinate(pixel));
+  }
 
-  return (
-    <GestureDetector gesture={tap} touchAction="pan-y">
-      <View
-        testID="svg-map"
-        collapsable={false}
-        onLayout={handleLayout}
-        style={StyleSheet.absoluteFill}
-      >
-        {size && (
-          <Svg width={size.width} height={size.height}>
-            <DottedGround />
-            {projection &&
-              lines.map((line) => (
-                <LineShape
-                  key={line.id}
-                  line={line}
-                  projection={projection}
-                  strokeWidth={mapStyle.line.width}
-                />
-              ))}
-            {projection &&
-              markers.map((marker) => (
-                <MarkerShape key={marker.id} marker={marker} projection={projection} />
-              ))}
-          </Svg>
-        )}
-        {size && projection && (
-          <MarkerLabels markers={markers} projection={projection} mapSize={size} />
-        )}
-      </View>
-    </GestureDetector>
-  );
-}
+  function handleZoomIn(): void {
+    if (!size || !fittedProjection || camera.zoom > 1) return zoomIn();
+    zoomIn(findZoomFocus({ lines, markers }, fittedProjection, getCenter(size)));
+  }
 
-function DottedGround(): ReactElement {
-  const patternId = useId();
+  // The buttons are the image's siblings, because screen readers skip the children of an image.
   return (
     <>
-      <Defs>
-        <Pattern
-          id={patternId}
-          width={DOT_SPACING}
-          height={DOT_SPACING}
-          patternUnits="userSpaceOnUse"
+      <GestureDetector gesture={gesture} touchAction={isInteractive ? 'none' : 'pan-y'}>
+        <View
+          testID="svg-map"
+          accessible
+          role="img"
+          aria-label={accessibilityLabel}
+          collapsable={false}
+          onLayout={handleLayout}
+          style={StyleSheet.absoluteFill}
         >
-          <Circle cx={DOT_SPACING / 2} cy={DOT_SPACING / 2} r={1} fill={colors.border} />
-        </Pattern>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
+          {size && (
+            <MapDrawing
+              lines={lines}
+              markers={markers}
+              size={size}
+              topPadding={top}
+              fittedProjection={fittedProjection}
+              camera={camera}
+            />
+          )}
+        </View>
+      </GestureDetector>
+      {isInteractive && (
+        <ZoomButtons
+          zoom={camera.zoom}
+          hasStepButtons={hasZoomButtons}
+          onZoomIn={handleZoomIn}
+          onZoomOut={zoomOut}
+          onReset={resetZoom}
+        />
+      )}
     </>
   );
 }
-
-interface MarkerLabelsProps {
-  markers: MapMarker[];
-  projection: MapProjection;
-  mapSize: Size;
-}
-
-function MarkerLabels({ markers, projection, mapSize }: MarkerLabelsProps): ReactElement[] {
-  const { fontScale } = useWindowDimensions();
-  const anchors = markers.map(({ id, label, coordinate }) => ({
-    id,
-    label,
-    ...projection.toPixel(coordinate),
-  }));
-  return positionLabels(anchors, { ...mapSize, fontScale }).map(({ id, text, bounds }) => (
-    <View key={id} style={[styles.label, bounds]}>
-      <Text variant="micro" color={colors.text} align="center" numberOfLines={1}>
-        {text}
-      </Text>
-    </View>
-  ));
-}
-
-const styles = StyleSheet.create({
-  label: {
-    position: 'absolute',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: colors.overlay,
-    pointerEvents: 'none',
-  },
-});

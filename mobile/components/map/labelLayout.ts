@@ -1,10 +1,10 @@
 import type { Vector } from '../../lib/geo';
 
-const LABEL_HEIGHT = 26;
+const LABEL_HEIGHT = 24;
 const LABEL_PADDING = 10;
 const MAX_LABEL_WIDTH = 120;
 /** An upper estimate for a name or a distance in the `micro` text variant. */
-const CHARACTER_WIDTH = 7.5;
+const CHARACTER_WIDTH = 6.5;
 /** From a marker's center to the near edge of its label. */
 const LABEL_OFFSET = 14;
 const MARKER_RADIUS = 8;
@@ -30,7 +30,10 @@ interface PositionedLabel {
 interface LayoutOptions {
   width: number;
   height: number;
+  minTop: number;
   fontScale: number;
+  /** Pixels along the lines. A label takes the free side that covers the fewest of them. */
+  linePixels: Vector[];
 }
 
 function isOverlapping(a: Rectangle, b: Rectangle): boolean {
@@ -43,7 +46,13 @@ function isOverlapping(a: Rectangle, b: Rectangle): boolean {
 }
 
 function isInsideMap({ left, top, width, height }: Rectangle, map: LayoutOptions): boolean {
-  return left >= 0 && top >= 0 && left + width <= map.width && top + height <= map.height;
+  return left >= 0 && top >= map.minTop && left + width <= map.width && top + height <= map.height;
+}
+
+function countCoveredPixels({ left, top, width, height }: Rectangle, pixels: Vector[]): number {
+  return pixels.filter(
+    ({ x, y }) => x >= left && x <= left + width && y >= top && y <= top + height,
+  ).length;
 }
 
 function getMarkerBounds({ x, y }: Vector): Rectangle {
@@ -73,8 +82,12 @@ export function positionLabels(anchors: LabelAnchor[], options: LayoutOptions): 
     if (!text) continue;
     const textWidth = text.length * CHARACTER_WIDTH * options.fontScale;
     const width = Math.min(textWidth + 2 * LABEL_PADDING, MAX_LABEL_WIDTH);
-    const bounds = getCandidateBounds(center, width).find(isFree);
-    if (!bounds) continue;
+    const [best] = getCandidateBounds(center, width)
+      .filter(isFree)
+      .map((bounds) => ({ bounds, coveredCount: countCoveredPixels(bounds, options.linePixels) }))
+      .sort((a, b) => a.coveredCount - b.coveredCount);
+    if (!best) continue;
+    const { bounds } = best;
     occupiedBounds.push(bounds);
     labels.push({ id, text, bounds });
   }

@@ -3,6 +3,7 @@ import type { LatLon } from '../../api/types.gen';
 import { createLocalProjection, offsetPosition, type Vector } from '../../lib/geo';
 import type { MapPadding } from '../../platform/map';
 import { mapStyle } from '../../theme/map';
+import type { Camera } from './camera';
 
 const SIMPLIFY_TOLERANCE_PX = 0.6;
 
@@ -58,6 +59,18 @@ export function fitProjection(
         y: north.center - (y - centerY) / pixelsPerM,
       });
     },
+  };
+}
+
+export function applyCamera(fitted: MapProjection, { zoom, offset }: Camera): MapProjection {
+  return {
+    pixelsPerM: fitted.pixelsPerM * zoom,
+    toPixel(coordinate) {
+      const { x, y } = fitted.toPixel(coordinate);
+      return { x: x * zoom + offset.x, y: y * zoom + offset.y };
+    },
+    toCoordinate: ({ x, y }) =>
+      fitted.toCoordinate({ x: (x - offset.x) / zoom, y: (y - offset.y) / zoom }),
   };
 }
 

@@ -11,7 +11,7 @@ export function InfoSections({ sections }: { sections: InfoSection[] }): ReactEl
     <Fragment key={title}>
       <SectionHeader title={title} />
       {rows.map((row) => (
-        <ListRow key={row.title} {...row} />
+        <ListRow key={row.title} {...row} isTopAligned />
       ))}
     </Fragment>
   ));

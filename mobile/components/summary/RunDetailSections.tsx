@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { RunDetail } from '../../api/types.gen';
 import type { Units } from '../../lib/units';
 import { colors, spacing } from '../../theme';
-import { RunMessages } from '../live/RunMessages';
+import { RunMessages } from './RunMessages';
 import { Banner, EmptyState } from '../ui';
 import { DebriefCard } from './DebriefCard';
 import { EarnedBadges } from './EarnedBadges';

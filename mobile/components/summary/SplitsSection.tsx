@@ -4,14 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import type { Split } from '../../api/types.gen';
 import { formatPace, formatPaceValue, formatSignedDuration, UNIT_NAMES } from '../../lib/format';
 import type { Units } from '../../lib/units';
-import { colors, radii, spacing } from '../../theme';
+import { colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from '../../theme';
 import { SectionHeader, Text, useExpandableList } from '../ui';
 import { buildSplitRows, type SplitRow } from './splitRows';
 
 const COLLAPSED_SPLIT_COUNT = 7;
 const BAR_COLORS = [colors.primaryDeep, colors.primary] as const;
-/** The fixed column widths fit text up to this scale. */
-const MAX_FONT_SCALE = 1.3;
 
 export const SplitsSection = memo(function SplitsSection({
   splits,
@@ -61,10 +59,10 @@ function SplitBar({ row, units, hasPlan }: SplitBarProps): ReactElement {
   const isOnPlan = planDeltaSec !== null && planDeltaSec <= 0;
   return (
     <View accessible aria-label={describeSplit(row, units)} style={styles.row}>
-      <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.label}>
+      <Text variant="caption" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.label}>
         {label}
       </Text>
-      <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.pace}>
+      <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.pace}>
         {formatPaceValue(paceSecPerKm, units)}
       </Text>
       <View style={styles.track}>
@@ -80,7 +78,7 @@ function SplitBar({ row, units, hasPlan }: SplitBarProps): ReactElement {
           variant="caption"
           align="right"
           color={isOnPlan ? colors.success : undefined}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           style={styles.delta}
         >
           {planDeltaSec !== null && formatSignedDuration(planDeltaSec)}

@@ -19,7 +19,7 @@ const DEFAULT_ICON: CalloutIcon = { name: 'chatbubble' };
 const HILL_ICON: CalloutIcon = { name: 'trending-up', color: colors.caution };
 const LINE_ICON: CalloutIcon = { name: 'flag', color: colors.primary };
 const PACE_ICON: CalloutIcon = { name: 'speedometer' };
-const PLACE_ICON: CalloutIcon = { name: 'location' };
+const LOCATION_ICON: CalloutIcon = { name: 'location' };
 const SUPPORTER_ICON: CalloutIcon = { name: 'heart', color: colors.supporter };
 
 /** Keyed by string, because a run recorded by a later release can hold other kinds. */
@@ -40,8 +40,8 @@ const CALLOUT_ICONS: Record<string, CalloutIcon> = {
   pace_fast: PACE_ICON,
   pace_steady: PACE_ICON,
   split: { name: 'stopwatch' },
-  neighborhood: PLACE_ICON,
-  landmark: PLACE_ICON,
+  neighborhood: LOCATION_ICON,
+  landmark: LOCATION_ICON,
 } satisfies Partial<Record<CalloutKind, CalloutIcon>>;
 
 export function TranscriptSection({

@@ -4,6 +4,7 @@ import { colors, radii, spacing, withOpacity } from '../../theme';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 export const MESSAGE_TONES = {
   info: { color: colors.textSecondary, icon: 'information-circle' },
@@ -25,6 +26,7 @@ interface BannerProps {
 /** An inline message that stays for as long as its cause does. */
 export function Banner({ message, tone = 'info', icon, action, style }: BannerProps): ReactElement {
   const { color, icon: toneIcon } = MESSAGE_TONES[tone];
+  useErrorAnnouncement(tone === 'error' ? message : undefined);
   return (
     <View style={[styles.banner, { backgroundColor: withOpacity(color, 0.12) }, style]}>
       <Icon name={icon ?? toneIcon} color={color} />

@@ -9,6 +9,7 @@ import {
   opacities,
   radii,
   sizes,
+  spacing,
   typography,
   withOpacity,
 } from '../../theme';
@@ -93,6 +94,6 @@ export function Button({
 const styles = StyleSheet.create({
   wrapper: { borderRadius: radii.pill },
   button: { borderRadius: radii.pill, borderColor: colors.border },
-  padded: { paddingHorizontal: 10 },
+  padded: { paddingHorizontal: spacing.md },
   flushLabel: { marginHorizontal: 0 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 import { usePressFeedback } from '../../hooks/usePressFeedback';
@@ -10,11 +10,15 @@ import {
   opacities,
   radii,
   sizes,
+  spacing,
   typography,
   withOpacity,
 } from '../../theme';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
+
+/** The five race filters fit a window of 360 points with this margin. */
+const LABEL_MARGIN = 10;
 
 interface ChipProps extends Action {
   isSelected?: boolean;
@@ -40,11 +44,18 @@ export function Chip({
         compact
         selected={isSelected}
         showSelectedCheck={false}
-        icon={icon && (() => <Icon name={icon} size={iconSizes.sm} color={color} />)}
+        icon={
+          icon &&
+          (() => (
+            <View style={styles.icon}>
+              <Icon name={icon} size={iconSizes.sm} color={color} />
+            </View>
+          ))
+        }
         accessibilityLabel={accessibilityLabel}
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={[styles.chip, isSelected && styles.selectedChip]}
-        textStyle={[styles.label, { color }]}
+        textStyle={[styles.label, icon && styles.iconLabel, { color }]}
       >
         {label}
         {trailingIcon && (
@@ -67,8 +78,12 @@ const styles = StyleSheet.create({
   // Paper sizes a chip by its label, so the label's size and margins make up the touch target.
   label: {
     ...typography.captionStrong,
-    minWidth: sizes.touchTarget / 2,
+    minWidth: sizes.touchTarget - 2 * LABEL_MARGIN,
+    marginLeft: LABEL_MARGIN,
+    marginRight: LABEL_MARGIN,
     marginVertical: (sizes.touchTarget - typography.captionStrong.lineHeight) / 2,
     textAlign: 'center',
   },
+  icon: { marginLeft: spacing.xs },
+  iconLabel: { marginLeft: 6, marginRight: spacing.lg },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { colors } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { colors, spacing } from '../../theme';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -31,7 +32,9 @@ export function ConfirmSheet({
 }: ConfirmSheetProps): ReactElement {
   return (
     <Sheet {...sheetProps}>
-      <Text color={colors.textSecondary}>{message}</Text>
+      <Text color={colors.textSecondary} style={styles.message}>
+        {message}
+      </Text>
       {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
       <Button
         label={confirmLabel}
@@ -43,3 +46,7 @@ export function ConfirmSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { marginBottom: spacing.sm },
+});

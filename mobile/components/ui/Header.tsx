@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, sizes, spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -46,26 +46,6 @@ export function Header({
   );
 }
 
-interface ScreenTitleProps {
-  title: string;
-  subtitle?: string;
-  trailing?: ReactNode;
-}
-
-export function ScreenTitle({ title, subtitle, trailing }: ScreenTitleProps): ReactElement {
-  return (
-    <View style={styles.screenTitle}>
-      <View style={styles.bar}>
-        <Text variant="title" role="heading" style={styles.title}>
-          {title}
-        </Text>
-        {trailing}
-      </View>
-      {subtitle ? <Text color={colors.textSecondary}>{subtitle}</Text> : null}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
@@ -82,5 +62,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minWidth: sizes.touchTarget,
   },
-  screenTitle: { marginBottom: spacing.lg },
 });

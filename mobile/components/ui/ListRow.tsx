@@ -22,6 +22,8 @@ interface ListRowProps {
   /** Offered in a screen reader's actions menu, in place of gestures that it cannot perform. */
   screenReaderActions?: Action[];
   hasDivider?: boolean;
+  /** Keeps the icon beside the title, for a subtitle that is a paragraph. */
+  isTopAligned?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -37,10 +39,16 @@ export function ListRow({
   onLongPress,
   screenReaderActions,
   hasDivider = true,
+  isTopAligned = false,
   accessibilityLabel,
 }: ListRowProps): ReactElement {
   const minHeight = Math.max(useContext(TouchTargetContext), sizes.button);
-  const rowStyle = [styles.row, { minHeight }, hasDivider && styles.divider];
+  const rowStyle = [
+    styles.row,
+    { minHeight },
+    hasDivider && styles.divider,
+    isTopAligned && styles.topAligned,
+  ];
   const content = (
     <>
       {leading}
@@ -78,6 +86,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: 10,
   },
+  topAligned: { alignItems: 'flex-start' },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.divider },
   text: { flex: 1, gap: 1 },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -13,6 +13,7 @@ import { BottomFade } from './BottomFade';
 import { Glow } from './Glow';
 import { PullToRefresh } from './PullToRefresh';
 
+const SCROLL_THROTTLE_MS = 32;
 const GLOW_SIZE = 720;
 const GLOW_OPACITIES = { corner: 0.32, center: 0.16 } as const;
 
@@ -41,6 +42,7 @@ export function Screen({
   contentStyle,
 }: ScreenProps): ReactElement {
   const insets = useScreenInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   const paddingBottom = spacing.lg + (footer ? 0 : insets.bottom);
 
   return (
@@ -56,9 +58,12 @@ export function Screen({
         </View>
       )}
       {header ? <View style={styles.header}>{header}</View> : null}
+      {isScrolled && <View style={styles.scrollEdge} />}
       {isScrollable ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={SCROLL_THROTTLE_MS}
+          onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
           showsVerticalScrollIndicator={false}
           refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
           contentContainerStyle={[styles.scrollContent, { paddingBottom }, contentStyle]}
@@ -89,6 +94,8 @@ const styles = StyleSheet.create({
   corner: { top: -GLOW_SIZE / 2, right: -GLOW_SIZE * 0.42 },
   center: { top: -GLOW_SIZE / 4, alignSelf: 'center' },
   header: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  // The negative margin keeps the content still when the line appears.
+  scrollEdge: { height: 1, marginBottom: -1, backgroundColor: colors.border },
   scrollContent: { flexGrow: 1, paddingHorizontal: spacing.screen },
   fixedContent: { flex: 1, paddingHorizontal: spacing.screen },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.sm },

@@ -1,8 +1,16 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, opacities, radii, sizes, spacing, withOpacity } from '../../theme';
+import {
+  colors,
+  MAX_CONTROL_FONT_SCALE,
+  opacities,
+  radii,
+  spacing,
+  withOpacity,
+} from '../../theme';
 import { SpringPressable } from './SpringPressable';
 import { Text } from './Text';
+import { TouchTargetContext } from './TouchTargetContext';
 
 interface SegmentedControlProps<Value extends string | number> {
   /** Read by screen readers as the name of the group. */
@@ -20,6 +28,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
+  const minHeight = useContext(TouchTargetContext);
   return (
     <View role="radiogroup" aria-label={label} style={[styles.control, style]}>
       {options.map((option) => {
@@ -31,11 +40,12 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, { minHeight }, isSelected && styles.selected]}
           >
             <Text
               variant="bodyStrong"
               align="center"
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
               color={isSelected ? colors.primary : colors.textSecondary}
             >
               {option.label}
@@ -59,7 +69,7 @@ const styles = StyleSheet.create({
   segment: {
     flex: 1,
     justifyContent: 'center',
-    minHeight: sizes.touchTarget,
+
     paddingHorizontal: spacing.sm,
     borderRadius: radii.pill,
   },

@@ -5,20 +5,22 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import {
   createContext,
+  useContext,
   useEffect,
   useRef,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useScreenInsets } from '../../hooks/useLayout';
-import { colors, motion, opacities, radii, spacing } from '../../theme';
-import { IconButton } from './IconButton';
+import { colors, motion, opacities, radii, sizes, spacing } from '../../theme';
+import { DiscButton } from './DiscButton';
 import { useOpenSheetRegistration } from './SheetHost';
 import { Text } from './Text';
+import { TouchTargetContext } from './TouchTargetContext';
 
 const ANIMATION_CONFIG = { duration: motion.normalMs };
 
@@ -76,8 +78,11 @@ function SheetPanel({
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useScreenInsets();
   const [isOpening, setIsOpening] = useState(true);
+  const closeButtonOverhang = (useContext(TouchTargetContext) - sizes.iconDisc) / 2;
 
   useEffect(() => {
+    // KeyboardAvoidingView does not avoid a keyboard that was already open when it mounted.
+    Keyboard.dismiss();
     if (isOpen) sheetRef.current?.expand();
     else sheetRef.current?.close();
   }, [isOpen]);
@@ -115,11 +120,11 @@ function SheetPanel({
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={[styles.content, { paddingBottom: insets.bottom + spacing.sm }]}>
-              <View style={styles.header}>
+              <View style={[styles.header, { marginRight: -closeButtonOverhang }]}>
                 <Text variant="subheading" role="heading" style={styles.fill}>
                   {title}
                 </Text>
-                <IconButton icon="close" label="Close" onPress={onClose} />
+                <DiscButton icon="close" label="Close" onPress={onClose} />
               </View>
               <SheetOpeningContext value={isOpening}>{children}</SheetOpeningContext>
             </View>

@@ -17,6 +17,8 @@ const SECONDARY_VARIANTS: readonly TextVariant[] = ['caption', 'label', 'micro']
 /** Text that is already large grows less with the system text size. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   hero: 1,
+  heroCompact: 1,
+  heroTitle: 1,
   display: 1,
   title: 1.15,
   heading: 1.15,

@@ -14,6 +14,7 @@ import { colors, radii, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { SheetOpeningContext } from './Sheet';
 import { Text } from './Text';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'style' | 'ref'> {
   label: string;
@@ -37,6 +38,7 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
   const inputRef = useRef<NativeTextInput>(null);
   const isSheetOpening = useContext(SheetOpeningContext);
+  useErrorAnnouncement(errorMessage);
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
 
   // Focusing a field that is still off screen would scroll its container.
@@ -55,6 +57,7 @@ export function TextField({
             ref={inputRef}
             mode="outlined"
             aria-label={label}
+            accessibilityHint={errorMessage ?? hint}
             error={Boolean(errorMessage)}
             keyboardAppearance="dark"
             secureTextEntry={secureTextEntry && !isRevealed}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import type { Action } from './Button';
 
 interface ExpandableList<Item> {
@@ -16,13 +16,14 @@ export function useExpandableList<Item>(
   const [isExpanded, setIsExpanded] = useState(false);
   if (items.length <= collapsedCount) return { visibleItems: items, toggleAction: undefined };
 
-  const label = isExpanded ? 'Show fewer' : `All ${items.length}`;
+  const label = isExpanded ? 'Show fewer' : `See all ${items.length}`;
   return {
     visibleItems: isExpanded ? items : items.slice(0, collapsedCount),
     toggleAction: {
       label,
       accessibilityLabel: `${label} ${pluralName}`,
-      onPress: () => setIsExpanded(!isExpanded),
+      // A transcript has hundreds of rows, whose render must not block input.
+      onPress: () => startTransition(() => setIsExpanded(!isExpanded)),
     },
   };
 }

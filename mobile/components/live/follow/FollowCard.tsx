@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LiveSnapshot } from '../../../api/types.gen';
 import { useUnits } from '../../../hooks/data/useAccount';
@@ -26,11 +26,15 @@ function describeProgress(snapshot: LiveSnapshot, units: Units): string | null {
 
 interface FollowCardProps {
   follow: LiveSnapshot;
-  onPress: () => void;
-  onUnfollow: () => void;
+  onOpen: (code: string) => void;
+  onUnfollow: (follow: LiveSnapshot) => void;
 }
 
-export function FollowCard({ follow, onPress, onUnfollow }: FollowCardProps): ReactElement {
+export const FollowCard = memo(function FollowCard({
+  follow,
+  onOpen,
+  onUnfollow,
+}: FollowCardProps): ReactElement {
   const units = useUnits();
   const { snapshot = follow } = useWatchedRunner(follow.code);
   const { runnerName, race, position, state } = snapshot;
@@ -39,10 +43,15 @@ export function FollowCard({ follow, onPress, onUnfollow }: FollowCardProps): Re
   return (
     <SwipeRow
       actions={[
-        { label: 'Unfollow', icon: 'person-remove', onPress: onUnfollow, isDestructive: true },
+        {
+          label: 'Unfollow',
+          icon: 'person-remove',
+          onPress: () => onUnfollow(follow),
+          isDestructive: true,
+        },
       ]}
     >
-      <Card onPress={onPress} style={styles.card}>
+      <Card onPress={() => onOpen(follow.code)} style={styles.card}>
         <View style={styles.row}>
           <PersonAvatar
             name={runnerName}
@@ -66,7 +75,7 @@ export function FollowCard({ follow, onPress, onUnfollow }: FollowCardProps): Re
       </Card>
     </SwipeRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Race } from '../../../api/types.gen';
 import { useRaceInbox, useShare } from '../../../hooks/data/useShares';
 import { useIsOnline } from '../../../hooks/data/useSyncStatus';
@@ -11,6 +11,9 @@ import { Button, Card, ListRow, StatusPill, Switch, Text } from '../../ui';
 import { ShareSettings } from './ShareSettings';
 import { useShareLink } from './useShareLink';
 import { useSharingSwitch } from './useSharingSwitch';
+
+/** In a narrower window, a code of wide letters needs the space of the button's icon. */
+const MIN_ICON_WINDOW_WIDTH = 390;
 
 function PinnedMessageCount({ raceId }: { raceId: string }): ReactElement | null {
   const pinnedCount = useRaceInbox(raceId).data?.pinnedMessages.length;
@@ -27,6 +30,7 @@ function PinnedMessageCount({ raceId }: { raceId: string }): ReactElement | null
 
 function ShareCode({ share, race }: { share: LocalShare; race?: Race }): ReactElement {
   const isOnline = useIsOnline();
+  const { width } = useWindowDimensions();
   const shareLink = useShareLink(share, race?.name);
 
   if (!share.code || !shareLink) {
@@ -41,12 +45,18 @@ function ShareCode({ share, race }: { share: LocalShare; race?: Race }): ReactEl
   return (
     <>
       <View style={[styles.codeRow, styles.divider]}>
-        <Text variant="subheading" selectable style={styles.code}>
+        <Text
+          variant="subheading"
+          selectable
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.code}
+        >
           {formatShareCode(share.code)}
         </Text>
         <Button
           label="Share"
-          icon="share-outline"
+          icon={width >= MIN_ICON_WINDOW_WIDTH ? 'share-outline' : undefined}
           variant="secondary"
           size="small"
           onPress={shareLink}
@@ -85,7 +95,7 @@ const styles = StyleSheet.create({
   card: { marginTop: spacing.lg, paddingVertical: spacing.xs },
   codeRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.xs,
@@ -96,6 +106,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  code: { letterSpacing: 1 },
+  code: { flexShrink: 1, letterSpacing: 0.5 },
   pinnedCount: { alignSelf: 'flex-start', marginBottom: spacing.md },
 });

@@ -7,7 +7,8 @@ import { describeRemainingCount, parseMessageText } from '../../../lib/messageTe
 import { Banner, Button, Sheet, TextField } from '../../ui';
 import { useSendFeedback } from '../useSendFeedback';
 import { ActionCard } from './ActionCard';
-import { CourseMarkPicker, getDefaultMarkM } from './CourseMarkPicker';
+import { getDefaultMarkM } from './courseMark';
+import { CourseMarkPicker } from './CourseMarkPicker';
 
 interface PinMessageCardProps {
   snapshot: LiveSnapshot;

@@ -6,9 +6,6 @@ import { formatCourseMark } from '../../../lib/format';
 import { CourseMap } from '../../map/CourseMap';
 import type { CourseMarker } from '../../map/scene';
 
-/** A finer step would rebuild the course's lines for every position. */
-const COVERED_STEP_M = 25;
-
 interface RunnerMapProps extends ComponentProps<typeof CourseMap> {
   snapshot: LiveSnapshot;
   course: Course | undefined;
@@ -37,9 +34,7 @@ export function RunnerMap({
   return (
     <CourseMap
       course={course}
-      coveredDistanceM={
-        position ? Math.round(position.distanceM / COVERED_STEP_M) * COVERED_STEP_M : undefined
-      }
+      coveredDistanceM={position?.distanceM}
       hasEndpoints={course !== undefined}
       markers={markers}
       accessibilityLabel={`Map of ${runnerName}’s run`}

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+
 import type { LiveSnapshot } from '../../../api/types.gen';
 import { colors } from '../../../theme';
 import { EmptyState } from '../../ui';
-import { UnfollowSheet } from '../UnfollowSheet';
+import { UnfollowButton } from './UnfollowButton';
 
 export function SharingEnded({ snapshot }: { snapshot: LiveSnapshot }): ReactElement {
   const navigation = useNavigation();
-  const [isUnfollowing, setIsUnfollowing] = useState(false);
   return (
     <>
       <EmptyState
@@ -16,14 +16,8 @@ export function SharingEnded({ snapshot }: { snapshot: LiveSnapshot }): ReactEle
         title="Sharing has ended"
         message={`${snapshot.runnerName} isn’t sharing with this code now. If that changes, their run appears here.`}
         action={{ label: 'Go back', onPress: navigation.goBack }}
-        secondaryAction={{ label: 'Unfollow', onPress: () => setIsUnfollowing(true) }}
       />
-      <UnfollowSheet
-        snapshot={snapshot}
-        isOpen={isUnfollowing}
-        onClose={() => setIsUnfollowing(false)}
-        onUnfollowed={navigation.goBack}
-      />
+      <UnfollowButton snapshot={snapshot} />
     </>
   );
 }

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
   KeyboardAvoidingView,
+  Pressable,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -11,7 +12,8 @@ import { useFollowedCourse } from '../../../hooks/data/useFollows';
 import { useIsDisconnected } from '../../../hooks/live/useLiveClient';
 import { useScreenInsets } from '../../../hooks/useLayout';
 import { colors, radii, sizes, spacing } from '../../../theme';
-import { Banner, Header, StatusPill } from '../../ui';
+import { MapSheet } from '../../map/MapSheet';
+import { Banner, Header, IconButton, StatusPill } from '../../ui';
 import { getStatePill } from '../runnerStatus';
 import { LiveSplits } from './LiveSplits';
 import { MessageComposer } from './MessageComposer';
@@ -19,11 +21,11 @@ import { PinMessageCard } from './PinMessageCard';
 import { RunnerMap } from './RunnerMap';
 import { RunnerSummary } from './RunnerSummary';
 import { SentMessages } from './SentMessages';
-import { SpectatorMenu } from './SpectatorMenu';
 import { SpotCard } from './SpotCard';
+import { UnfollowButton } from './UnfollowButton';
 
 /** The figures, the spot and the message box, and enough of what follows to invite scrolling. */
-const VISIBLE_PANEL_HEIGHT = 420;
+const VISIBLE_PANEL_HEIGHTS = { race: 420, quickRun: 340 } as const;
 const MIN_MAP_HEIGHT = 210;
 
 interface SpectatorViewProps {
@@ -38,16 +40,18 @@ export function SpectatorView({ snapshot, trail }: SpectatorViewProps): ReactEle
   const insets = useScreenInsets();
   const { data: course, isError, refetch } = useFollowedCourse(snapshot);
   const isDisconnected = useIsDisconnected();
+  const [isMapOpen, setIsMapOpen] = useState(false);
+  const openMap = (): void => setIsMapOpen(true);
+  const mapProps = { snapshot, course, route: trail };
   const headerHeight = insets.top + sizes.touchTarget + spacing.sm;
-  const freeHeight = useWindowDimensions().height - insets.bottom - VISIBLE_PANEL_HEIGHT;
+  const panelHeight = VISIBLE_PANEL_HEIGHTS[snapshot.race ? 'race' : 'quickRun'];
+  const freeHeight = useWindowDimensions().height - insets.bottom - panelHeight;
   const mapHeight = Math.max(freeHeight, insets.top + MIN_MAP_HEIGHT);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <RunnerMap
-        snapshot={snapshot}
-        course={course}
-        route={trail}
+        {...mapProps}
         padding={{ top: headerHeight + spacing.lg, bottom: radii.sheet + spacing.xl }}
         style={[styles.map, { height: mapHeight + radii.sheet }]}
       />
@@ -59,18 +63,25 @@ export function SpectatorView({ snapshot, trail }: SpectatorViewProps): ReactEle
               <View style={styles.statePill}>
                 <StatusPill {...getStatePill(snapshot)} />
               </View>
-              <SpectatorMenu snapshot={snapshot} course={course} trail={trail} />
+              <IconButton variant="overlay" icon="expand" label="Expand map" onPress={openMap} />
             </>
           }
         />
       </View>
       <ScrollView
         bounces={false}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         style={styles.scroll}
-        contentContainerStyle={[styles.content, { paddingTop: mapHeight - headerHeight }]}
+        contentContainerStyle={styles.content}
       >
+        <Pressable
+          aria-hidden
+          focusable={false}
+          onPress={openMap}
+          style={{ height: mapHeight - headerHeight }}
+        />
         <View style={styles.panel}>
           <View style={styles.overview}>
             <RunnerSummary snapshot={snapshot} course={course} />
@@ -96,11 +107,15 @@ export function SpectatorView({ snapshot, trail }: SpectatorViewProps): ReactEle
           </View>
           <SentMessages code={code} hasFinished={hasFinished} />
           {position && <LiveSplits position={position} />}
+          <UnfollowButton snapshot={snapshot} />
         </View>
       </ScrollView>
       <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
         <MessageComposer code={code} hasFinished={hasFinished} />
       </View>
+      <MapSheet title={snapshot.runnerName} isOpen={isMapOpen} onClose={() => setIsMapOpen(false)}>
+        <RunnerMap {...mapProps} isInteractive style={StyleSheet.absoluteFill} />
+      </MapSheet>
     </KeyboardAvoidingView>
   );
 }

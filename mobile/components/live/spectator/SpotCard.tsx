@@ -1,25 +1,19 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Course, LatLon, LiveSnapshot } from '../../../api/types.gen';
+import type { Course, LiveSnapshot } from '../../../api/types.gen';
 import { createRunContext, type RunContext } from '../../../engine/tracking';
 import { useUnits } from '../../../hooks/data/useAccount';
 import { useLiveClient } from '../../../hooks/live/useLiveClient';
 import { formatCourseMark, joinDetails } from '../../../lib/format';
-import { getDistanceM } from '../../../lib/geo';
 import { colors, radii } from '../../../theme';
 import { Button, Sheet, Text } from '../../ui';
 import { ActionCard } from './ActionCard';
-import { CourseMarkPicker, getDefaultMarkM, snapToCourseMark } from './CourseMarkPicker';
+import { findNearestDistM, getDefaultMarkM, snapToCourseMark } from './courseMark';
+import { CourseMarkPicker } from './CourseMarkPicker';
 import { RunnerMap } from './RunnerMap';
 import { describeSpotArrival } from './spotArrival';
 
 const MAP_TO_WINDOW_RATIO = 0.26;
-
-function findNearestDistM({ points }: Course, coordinate: LatLon): number {
-  return points.reduce((nearest, point) =>
-    getDistanceM(point, coordinate) < getDistanceM(nearest, coordinate) ? point : nearest,
-  ).distM;
-}
 
 interface SpotCardProps {
   snapshot: LiveSnapshot;
@@ -42,13 +36,16 @@ function SpotForm({ snapshot, course, context, onSave }: SpotFormProps): ReactEl
 
   return (
     <>
-      <Text variant="caption">Tap or drag to see when they’ll reach you.</Text>
+      <Text variant="caption">
+        {course.geometry === 'route' ? 'Tap the map or drag the chart.' : 'Drag along the chart.'}
+      </Text>
       {course.geometry === 'route' && (
         <RunnerMap
           snapshot={snapshot}
           course={course}
           spotDistM={distM}
           isInteractive
+          hasZoomButtons={false}
           onPressCoordinate={(coordinate) =>
             setDistM(snapToCourseMark(findNearestDistM(course, coordinate), course, units))
           }
@@ -61,7 +58,7 @@ function SpotForm({ snapshot, course, context, onSave }: SpotFormProps): ReactEl
           {title}
         </Text>
         <Text variant="caption" align="center">
-          {joinDetails(formatCourseMark(distM, units), detail)}
+          {detail}
         </Text>
       </View>
       <Button label="Save my spot" onPress={() => onSave(Math.round(distM))} />
@@ -81,7 +78,7 @@ export function SpotCard({ snapshot, course }: SpotCardProps): ReactElement {
 
   function describeSpot(): { title: string; subtitle: string } {
     if (spotDistM === null)
-      return { title: 'Pick your spot', subtitle: 'They’ll hear that you’re ahead' };
+      return { title: 'Pick your spot', subtitle: 'They’ll hear where to look for you' };
     const { title, detail } = describeSpotArrival(context, snapshot, spotDistM);
     return { title, subtitle: joinDetails(formatCourseMark(spotDistM, units), detail) };
   }

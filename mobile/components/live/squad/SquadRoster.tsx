@@ -49,24 +49,34 @@ function MemberList({ squad, members }: { squad: Squad; members: SquadMember[] }
 
 export function SquadRoster({
   course,
-  isZoomed,
+  isNearbyOnly,
 }: {
   course: Course;
-  isZoomed: boolean;
+  isNearbyOnly: boolean;
 }): ReactElement {
   const { connection } = useLiveClient();
   const { squad, hasFailed } = useSquad(course.raceId);
   const isDisconnected = useIsDisconnected();
   const members = sortMembers(squad?.members ?? []);
+  const retryAction = { label: 'Retry', onPress: connection.retryConnection };
 
   return (
     <>
-      <SquadMap isZoomed={isZoomed} course={course} members={members} />
-      {isDisconnected && (
+      <SquadMap isNearbyOnly={isNearbyOnly} course={course} members={members} />
+      {isDisconnected && !squad?.isMember && (
+        <EmptyState
+          icon="cloud-offline"
+          color={colors.textSecondary}
+          title="No connection"
+          message="Your run is still recording. Squad appears when you’re back online."
+          action={retryAction}
+        />
+      )}
+      {isDisconnected && squad?.isMember && (
         <Banner
           icon="cloud-offline-outline"
           message="No connection. Squad updates when it’s back."
-          action={{ label: 'Retry', onPress: connection.retryConnection }}
+          action={retryAction}
           style={styles.spaced}
         />
       )}

@@ -6,6 +6,8 @@ import { getPositionAt } from '../../../engine/course/lookup';
 import { useUnits } from '../../../hooks/data/useAccount';
 import { useConfirmAidStations, useResetAidStations } from '../../../hooks/data/useAidStations';
 import { spacing } from '../../../theme';
+import { DestructiveAction } from '../../app/DestructiveAction';
+import { describeRequestError } from '../../app/requestErrors';
 import { ElevationChart } from '../../chart/ElevationChart';
 import {
   Banner,
@@ -17,8 +19,6 @@ import {
   ScreenTitle,
   showToast,
 } from '../../ui';
-import { DestructiveAction } from '../DestructiveAction';
-import { describeRequestError } from '../../app/requestErrors';
 import { StationField } from './StationField';
 import { useStationField } from './useStationField';
 
@@ -31,6 +31,8 @@ const STATUS_MESSAGES: Record<AidStatus, string> = {
   confirmed: 'You confirmed these stops. Only your coach uses them.',
 };
 
+const CONFIRM_BUTTON = { label: 'Confirm stations', icon: 'checkmark' } as const;
+const NO_WATER_BUTTON = { label: 'This race has no water', variant: 'secondary' } as const;
 const WATER_RULES = {
   mi: ['Every mile', 'Every 1.5 mi', 'Every 2 mi'],
   km: ['Every 2.5 km', 'Every 3 km', 'Every 5 km'],
@@ -79,8 +81,8 @@ export function AidStationsForm({ race, course }: RaceDetail): ReactElement {
         <OfflineBanner message="You’re offline. Reconnect to confirm." />
       )}
       <Button
-        label={water.text.trim() ? 'Confirm stations' : 'Confirm no water'}
-        icon="checkmark"
+        {...(water.text.trim() ? CONFIRM_BUTTON : NO_WATER_BUTTON)}
+
         isLoading={confirmation.isPending}
         onPress={confirmStations}
       />
@@ -123,8 +125,10 @@ export function AidStationsForm({ race, course }: RaceDetail): ReactElement {
           title="Reset stations?"
           message="Your list will be replaced by the course’s own."
           confirmLabel="Reset"
-          mutation={reset}
-          onSuccess={() => closeScreen('Stations reset')}
+          request={reset}
+          onConfirm={() =>
+            reset.mutate(undefined, { onSuccess: () => closeScreen('Stations reset') })
+          }
         />
       )}
       <DiscardChangesSheet

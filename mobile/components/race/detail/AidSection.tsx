@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { AidStatus, Course, Poi } from '../../../api/types.gen';
 import { formatCourseMarks } from '../../../lib/courseMarks';
 import { formatCount, UNIT_NAMES } from '../../../lib/format';
 import type { Units } from '../../../lib/units';
-import { colors } from '../../../theme';
+import { colors, spacing } from '../../../theme';
 import { Banner, ListRow, SectionHeader } from '../../ui';
 import { getPois, getWaterStations } from '../courseFacts';
 
@@ -12,6 +13,18 @@ const EDIT_LABELS: Record<AidStatus, string> = {
   expected: 'Confirm stations',
   current: 'Edit stations',
   confirmed: 'Edit stations',
+};
+
+const STATUS_NOTICES: Partial<Record<AidStatus, ComponentProps<typeof Banner>>> = {
+  unknown: {
+    message:
+      'Water stops aren’t known for this race, so your coach won’t call any until you add them from the race guide.',
+  },
+  expected: {
+    tone: 'caution',
+    message: 'These stops are expected, not confirmed. Check them against this year’s race guide.',
+  },
+  confirmed: { tone: 'success', message: 'You confirmed these stops.' },
 };
 
 /** "Miles 2, 4, 6.5". */
@@ -41,6 +54,7 @@ export function AidSection({ course, units, onEdit }: AidSectionProps): ReactEle
     },
     { noun: 'toilet stop', icon: 'man', color: undefined, pois: getPois(course, 'toilet') },
   ] as const;
+  const notice = STATUS_NOTICES[course.aidStatus];
 
   return (
     <>
@@ -48,18 +62,7 @@ export function AidSection({ course, units, onEdit }: AidSectionProps): ReactEle
         title="Aid and toilets"
         action={onEdit && { label: EDIT_LABELS[course.aidStatus], onPress: onEdit }}
       />
-      {course.aidStatus === 'unknown' && (
-        <Banner message="Water stops aren’t known for this race, so your coach won’t call any until you add them from the race guide." />
-      )}
-      {course.aidStatus === 'expected' && (
-        <Banner
-          tone="caution"
-          message="These stops are expected, not confirmed. Check them against this year’s race guide."
-        />
-      )}
-      {course.aidStatus === 'confirmed' && (
-        <Banner tone="success" message="You confirmed these stops." />
-      )}
+      {notice && <Banner {...notice} style={styles.notice} />}
       {groups
         .filter(({ pois }) => pois.length > 0)
         .map(({ noun, icon, color, pois }) => (
@@ -69,11 +72,16 @@ export function AidSection({ course, units, onEdit }: AidSectionProps): ReactEle
             iconColor={color}
             title={formatCount(pois.length, noun)}
             subtitle={listMarks(pois, units)}
+            isTopAligned
           />
         ))}
       {course.notes.aid && (
-        <ListRow icon="information" title="Good to know" subtitle={course.notes.aid} />
+        <ListRow icon="information" title="Good to know" subtitle={course.notes.aid} isTopAligned />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginBottom: spacing.xs },
+});

@@ -3,7 +3,10 @@ import type { Course, Hill } from '../../../api/types.gen';
 import { formatCourseMark, formatDistance, joinDetails } from '../../../lib/format';
 import type { Units } from '../../../lib/units';
 import { colors } from '../../../theme';
-import { Button, ListRow, useExpandableList } from '../../ui';
+import { ListRow, SectionHeader, useExpandableList } from '../../ui';
+import { getHardestHill } from '../courseFacts';
+
+const COLLAPSED_HILL_COUNT = 2;
 
 function getHillTitle({ isHardest, name }: Hill): string {
   if (!isHardest) return name ?? 'Climb';
@@ -17,20 +20,28 @@ function describeHill(hill: Hill, units: Units): string {
   );
 }
 
-export function ClimbsSection({
-  course,
-  units,
-}: {
-  course: Course;
-  units: Units;
-}): ReactElement | null {
-  const hills = [...course.hills].sort((a, b) => Number(b.isHardest) - Number(a.isHardest));
-  const { visibleItems, toggleAction } = useExpandableList(hills, 1, 'climbs');
-  if (hills.length === 0 && course.elevation.length === 0) return null;
+function HillRow({ hill, units }: { hill: Hill; units: Units }): ReactElement {
+  return (
+    <ListRow
+      icon="trending-up"
+      iconColor={hill.isHardest ? colors.caution : undefined}
+      title={getHillTitle(hill)}
+      subtitle={describeHill(hill, units)}
+    />
+  );
+}
 
+export function ClimbsSection({ course, units }: { course: Course; units: Units }): ReactElement {
+  const hardestHill = getHardestHill(course);
+  const otherHills = course.hills.filter((hill) => hill !== hardestHill);
+  const { visibleItems, toggleAction } = useExpandableList(
+    otherHills,
+    COLLAPSED_HILL_COUNT,
+    'climbs',
+  );
   return (
     <>
-      {hills.length === 0 && (
+      {course.hills.length === 0 && course.elevation.length > 0 && (
         <ListRow
           icon="remove"
           iconColor={colors.success}
@@ -38,15 +49,10 @@ export function ClimbsSection({
           subtitle="Nothing steep enough for a warning."
         />
       )}
-      {visibleItems.map((hill, index) => (
-        <ListRow
-          key={hill.startDistM}
-          icon="trending-up"
-          iconColor={hill.isHardest ? colors.caution : undefined}
-          title={getHillTitle(hill)}
-          subtitle={describeHill(hill, units)}
-          trailing={index === 0 && toggleAction && <Button variant="link" {...toggleAction} />}
-        />
+      {hardestHill && <HillRow hill={hardestHill} units={units} />}
+      {otherHills.length > 0 && <SectionHeader title="Other climbs" action={toggleAction} />}
+      {visibleItems.map((hill) => (
+        <HillRow key={hill.startDistM} hill={hill} units={units} />
       ))}
     </>
   );

@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { Rect } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
+import { Line, Rect } from 'react-native-svg';
 import type { Course } from '../../../api/types.gen';
 import { interpolate } from '../../../lib/math';
 import type { Units } from '../../../lib/units';
-import { colors } from '../../../theme';
+import { colors, spacing } from '../../../theme';
 import type { ChartFrame } from '../../chart/chartScale';
 import { DistanceChart } from '../../chart/DistanceChart';
 import { ListRow, SectionHeader } from '../../ui';
@@ -20,6 +20,7 @@ const LAYER_STYLES = {
 const CHART_HEIGHT = 24;
 const BAR_COUNT = 48;
 const BAR_WIDTH = 4;
+const BASELINE_GAP = 3;
 
 export function ConditionsSection({
   course,
@@ -37,13 +38,14 @@ export function ConditionsSection({
       {conditions.map(({ layer, description, segments }) => {
         const { title, icon, color } = LAYER_STYLES[layer];
         return (
-          <View key={layer}>
+          <View key={layer} style={segments.length > 0 && styles.charted}>
             <ListRow
               icon={icon}
               iconColor={color}
               title={title}
               subtitle={description}
               hasDivider={false}
+              isTopAligned
             />
             {segments.length > 0 && (
               <DistanceChart
@@ -52,7 +54,17 @@ export function ConditionsSection({
                 units={units}
                 accessibilityLabel={`${title} along the course`}
               >
-                {(frame) => <IntensityBars frame={frame} segments={segments} color={color} />}
+                {(frame) => (
+                  <>
+                    <Line
+                      x2={frame.width}
+                      y1={frame.height + BASELINE_GAP}
+                      y2={frame.height + BASELINE_GAP}
+                      stroke={colors.border}
+                    />
+                    <IntensityBars frame={frame} segments={segments} color={color} />
+                  </>
+                )}
               </DistanceChart>
             )}
           </View>
@@ -91,3 +103,7 @@ function IntensityBars({ frame, segments, color }: IntensityBarsProps): (ReactEl
     );
   });
 }
+
+const styles = StyleSheet.create({
+  charted: { marginBottom: spacing.md },
+});

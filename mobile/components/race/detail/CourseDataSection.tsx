@@ -4,6 +4,7 @@ import type { CourseLayer, CourseSource, PoiKind, RaceDetail } from '../../../ap
 import { joinDetails } from '../../../lib/format';
 import { ListRow, SectionHeader, Sheet } from '../../ui';
 import { getPois } from '../courseFacts';
+import { RouteImportRow } from './RouteImportRow';
 
 const LAYER_NAMES: Record<CourseLayer, string> = {
   date: 'Date',
@@ -21,10 +22,10 @@ const LAYER_NAMES: Record<CourseLayer, string> = {
   splits: 'Past splits',
 };
 
-function getUnknownLayerNames({ course, landmarkCount }: RaceDetail): string[] {
+function getUnknownLayerNames({ course, landmarkCount, turnCount }: RaceDetail): string[] {
   const lacksPois = (kind: PoiKind): boolean => getPois(course, kind).length === 0;
   return [
-    course.geometry === 'outline' && 'Turns',
+    course.geometry === 'outline' && (turnCount > 0 ? 'Exact route' : 'Turns'),
     course.elevation.length === 0 && LAYER_NAMES.elevation,
     course.aidStatus === 'unknown' && LAYER_NAMES.aid,
     lacksPois('toilet') && LAYER_NAMES.toilets,
@@ -35,34 +36,19 @@ function getUnknownLayerNames({ course, landmarkCount }: RaceDetail): string[] {
   ].filter((name) => name !== false);
 }
 
-function describeRouteImport({ race, hasOwnRoute }: RaceDetail): {
-  title: string;
-  subtitle: string;
-} {
-  if (hasOwnRoute || race.origin === 'private') {
-    return { title: 'Your route file', subtitle: 'Only you see it. Replace or remove it.' };
-  }
-  return {
-    title: 'Import the route file',
-    subtitle: race.hasRoute
-      ? 'Course changed? Use the latest file.'
-      : 'The organizer’s file adds the exact line and every turn.',
-  };
+/** One line for each of the layer's sources. */
+function describeSources(sources: CourseSource[], layer: CourseLayer): string {
+  return sources
+    .filter((source) => source.layer === layer)
+    .map(({ source, year }) => joinDetails(source, year === null ? 'undated' : String(year)))
+    .join('\n');
 }
 
-function describeSource({ source, year }: CourseSource): string {
-  return joinDetails(source, year === null ? 'undated' : String(year));
-}
-
-interface CourseDataSectionProps {
-  detail: RaceDetail;
-  onImportRoute: () => void;
-}
-
-export function CourseDataSection({ detail, onImportRoute }: CourseDataSectionProps): ReactElement {
+export function CourseDataSection({ detail }: { detail: RaceDetail }): ReactElement {
   const [areSourcesOpen, setAreSourcesOpen] = useState(false);
   const unknownLayerNames = getUnknownLayerNames(detail);
-  const { sources } = detail.course;
+  const { sources, geometry } = detail.course;
+  const layers = [...new Set(sources.map(({ layer }) => layer))];
 
   return (
     <>
@@ -74,12 +60,12 @@ export function CourseDataSection({ detail, onImportRoute }: CourseDataSectionPr
           subtitle={joinDetails(...unknownLayerNames)}
         />
       )}
-      <ListRow icon="document-attach" {...describeRouteImport(detail)} onPress={onImportRoute} />
+      {geometry === 'route' && <RouteImportRow detail={detail} />}
       {sources.length > 0 && (
         <ListRow
           icon="library"
           title="Sources"
-          subtitle="Where each fact comes from, and its year."
+          subtitle="Where each fact comes from"
           onPress={() => setAreSourcesOpen(true)}
         />
       )}
@@ -89,11 +75,11 @@ export function CourseDataSection({ detail, onImportRoute }: CourseDataSectionPr
         onClose={() => setAreSourcesOpen(false)}
       >
         <View>
-          {sources.map((source) => (
+          {layers.map((layer) => (
             <ListRow
-              key={`${source.layer} ${source.source}`}
-              title={LAYER_NAMES[source.layer]}
-              subtitle={describeSource(source)}
+              key={layer}
+              title={LAYER_NAMES[layer]}
+              subtitle={describeSources(sources, layer)}
             />
           ))}
         </View>

@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Course } from '../../../api/types.gen';
+import { useUnits } from '../../../hooks/data/useAccount';
 import { colors, spacing } from '../../../theme';
 import { CourseMap } from '../../map/CourseMap';
 import { MapSheet } from '../../map/MapSheet';
+import { buildDistanceMarkers } from '../../map/scene';
 import { IconButton, StatusPill } from '../../ui';
 import { getHardestHill, getWaterStations } from '../courseFacts';
 
@@ -24,6 +26,7 @@ function CourseLegend({ course }: { course: Course }): ReactElement {
 }
 
 export function ExpandMapButton({ course }: { course: Course }): ReactElement {
+  const units = useUnits();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -39,7 +42,14 @@ export function ExpandMapButton({ course }: { course: Course }): ReactElement {
         legend={<CourseLegend course={course} />}
         onClose={() => setIsOpen(false)}
       >
-        <CourseMap course={course} hasAidMarkers isInteractive style={StyleSheet.absoluteFill} />
+        <CourseMap
+          course={course}
+          hasAidMarkers
+          markers={buildDistanceMarkers(course, units)}
+          isInteractive
+          accessibilityLabel="Large course map"
+          style={StyleSheet.absoluteFill}
+        />
       </MapSheet>
     </>
   );

@@ -13,11 +13,11 @@ export function LockedContentCard({ detail }: { detail: RaceDetail }): ReactElem
       <ListRow
         icon="lock-closed"
         iconColor={colors.primary}
-        title="Free when you add this race"
+        title="Add this race to unlock"
         subtitle={joinDetails(
           turnCount > 0 && formatCount(turnCount, 'turn'),
           landmarkCount > 0 && formatCount(landmarkCount, 'landmark'),
-          'Works offline',
+          'Offline coaching',
         )}
         hasDivider={false}
       />

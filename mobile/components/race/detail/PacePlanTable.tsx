@@ -10,7 +10,7 @@ import {
   UNKNOWN_VALUE,
 } from '../../../lib/format';
 import type { Units } from '../../../lib/units';
-import { colors, spacing } from '../../../theme';
+import { colors, MAX_CONTROL_FONT_SCALE, spacing } from '../../../theme';
 import { Text } from '../../ui';
 import { getGroupPaceSecPerKm, type FinisherGroup } from './pastRunners';
 
@@ -97,6 +97,7 @@ export function PacePlanTable({ rows, group, units }: PacePlanTableProps): React
               key={title}
               variant="captionStrong"
               color={color}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
               align={index === 0 ? 'left' : 'right'}
               style={{ flex }}
             >

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Poi } from '../../../api/types.gen';
 import { formatDistance } from '../../../lib/format';
 import type { Units } from '../../../lib/units';
@@ -7,6 +7,7 @@ import { colors, radii, spacing } from '../../../theme';
 import { SectionHeader, Text, useExpandableList } from '../../ui';
 
 const COLLAPSED_COUNT = 4;
+const MARK_WIDTH = 56;
 
 interface PoiTimelineProps {
   title: string;
@@ -20,6 +21,7 @@ export function PoiTimeline({ title, pois, units }: PoiTimelineProps): ReactElem
     COLLAPSED_COUNT,
     title.toLowerCase(),
   );
+  const { fontScale } = useWindowDimensions();
   if (pois.length === 0) return null;
 
   return (
@@ -27,7 +29,7 @@ export function PoiTimeline({ title, pois, units }: PoiTimelineProps): ReactElem
       <SectionHeader title={title} action={toggleAction} />
       {visibleItems.map((poi) => (
         <View key={poi.id} accessible style={styles.row}>
-          <Text variant="caption" style={styles.mark}>
+          <Text variant="caption" style={[styles.mark, { width: MARK_WIDTH * fontScale }]}>
             {poi.distM === 0 ? 'Start' : formatDistance(poi.distM, units)}
           </Text>
           <View style={styles.rail}>
@@ -46,7 +48,7 @@ export function PoiTimeline({ title, pois, units }: PoiTimelineProps): ReactElem
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  mark: { width: 56, paddingTop: 2 },
+  mark: { paddingTop: 2 },
   rail: { alignItems: 'center', gap: 6, paddingTop: 6 },
   dot: {
     width: 10,

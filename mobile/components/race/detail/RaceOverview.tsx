@@ -4,21 +4,14 @@ import type { Course, Race } from '../../../api/types.gen';
 import { getElevationAt } from '../../../engine/course/lookup';
 import { useIsCourseDownloaded } from '../../../hooks/data/useRaces';
 import { useIsOnline } from '../../../hooks/data/useSyncStatus';
-import {
-  ELEVATION_UNITS,
-  formatCourseMark,
-  formatDistanceValue,
-  formatElevation,
-  formatElevationValue,
-  joinDetails,
-  UNKNOWN_VALUE,
-} from '../../../lib/format';
+import { formatCourseMark, formatElevation, joinDetails } from '../../../lib/format';
 import { formatRaceDate, formatRaceLocation } from '../../../lib/races';
 import type { Units } from '../../../lib/units';
 import { colors, spacing } from '../../../theme';
 import { ElevationChart } from '../../chart/ElevationChart';
-import { Stat, StatRow, StatusPill, Text } from '../../ui';
-import { findNeighborhoodName, getWaterStations } from '../courseFacts';
+import { StatusPill, Text } from '../../ui';
+import { findNeighborhoodName } from '../courseFacts';
+import { CourseStats } from '../CourseStats';
 import { RaceMapHero } from './RaceMapHero';
 
 interface RaceOverviewProps {
@@ -103,34 +96,6 @@ function DownloadStatus({ raceId }: { raceId: string }): ReactElement {
   }
   const label = isOnline ? 'Downloading the course' : 'Downloads when you reconnect';
   return <StatusPill label={label} icon="cloud-download-outline" style={styles.status} />;
-}
-
-export function CourseStats({ course, units }: { course: Course; units: Units }): ReactElement {
-  const { distanceM, elevationGainM } = course;
-  const stationCount = getWaterStations(course).length;
-  return (
-    <StatRow>
-      <Stat label="Distance" value={formatDistanceValue(distanceM, units)} unit={units} />
-      {elevationGainM === null ? (
-        <Stat label="Climb" value={UNKNOWN_VALUE} unit="unknown" />
-      ) : (
-        <Stat
-          label="Climb"
-          value={formatElevationValue(elevationGainM, units)}
-          unit={ELEVATION_UNITS[units]}
-        />
-      )}
-      {course.aidStatus === 'unknown' ? (
-        <Stat label="Water" value={UNKNOWN_VALUE} unit="unknown" />
-      ) : (
-        <Stat
-          label="Water"
-          value={String(stationCount)}
-          unit={stationCount === 1 ? 'stop' : 'stops'}
-        />
-      )}
-    </StatRow>
-  );
 }
 
 const styles = StyleSheet.create({

@@ -5,6 +5,7 @@ import { useUnits } from '../../../hooks/data/useAccount';
 import type { RaceMutation } from '../../../hooks/data/useRaceMutation';
 import { formatCount, formatDistance, joinDetails } from '../../../lib/format';
 import { radii, spacing } from '../../../theme';
+import { describeRequestError } from '../../app/requestErrors';
 import { ElevationChart } from '../../chart/ElevationChart';
 import { CourseMap } from '../../map/CourseMap';
 import {
@@ -17,9 +18,8 @@ import {
   SectionHeader,
 } from '../../ui';
 import { getPois } from '../courseFacts';
+import { CourseStats } from '../CourseStats';
 import { ClimbsSection } from '../detail/ClimbsSection';
-import { CourseStats } from '../detail/RaceOverview';
-import { describeRequestError } from '../../app/requestErrors';
 import { DraftOptions } from './DraftOptions';
 import type { RouteUploadState } from './useRouteUpload';
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import type { RaceDetail } from '../../../api/types.gen';
 import { useDeleteRace, useRemoveRaceRoute } from '../../../hooks/data/useRouteImport';
 import type { RootNavigation } from '../../../navigation/routes';
+import { DestructiveAction } from '../../app/DestructiveAction';
 import { showToast } from '../../ui';
-import { DestructiveAction } from '../DestructiveAction';
 
 /** A private race is nothing but its route, so removing that deletes the race. */
 export function RemoveRouteAction({ detail }: { detail: RaceDetail }): ReactElement | null {
@@ -13,6 +13,24 @@ export function RemoveRouteAction({ detail }: { detail: RaceDetail }): ReactElem
   const raceDeletion = useDeleteRace(race.id);
   const routeRemoval = useRemoveRaceRoute(race.id);
 
+  function deleteRace(): void {
+    raceDeletion.mutate(undefined, {
+      onSuccess() {
+        showToast('Race deleted', 'info');
+        navigation.popToTop();
+      },
+    });
+  }
+
+  function removeRoute(): void {
+    routeRemoval.mutate(undefined, {
+      onSuccess() {
+        showToast('Route removed', 'info');
+        navigation.goBack();
+      },
+    });
+  }
+
   if (race.origin === 'private') {
     return (
       <DestructiveAction
@@ -20,11 +38,8 @@ export function RemoveRouteAction({ detail }: { detail: RaceDetail }): ReactElem
         title="Delete this race?"
         message={`${race.name} and its route will be deleted. Your runs stay in History.`}
         confirmLabel="Delete race"
-        mutation={raceDeletion}
-        onSuccess={() => {
-          showToast('Race deleted', 'info');
-          navigation.popToTop();
-        }}
+        request={raceDeletion}
+        onConfirm={deleteRace}
       />
     );
   }
@@ -35,11 +50,8 @@ export function RemoveRouteAction({ detail }: { detail: RaceDetail }): ReactElem
       title="Remove your route?"
       message={`${race.name} will use the catalog’s course again.`}
       confirmLabel="Remove route"
-      mutation={routeRemoval}
-      onSuccess={() => {
-        showToast('Route removed', 'info');
-        navigation.goBack();
-      }}
+      request={routeRemoval}
+      onConfirm={removeRoute}
     />
   );
 }

@@ -10,7 +10,7 @@ import { StatusPill, Text } from '../../ui';
 import { getInterruptionTitle, getRunStatus } from './runStatus';
 
 const TEXT_VARIANTS = {
-  compact: { figure: 'display', title: 'display' },
+  compact: { figure: 'heroCompact', title: 'display' },
   regular: { figure: 'hero', title: 'heroTitle' },
 } as const;
 const DOT_PULSE_PERIOD_MS = 1400;

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { Course } from '../../../api/types.gen';
 import { useRunValue } from '../../../hooks/run/useRun';
+import { useIsCompactWindow } from '../../../hooks/useLayout';
 import { ElevationChart } from '../../chart/ElevationChart';
 import { StatRow } from '../../ui';
 import { RunStat, RunStatCards } from './RunStat';
@@ -32,13 +34,16 @@ function ElevationStrip({ course }: { course: Course }): ReactElement {
 export function RaceFigures({ hasProgressStrip }: { hasProgressStrip: boolean }): ReactElement {
   const course = useRunValue((run) => run.course);
   const hasHeartRate = useRunValue(({ progress }) => progress.heartRateBpm !== null);
+  const { fontScale } = useWindowDimensions();
+  // Three large figures fill the row at the default text size.
+  const size = useIsCompactWindow() || fontScale > 1 ? 'medium' : 'large';
 
   return (
     <>
       <StatRow>
-        <RunStat selectStat={selectTime} />
-        <RunStat selectStat={selectDistance} />
-        <RunStat selectStat={hasHeartRate ? selectHeartRate : selectAveragePace} />
+        <RunStat size={size} selectStat={selectTime} />
+        <RunStat size={size} selectStat={selectDistance} />
+        <RunStat size={size} selectStat={hasHeartRate ? selectHeartRate : selectAveragePace} />
       </StatRow>
       {hasProgressStrip && course && <ElevationStrip course={course} />}
       <RunStatCards selectors={[selectNextAid, selectNextHill]} />

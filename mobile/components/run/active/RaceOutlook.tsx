@@ -16,8 +16,8 @@ function FinishProjection({ isStacked }: { isStacked: boolean }): ReactElement |
   const texts = useRunValue(
     ({ progress: { projection } }) =>
       projection && [
+        `Likely finish ${formatProjectedDuration(projection.likelySec)}`,
         `At this pace ${formatProjectedDuration(projection.atPaceSec)}`,
-        `Likely ${formatProjectedDuration(projection.likelySec)}`,
       ],
   );
   if (!texts) return null;

@@ -7,11 +7,11 @@ import { formatDuration } from '../../../lib/format';
 import type { RootNavigation } from '../../../navigation/routes';
 import { CalloutFrequencyPicker } from '../../coach/CalloutFrequencyPicker';
 import { useSharingSwitch } from '../../live/share/useSharingSwitch';
-import { ListRow, Sheet, showToast } from '../../ui';
+import { DiscButton, ListRow, Sheet, showToast } from '../../ui';
 import { GoalSheet } from '../GoalSheet';
 import { BlockSenderSheet } from '../live/BlockSenderSheet';
 import { MessageOptions, SharingOptions } from '../live/LiveOptions';
-import { RunBarButton } from '../RunBar';
+
 import { FinishButton } from './FinishButton';
 
 /** The goal sheet only compares against the clock, so it need not re-render every second. */
@@ -44,7 +44,7 @@ export function RunOptions({ isDisabled }: { isDisabled: boolean }): ReactElemen
 
   return (
     <>
-      <RunBarButton
+      <DiscButton
         icon="ellipsis-horizontal"
         label="Run options"
         isDisabled={isDisabled}

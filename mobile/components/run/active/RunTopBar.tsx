@@ -3,8 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRunnerState } from '../../../hooks/live/useLiveRun';
 import { useRunValue } from '../../../hooks/run/useRun';
 import { spacing } from '../../../theme';
+import { DiscButton } from '../../ui';
 import { LivePill } from '../live/LivePill';
-import { RunBar, RunBarButton } from '../RunBar';
+import { RunBar } from '../RunBar';
 import { SignalPill } from '../SignalPill';
 import { RunOptions } from './RunOptions';
 
@@ -28,7 +29,7 @@ export function RunTopBar({ isLocked, onLock }: RunTopBarProps): ReactElement {
         <LivePill />
         {hasSignalPill && <SignalPill />}
       </View>
-      <RunBarButton
+      <DiscButton
         icon={isLocked ? 'lock-closed' : 'lock-open'}
         label="Lock the screen"
         isDisabled={isLocked}

@@ -57,7 +57,7 @@ export function getRunStatus(run: RunSnapshot): RunStatus {
     return {
       label: 'Distance will catch up',
       color: colors.error,
-      icon: 'cellular-outline',
+      icon: 'locate',
     };
   }
   if (progress.isOffCourse) {

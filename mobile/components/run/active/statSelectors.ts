@@ -21,9 +21,8 @@ export const selectDistance: StatSelector = ({ progress, coach: { settings } }) 
 });
 
 export const selectAveragePace: StatSelector = ({ progress, coach: { settings } }) => ({
-  label: 'Average',
+  label: 'Avg pace',
   value: formatPaceValue(progress.averagePaceSecPerKm, settings.units),
-  unit: `/${settings.units}`,
 });
 
 export const selectHeartRate: StatSelector = ({ progress }) => ({

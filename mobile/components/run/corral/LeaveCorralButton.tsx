@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useRunController } from '../../../hooks/run/useRun';
 import { useHardwareBack } from '../../../hooks/useHardwareBack';
-import { ConfirmSheet } from '../../ui';
-import { RunBarButton } from '../RunBar';
+import { ConfirmSheet, DiscButton } from '../../ui';
 
 /** Asks first, also for Android's back, because a pocketed phone must still start at the line. */
 export function LeaveCorralButton(): ReactElement {
@@ -13,7 +12,7 @@ export function LeaveCorralButton(): ReactElement {
 
   return (
     <>
-      <RunBarButton icon="close" label="Leave the corral" onPress={openSheet} />
+      <DiscButton icon="close" label="Leave the corral" onPress={openSheet} />
       <ConfirmSheet
         isOpen={isConfirming}
         title="Leave the corral?"

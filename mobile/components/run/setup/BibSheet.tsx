@@ -34,7 +34,7 @@ function BibForm({ bib, onSave }: BibFormProps): ReactElement {
       <TextField
         label="Bib number"
         value={text}
-        hint="Supporters who follow you see it, so they can spot you."
+        hint="It helps your supporters spot you."
         errorMessage={isValid ? undefined : 'That is too long for a bib number.'}
         autoFocus
         autoCapitalize="characters"

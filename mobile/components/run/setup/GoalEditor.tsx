@@ -26,13 +26,9 @@ export function GoalEditor({ goalTimeSec, distanceM, onChange }: GoalEditorProps
         Goal finish time
       </Text>
       {goalTimeSec === null ? (
-        <Button
-          label="Set a goal"
-          icon="stopwatch-outline"
-          variant="secondary"
-          onPress={() => setIsEditing(true)}
-          style={styles.setGoalButton}
-        />
+        <Text variant="display" align="center">
+          By feel
+        </Text>
       ) : (
         <Stepper
           label="goal"
@@ -54,9 +50,19 @@ export function GoalEditor({ goalTimeSec, distanceM, onChange }: GoalEditorProps
       )}
       <Text color={colors.textSecondary} align="center">
         {goalTimeSec === null
-          ? 'With no goal, nobody judges your pace.'
+          ? 'A goal gives you a pace for every hill.'
           : `${formatPace(getPaceSecPerKm(distanceM, goalTimeSec), units)} on average, adjusted for hills`}
       </Text>
+      {goalTimeSec === null && (
+        <Button
+          label="Set a goal"
+          icon="stopwatch-outline"
+          variant="secondary"
+          size="small"
+          onPress={() => setIsEditing(true)}
+          style={styles.setGoalButton}
+        />
+      )}
       <GoalSheet
         isOpen={isEditing}
         goalTimeSec={goalTimeSec}
@@ -72,5 +78,5 @@ export function GoalEditor({ goalTimeSec, distanceM, onChange }: GoalEditorProps
 const styles = StyleSheet.create({
   editor: { gap: spacing.xs, marginTop: spacing.sm },
   figure: { flex: 1 },
-  setGoalButton: { alignSelf: 'center', marginVertical: spacing.xs },
+  setGoalButton: { marginTop: spacing.md },
 });

@@ -71,6 +71,6 @@ export function PlanOptions({ plan, onChange }: PlanOptionsProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  options: { gap: spacing.sm, marginTop: spacing.lg },
+  options: { gap: spacing.sm, marginTop: spacing.md },
   chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
 });

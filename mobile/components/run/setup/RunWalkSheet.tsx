@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { RunWalk } from '../../../api/types.gen';
 import { zRunWalk } from '../../../api/zod.gen';
 import { formatDuration } from '../../../lib/format';
-import { colors } from '../../../theme';
+import { colors, spacing } from '../../../theme';
 import { Button, Sheet, Stepper, Text } from '../../ui';
 
 const DEFAULT_RUN_WALK: RunWalk = { runSec: 240, walkSec: 60 };
@@ -41,7 +41,7 @@ export function RunWalkSheet({
           isValueAllowed={(durationSec) => zRunWalk.shape[field].safeParse(durationSec).success}
           onChange={(durationSec) => setIntervals({ ...intervals, [field]: durationSec })}
         >
-          <View accessible>
+          <View accessible style={styles.interval}>
             <Text variant="label" align="center">
               {label}
             </Text>
@@ -58,3 +58,7 @@ export function RunWalkSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  interval: { paddingVertical: spacing.xs },
+});

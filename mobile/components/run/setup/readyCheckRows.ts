@@ -31,7 +31,7 @@ const LOCATION_RESULTS: Record<LocationPermission, CheckResult> = {
   },
   denied: {
     status: 'blocked',
-    detail: 'Allow location in Settings to start',
+    detail: 'Needed to start a run',
     fix: { label: 'Settings', item: 'location' },
   },
   disabled: {
@@ -63,7 +63,7 @@ const HEART_RATE_RESULTS: Record<HeartRatePermission, CheckResult> = {
 
 function checkSpeech({ microphone, recognition }: Readiness): CheckResult {
   if (recognition === 'unsupported') {
-    return { status: 'optional', detail: 'No on-device speech here, so you ask with buttons' };
+    return { status: 'optional', detail: 'Not available, so you ask with buttons' };
   }
   if (recognition === 'model_missing') {
     const fix = { label: 'Download', item: 'recognition' } as const;
@@ -74,7 +74,7 @@ function checkSpeech({ microphone, recognition }: Readiness): CheckResult {
     label: microphone === 'denied' ? 'Settings' : 'Allow',
     item: 'microphone',
   } as const;
-  return { status: 'optional', detail: 'Lets you ask your coach questions', fix };
+  return { status: 'optional', detail: 'Lets you talk to your coach', fix };
 }
 
 function checkHeadphones({ hasHeadphones }: Readiness): CheckResult {

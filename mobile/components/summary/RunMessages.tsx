@@ -6,7 +6,7 @@ import { useRunMessages } from '../../hooks/data/useShares';
 import { formatCount, formatCourseMark, formatTimeOfDay } from '../../lib/format';
 import { colors, spacing } from '../../theme';
 import { ListRow, SectionHeader, Text, useExpandableList } from '../ui';
-import { formatCheers } from './cheers';
+import { formatCheers } from '../live/cheers';
 
 const COLLAPSED_MESSAGE_COUNT = 4;
 const MAX_NAMED_SENDER_COUNT = 3;
