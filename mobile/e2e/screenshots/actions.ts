@@ -7,6 +7,8 @@ import { API_URL } from '../support/accounts';
 import type { Name, TabName } from '../support/phone';
 import type { Step } from './scenario';
 
+const DRAG_STEP_COUNT = 8;
+
 const stalledRequests = new WeakSet<Request>();
 
 export function runSteps(...steps: Step[]): Step {
@@ -47,6 +49,17 @@ export function scrollToText(text: Name): Step {
       .getByText(text)
       .first()
       .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
+export function dragMap(label: string, changeX: number, changeY: number): Step {
+  return async (phone) => {
+    const { mouse } = phone.page;
+    const { x, y, width, height } = (await phone.getByLabel(label).boundingBox())!;
+    await mouse.move(x + width / 2, y + height / 2);
+    await mouse.down();
+    await mouse.move(x + width / 2 + changeX, y + height / 2 + changeY, { steps: DRAG_STEP_COUNT });
+    await mouse.up();
+  };
 }
 
 export function setConditions(conditions: Partial<DeviceConditions>): Step {

@@ -15,6 +15,8 @@ export interface Scenario {
   accountFields?: Partial<SignUpRequest>;
   otherAccountFields?: Partial<SignUpRequest>;
   isSignedOut?: boolean;
+  /** Skips the scenario unless GEODATA_DIRECTORY is set. */
+  needsGeodata?: boolean;
   /** Run in order on one phone. After each step, the screen is saved under the step's key. */
   steps: Record<string, Step>;
 }

@@ -9,6 +9,7 @@ import type { Phone } from '../support/phone';
 import { isStalled } from './actions';
 import type { Scenario } from './scenario';
 import { ACCOUNT_SCENARIOS } from './scenarios/account';
+import { CATALOG_RACE_SCENARIOS } from './scenarios/catalogRaces';
 import { HISTORY_SCENARIOS } from './scenarios/history';
 import { LIVE_SCENARIOS } from './scenarios/live';
 import { NETWORK_SCENARIOS } from './scenarios/network';
@@ -28,6 +29,7 @@ type Device = (typeof DEVICES)[number];
 const SCENARIOS = [
   ...ACCOUNT_SCENARIOS,
   ...RACE_SCENARIOS,
+  ...CATALOG_RACE_SCENARIOS,
   ...RUN_SCENARIOS,
   ...HISTORY_SCENARIOS,
   ...LIVE_SCENARIOS,
@@ -69,6 +71,10 @@ async function captureStableScreen(
 
 function defineScenarioTest({ viewport, insets }: Device, scenario: Scenario): void {
   const deviceName = `${viewport.width}x${viewport.height}`;
+  test.skip(
+    Boolean(scenario.needsGeodata) && !process.env.GEODATA_DIRECTORY,
+    'GEODATA_DIRECTORY is not set',
+  );
   test.use({ viewport, accountFields: { units: 'mi', ...scenario.accountFields } });
 
   test(`${deviceName} ${scenario.name}`, async ({ account, createPhone }) => {
@@ -87,6 +93,8 @@ function defineScenarioTest({ viewport, insets }: Device, scenario: Scenario): v
     for (const [imageName, runStep] of Object.entries(scenario.steps)) {
       await test.step(imageName, async () => {
         await runStep(phone, { account, getOtherPhone });
+        // A phone has no hover state.
+        await phone.page.mouse.move(0, 0);
         const image = await captureStableScreen(phone.page, getPendingRequests);
         await writeFile(path.join(directory, `${imageName}.png`), image);
       });

@@ -6,6 +6,7 @@ import {
   openTab,
   pressButtons,
   runSteps,
+  scrollToText,
   setConditions,
   stallRequests,
 } from '../actions';
@@ -46,10 +47,14 @@ export const HISTORY_SCENARIOS: Scenario[] = [
         openTab('Home'),
       ),
       'summary-10k': completeRace,
+      'summary-charts': scrollToText('Splits'),
+      'summary-debrief': scrollToText(/debrief$/),
+      'summary-transcript': scrollToText('What your coach said'),
       history: pressButtons('Save run'),
       badges: pressButtons('Badges'),
       'badges-sheet': pressButtons(/^First race/),
       you: runSteps(pressButtons('Close', 'Back'), openTab('You')),
+      'you-coaching': scrollToText('Units'),
       'coach-memory': pressButtons(/^Coach memory/),
       'coach-memory-reset-sheet': pressButtons('Reset memory'),
       'summary-menu-sheet': runSteps(

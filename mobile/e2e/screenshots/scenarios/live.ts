@@ -31,6 +31,14 @@ const followSharedRace: Step = async (phone, { getOtherPhone }) => {
   await phone.getByText('Not started').waitFor();
 };
 
+const followQuickRun: Step = async (phone, { getOtherPhone }) => {
+  const runnerPhone = await getOtherPhone();
+  await runnerPhone.pressButton('Quick Run');
+  await runnerPhone.getByRole('switch', 'Share live tracking').click();
+  await followRunner(phone, await runnerPhone.getByText(/^\w{5}-\w{5}$/).innerText());
+  await phone.getByText('Not started').waitFor();
+};
+
 export const LIVE_SCENARIOS: Scenario[] = [
   {
     name: 'spectator',
@@ -52,12 +60,27 @@ export const LIVE_SCENARIOS: Scenario[] = [
         fillField('Message', LONG_MESSAGE),
       ),
       'spectator-sent-messages': runSteps(pressButtons('Send message'), scrollToText('Splits')),
-      'spectator-menu-sheet': pressButtons('More options'),
-      live: pressButtons('Close', 'Back'),
+      'spectator-map-sheet': pressButtons('Expand map', 'Zoom in'),
+      'spectator-unfollow-sheet': pressButtons('Close', 'Unfollow this runner'),
+      live: pressButtons('Cancel', 'Back'),
       'spectator-finished': runSteps(
         pressButtons(/^Test Runner/),
         actAsRunner((phone) => runToFinishLine(phone)),
         waitForText('Finished'),
+      ),
+    },
+  },
+  {
+    name: 'spectator of a Quick Run',
+    steps: {
+      'spectator-quick-run': runSteps(
+        followQuickRun,
+        actAsRunner(
+          pressButtons('Start run'),
+          waitForText('Hold to ask Blaze'),
+          advanceToDistance(890),
+        ),
+        waitForText(/^0\.5\d$/),
       ),
     },
   },

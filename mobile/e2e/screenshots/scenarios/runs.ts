@@ -41,7 +41,8 @@ export const RUN_SCENARIOS: Scenario[] = [
         phone.getByRole('switch').click(),
       ),
       'race-setup': runSteps(pressButtons('Yes, join Squad'), scrollToText('Goal finish time')),
-      corral: enterCorral,
+      'race-setup-followers-sheet': pressButtons(/^Who can see you/),
+      corral: runSteps(pressButtons('Close'), enterCorral),
       'active-run': runSteps(
         setControls({ gait: 'run', paceSecPerKm: 319, heartRateBpm: 158 }),
         advanceToDistance(28_500),
