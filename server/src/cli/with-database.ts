@@ -1,12 +1,18 @@
+import { pino } from 'pino';
 import { loadDatabaseUrl } from '../config.js';
-import { createDatabase, withClient, type Database } from '../db/client.js';
+import { createPool, createPooledDatabase, type Database } from '../db/client.js';
 import { migrateDatabase } from '../db/migrate.js';
 
-/** Runs a command's `task` on the migrated database at DATABASE_URL. */
+/** Runs a command's `task` on the migrated database at DATABASE_URL. Queries may be concurrent. */
 export async function withDatabase<Result>(
   task: (db: Database) => Promise<Result>,
 ): Promise<Result> {
   const databaseUrl = loadDatabaseUrl(process.env);
   await migrateDatabase(databaseUrl);
-  return withClient(databaseUrl, (client) => task(createDatabase(client)));
+  const pool = createPool(databaseUrl, pino({ level: 'silent' }));
+  try {
+    return await task(createPooledDatabase(pool));
+  } finally {
+    await pool.end();
+  }
 }

@@ -145,6 +145,13 @@ describe('importNearbyPlaces', () => {
     ]);
   });
 
+  it('refuses a name with markup', async () => {
+    const csv = toLandmarkCsv([['<b>Mill Bridge</b>', [0, 500]]]);
+    expect((await importFiles({ [LANDMARKS]: csv })).failures).toEqual([
+      `${LANDMARKS}: data row 1: name: must not contain markup or control characters`,
+    ]);
+  });
+
   it('reports a bad file and continues with the next', async () => {
     const result = await importFiles({
       [LANDMARKS]: `${BRIDGE_CSV}\n1,Town Hall,1980-01-01,,,-89`,

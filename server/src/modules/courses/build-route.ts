@@ -1,3 +1,4 @@
+import { addBridgeDecks } from './bridges.js';
 import { alignElevation } from './elevation-alignment.js';
 import { buildElevationProfile } from './elevation.js';
 import { findHills } from './hills.js';
@@ -77,7 +78,8 @@ export function scaleLine(positions: LinePosition[], distanceM: number): ScaledL
 export function buildRoute(line: ScaledLine, waypoints: Waypoint[]): Route {
   const { distanceM, points } = line;
   const startToFinishM = getDistanceM(getClamped(points, 0), getClamped(points, Infinity));
-  const { elevation, noise } = buildElevationProfile(line.rawElevation, startToFinishM);
+  const profile = buildElevationProfile(line.rawElevation, startToFinishM);
+  const elevation = addBridgeDecks(profile.elevation, points);
   const turns = nameTurns(findTurns(points), findTurnCues(points, waypoints), CUE_TOLERANCE_M);
   return {
     formatVersion: 1,
@@ -87,7 +89,7 @@ export function buildRoute(line: ScaledLine, waypoints: Waypoint[]): Route {
       ...getPositionAt(points, distM),
     })),
     elevation,
-    hills: findHills(elevation, noise),
+    hills: findHills(elevation, profile.noise),
     pois: sortByDistance([...turns, ...findStations(points, waypoints)]),
   };
 }

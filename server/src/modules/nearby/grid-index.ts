@@ -15,15 +15,15 @@ export class GridIndex<Place extends LatLon> {
   }
 
   listPlaces(bounds: Bounds): Place[] {
-    const places: Place[] = [];
+    const cells: Place[][] = [];
     // Near a pole, a box of a few kilometers is wider than 360 degrees.
     const west = Math.max(bounds.west, -180);
     const east = Math.min(bounds.east, 180);
     for (let lat = Math.floor(bounds.south); lat <= bounds.north; lat += 1) {
       for (let lon = Math.floor(west); lon <= east; lon += 1) {
-        places.push(...(this.placesByCell.get(`${lat},${lon}`) ?? []));
+        cells.push(this.placesByCell.get(`${lat},${lon}`) ?? []);
       }
     }
-    return places.filter((place) => isInBounds(place, bounds));
+    return cells.flatMap((places) => places.filter((place) => isInBounds(place, bounds)));
   }
 }

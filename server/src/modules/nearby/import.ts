@@ -12,7 +12,7 @@ import { LANDMARK_FILE_NAME, parseLandmarkFile } from './landmark-file.js';
 import { NEIGHBORHOOD_FILE_NAME, parseNeighborhoodFile } from './neighborhood-file.js';
 
 /** Increment when the parsers' output changes, so that unchanged files are imported again. */
-const PARSER_REVISION = 2;
+const PARSER_REVISION = 3;
 
 const PLACE_FILES = [
   { fileName: LANDMARK_FILE_NAME, table: landmarks, parseFile: parseLandmarkFile },

@@ -3,7 +3,7 @@ import { createTextSchema, type LatLon } from '../../http/fields.js';
 import { parseCsv } from '../courses/csv.js';
 import { parseFileValue } from '../courses/data-files.js';
 import { classifyListing, formatListingTitle, type ListingType } from './register-names.js';
-import { latTextSchema, lonTextSchema } from './schemas.js';
+import { latTextSchema, lonTextSchema, placeNameSchema } from './schemas.js';
 
 export const LANDMARK_FILE_NAME = 'poi/landmarks.csv';
 
@@ -11,7 +11,7 @@ export const NOTABILITY_BY_TYPE: Record<ListingType, number> = { private: 0, min
 export const UNDATED_LISTING_FACT = 'It is on the National Register of Historic Places.';
 const NATIONAL_LANDMARK_NOTABILITY_BONUS = 2;
 const REGISTER_FOUNDING_YEAR = 1966;
-const MAX_NAME_LENGTH = 300;
+const MAX_REFERENCE_LENGTH = 300;
 
 export interface Landmark extends LatLon {
   id: string;
@@ -32,8 +32,8 @@ const yearSchema = z
   .transform((date) => Number(/(19|20)\d\d/.exec(date)?.[0]) || null);
 
 const listingSchema = z.object({
-  nrhp_reference: createTextSchema(MAX_NAME_LENGTH),
-  name: createTextSchema(MAX_NAME_LENGTH),
+  nrhp_reference: createTextSchema(MAX_REFERENCE_LENGTH),
+  name: placeNameSchema,
   listed_date: yearSchema,
   landmark_designated: yearSchema,
   latitude: latTextSchema,

@@ -1,14 +1,14 @@
 import { z } from 'zod';
-import { createTextSchema, latSchema, lonSchema } from '../../http/fields.js';
+import { latSchema, lonSchema } from '../../http/fields.js';
 import { parseFileValue } from '../courses/data-files.js';
 import { limitPointCount } from '../courses/polyline.js';
 import type { Neighborhood } from './boundary.js';
 import { getBounds } from './bounds.js';
 import { formatNeighborhoodTitle } from './neighborhood-names.js';
+import { placeNameSchema } from './schemas.js';
 
 export const NEIGHBORHOOD_FILE_NAME = 'poi/neighborhoods.geojson';
 
-const MAX_NAME_LENGTH = 200;
 /** Bounds the size of a response, which carries the rings to the phone. */
 const MAX_RING_POINT_COUNT = 100;
 
@@ -16,7 +16,7 @@ const positionSchema = z.tuple([lonSchema, latSchema], z.number());
 const polygonSchema = z.array(z.array(positionSchema).min(4)).min(1);
 
 const featureSchema = z.object({
-  properties: z.object({ name: createTextSchema(MAX_NAME_LENGTH) }),
+  properties: z.object({ name: placeNameSchema }),
   geometry: z.discriminatedUnion('type', [
     z.object({ type: z.literal('Polygon'), coordinates: polygonSchema }),
     z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(polygonSchema).min(1) }),

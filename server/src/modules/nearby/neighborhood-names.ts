@@ -1,12 +1,14 @@
 /** Misspelled or outdated names in Zillow's boundaries. */
 const CORRECTED_NAMES = new Map([
   ['Colorado University', 'University of Colorado'],
+  ['Downown Berkeley', 'Downtown Berkeley'],
   ['Fondern-Cherokee Heights', 'Fondren-Cherokee Heights'],
   ['Lakewide', 'Lakeside'],
   ['Marymoore', 'Marymoor'],
   ['Matinez park', 'Martinez Park'],
   ['Monohan', 'Monohon'],
   ['Old bend', 'Old Bend'],
+  ['Reservorir', 'Reservoir'],
   ['South Captol', 'South Capitol'],
   ['West Calhoun', 'West Maka Ska'],
   ['Wildbood', 'Wildwood'],

@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { latLonSchema, latSchema, lonSchema } from '../../http/fields.js';
+import { createTextSchema, latLonSchema, latSchema, lonSchema } from '../../http/fields.js';
+
+const MAX_PLACE_NAME_LENGTH = 300;
+
+/** The coach speaks a name, so markup and control characters other than whitespace are refused. */
+export const placeNameSchema = createTextSchema(MAX_PLACE_NAME_LENGTH).refine(
+  (name) => !/[<>]|(?!\s)\p{Cc}/u.test(name),
+  'must not contain markup or control characters',
+);
 
 /** Unlike z.coerce, this does not read blank text as zero, which is a valid coordinate. */
 function parseNumberText(value: unknown): unknown {

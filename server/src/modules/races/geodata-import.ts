@@ -11,7 +11,7 @@ import { importNearbyPlaces } from '../nearby/import.js';
 import { upsertRoute } from './rows.js';
 
 /** Increase this when the importer's output changes, so that unchanged files are imported again. */
-const IMPORTER_REVISION = 3;
+const IMPORTER_REVISION = 4;
 const PROGRESS_INTERVAL = 25;
 
 type ImportOutcome = 'imported' | 'unchanged';

@@ -59,7 +59,7 @@ async function buildEntry(
     neighborhoods: neighborhoods ?? hostArea,
     landmarks,
     registerLandmarks: selectRegisterLandmarks(geodata.landmarks, route, landmarks?.items),
-    splits: (await readSplits(geodata, id)) ?? existing?.splits,
+    splits: (await readSplits(geodata, listing)) ?? existing?.splits,
     references: [...new Set(references)],
   };
 }

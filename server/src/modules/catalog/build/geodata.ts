@@ -2,6 +2,7 @@ import path from 'node:path';
 import { z } from 'zod';
 import { raceIdSchema } from '../../../http/fields.js';
 import type { Neighborhood } from '../../nearby/boundary.js';
+import { GridIndex } from '../../nearby/grid-index.js';
 import {
   LANDMARK_FILE_NAME,
   parseLandmarkFile,
@@ -52,7 +53,7 @@ export interface Geodata {
   routeListings: RouteListing[];
   factsByRaceId: Record<string, RaceFacts>;
   resultListings: z.infer<typeof resultListingSchema>[];
-  landmarks: Landmark[];
+  landmarks: GridIndex<Landmark>;
   neighborhoods: Neighborhood[];
 }
 
@@ -69,7 +70,7 @@ export async function readGeodata(directory: string): Promise<Geodata> {
       getPath('splits/manifest.json'),
       z.array(resultListingSchema),
     ),
-    landmarks: await readTextFile(getPath(LANDMARK_FILE_NAME), parseLandmarkFile),
+    landmarks: new GridIndex(await readTextFile(getPath(LANDMARK_FILE_NAME), parseLandmarkFile)),
     neighborhoods: await readTextFile(getPath(NEIGHBORHOOD_FILE_NAME), parseNeighborhoodFile),
   };
 }

@@ -1,7 +1,8 @@
 import { findPasses, getDistanceM, type Pass } from '../../courses/polyline.js';
 import type { Route } from '../../courses/route.js';
 import { findMinBy, roundTo, sortByDistance } from '../../courses/series.js';
-import { getBounds, isInBounds } from '../../nearby/bounds.js';
+import { getBounds } from '../../nearby/bounds.js';
+import type { GridIndex } from '../../nearby/grid-index.js';
 import { isNotable, NOTABILITY_BY_TYPE, type Landmark } from '../../nearby/landmark-file.js';
 import { classifyListing } from '../../nearby/register-names.js';
 import type { CatalogEntry, CatalogLandmark } from '../schemas.js';
@@ -44,10 +45,10 @@ function findFirstClosePass(route: Route, landmark: Landmark): Pass | undefined 
 }
 
 /** Most notable first, then closest to the road. */
-function listCandidates(register: Landmark[], route: Route): CatalogLandmark[] {
-  const bounds = getBounds(route.points, MAX_REGISTER_OFFSET_M);
+function listCandidates(register: GridIndex<Landmark>, route: Route): CatalogLandmark[] {
   return register
-    .filter((landmark) => isInBounds(landmark, bounds) && isNotable(landmark))
+    .listPlaces(getBounds(route.points, MAX_REGISTER_OFFSET_M))
+    .filter(isNotable)
     .filter(
       ({ title }) => classifyListing(title) !== 'private' && !EXCLUDED_LISTING_TITLES.has(title),
     )
@@ -68,7 +69,7 @@ function listCandidates(register: Landmark[], route: Route): CatalogLandmark[] {
 
 /** Fills the gaps between the written landmarks with notable listings. */
 export function selectRegisterLandmarks(
-  register: Landmark[],
+  register: GridIndex<Landmark>,
   route: Route,
   writtenLandmarks: CatalogLandmark[] = [],
 ): CatalogEntry['registerLandmarks'] {

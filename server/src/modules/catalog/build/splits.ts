@@ -3,10 +3,11 @@ import { findMinBy, getClamped, getMedian, listDifferences } from '../../courses
 import { parseCsv } from '../../courses/csv.js';
 import { readTextFile } from '../../courses/data-files.js';
 import type { CatalogEntry } from '../schemas.js';
-import type { Geodata } from './geodata.js';
+import type { Geodata, RouteListing } from './geodata.js';
 
 const PERCENTILES = [10, 25, 50, 75, 90];
 const CHECKPOINT_SPACING_M = 5000;
+const FINISH_TOLERANCE_M = 1;
 /** A percentile's paces are the medians of the finishers within this many points of it. */
 const COHORT_RADIUS_PCT = 2.5;
 
@@ -29,10 +30,16 @@ function getMedianPaces(cohort: number[][], checkpointsM: number[]): number[] {
 }
 
 /** Each row holds a finisher's cumulative seconds; the header holds the checkpoints in meters. */
-export function summarizeSplits(text: string): SplitSummary {
+export function summarizeSplits(text: string, distanceM: number): SplitSummary {
   const [header = [], ...rows] = parseCsv(text).map((row) => row.map(Number));
   if (header.length === 0 || !isIncreasing(header)) {
     throw new Error('the header must list increasing checkpoint distances in meters');
+  }
+  const lastCheckpointM = getClamped(header, Infinity);
+  if (Math.abs(lastCheckpointM - distanceM) > FINISH_TOLERANCE_M) {
+    throw new Error(
+      `the last checkpoint is at ${lastCheckpointM} m; the finish is at ${distanceM} m`,
+    );
   }
   const isKeptColumn = (_: number, index: number): boolean =>
     index === header.length - 1 || getClamped(header, index) % CHECKPOINT_SPACING_M === 0;
@@ -57,15 +64,15 @@ export function summarizeSplits(text: string): SplitSummary {
 /** Summarizes the race's newest results. */
 export async function readSplits(
   geodata: Geodata,
-  raceId: string,
+  { raceSlug, distanceM }: RouteListing,
 ): Promise<CatalogEntry['splits']> {
-  const listings = geodata.resultListings.filter(({ race }) => race === raceId);
+  const listings = geodata.resultListings.filter(({ race }) => race === raceSlug);
   const listing = findMinBy(listings, ({ year }) => -year);
   if (!listing) return undefined;
   const filePath = path.join(geodata.directory, 'splits', listing.file);
   return {
     source: listing.source,
     year: listing.year,
-    ...(await readTextFile(filePath, summarizeSplits)),
+    ...(await readTextFile(filePath, (text) => summarizeSplits(text, distanceM))),
   };
 }
