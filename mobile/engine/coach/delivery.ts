@@ -15,8 +15,9 @@ export interface CoachResult {
   callouts: Callout[];
 }
 
-/** Facts quote course data and names. A message keeps its numerals, which may be times or dates. */
+/** Facts other than banter quote course data and names. A message keeps its numerals. */
 function prepareFact({ kind, fact }: Candidate): string {
+  if (kind === 'banter') return fact;
   return sanitizeForSpeech(kind === 'message' ? fact : spellNumerals(fact));
 }
 

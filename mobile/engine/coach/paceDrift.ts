@@ -25,15 +25,22 @@ interface PaceDrift {
   paceSecPerKm: number;
 }
 
-/** The drift from `fromAge` to `toAge` intervals ago, positive in the suspected direction. */
-type DriftMeter = (fromAge: number, toAge?: number) => { lostSec: number; ratio: number };
+interface DriftMeasurement {
+  /** The time lost against the plan. */
+  lostSec: number;
+  /** `lostSec` as a share of the planned time: 0.1 is 10% slower than planned. */
+  ratio: number;
+}
 
-/** `ratio` is the lost time as a share of the planned time: 0.1 is 10% slower than planned. */
+/** Like `measureDrift`, but positive in the direction of the suspected drift. */
+type MeasureDrift = (fromAge: number, toAge?: number) => DriftMeasurement;
+
+/** An age counts reading intervals back from the latest reading. Zero drift if it is too large. */
 function measureDrift(
   readings: readonly MarginReading[],
   fromAge: number,
   toAge: number,
-): ReturnType<DriftMeter> {
+): DriftMeasurement {
   const from = readings[readings.length - 1 - fromAge];
   const to = readings[readings.length - 1 - toAge];
   if (!from || !to) return { lostSec: 0, ratio: 0 };
@@ -42,7 +49,7 @@ function measureDrift(
   return { lostSec, ratio: plannedSec > 0 ? lostSec / plannedSec : 0 };
 }
 
-function createDriftMeter({ readings }: PaceTrend, kind: PaceDrift['kind']): DriftMeter {
+function createDriftMeasure({ readings }: PaceTrend, kind: PaceDrift['kind']): MeasureDrift {
   const sign = kind === 'pace_slow' ? 1 : -1;
   return (fromAge, toAge = 0) => {
     const { lostSec, ratio } = measureDrift(readings, fromAge, toAge);
@@ -51,7 +58,7 @@ function createDriftMeter({ readings }: PaceTrend, kind: PaceDrift['kind']): Dri
 }
 
 /** Every interval of the last 60 s was off plan, and the lost time is that of a full 60 s. */
-function isConfirmedByIntervals(measure: DriftMeter): boolean {
+function isConfirmedByIntervals(measure: MeasureDrift): boolean {
   for (let age = 1; age <= DRIFT_INTERVAL_COUNT; age++) {
     if (measure(age, age - 1).ratio <= DRIFT_TOLERANCE_RATIO) return false;
   }
@@ -62,7 +69,7 @@ function isConfirmedByIntervals(measure: DriftMeter): boolean {
 }
 
 /** The smallest of the drift ratios at the two ends of the last `intervalCount` intervals. */
-function getEdgeRatio(measure: DriftMeter, intervalCount: number): number {
+function getEdgeRatio(measure: MeasureDrift, intervalCount: number): number {
   const ratios = EDGE_INTERVAL_COUNTS.flatMap((edgeCount) => [
     measure(intervalCount, intervalCount - edgeCount).ratio,
     measure(edgeCount).ratio,
@@ -71,7 +78,7 @@ function getEdgeRatio(measure: DriftMeter, intervalCount: number): number {
 }
 
 /** The reported speed does not share the errors of the positions, which need only agree with it. */
-function isConfirmedBySpeed(measure: DriftMeter, shownDurationMs: number): boolean {
+function isConfirmedBySpeed(measure: MeasureDrift, shownDurationMs: number): boolean {
   return (
     shownDurationMs >= MIN_DRIFT_DURATION_MS &&
     getEdgeRatio(measure, DRIFT_INTERVAL_COUNT + 1) > DRIFT_TOLERANCE_RATIO
@@ -80,7 +87,7 @@ function isConfirmedBySpeed(measure: DriftMeter, shownDurationMs: number): boole
 
 /** The drift is not a brief one, and has by now added up to more than GPS error explains. */
 function isConfirmedByDistance(
-  measure: DriftMeter,
+  measure: MeasureDrift,
   readingCount: number,
   plannedPaceSecPerKm: number,
 ): boolean {
@@ -115,7 +122,7 @@ export function findPaceDrift({ coach, gps, nowMs, progress }: Situation): PaceD
   const kind = classifyPace(measuredPaceSecPerKm, plannedPaceSecPerKm);
   if (kind === 'pace_steady') return null;
 
-  const measure = createDriftMeter(trend, kind);
+  const measure = createDriftMeasure(trend, kind);
   const isShown = trend.kind === kind;
   if (gps.noiseM <= MAX_CLEAN_SIGNAL_NOISE_M) {
     const isConfirmed =

@@ -49,3 +49,10 @@ export function updatePaceTrend({ coach, nowMs, progress }: Situation): PaceTren
     readings: appendReading(previous?.readings ?? [], reading),
   };
 }
+
+/** Null without a goal, because there is then no margin to read. */
+export function getNextReadingAtMs(trend: PaceTrend | null, situation: Situation): number | null {
+  const { nowMs, progress } = situation;
+  if (progress.goalTimeSec === null) return null;
+  return Math.min(trend?.readings.at(-1)?.timestampMs ?? nowMs, nowMs) + READING_INTERVAL_MS;
+}

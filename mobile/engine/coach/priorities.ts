@@ -1,11 +1,11 @@
 import type { RunProgress } from '../tracking';
 import { createNoticeRule } from './notices';
 import { proposeAid } from './rules/aid';
-import { proposeBanter } from './rules/banter';
+import { getBanterDueAtMs, proposeBanter } from './rules/banter';
 import { proposeBriefing } from './rules/briefing';
 import { proposeCrowd, proposeShade, proposeSurface, proposeWind } from './rules/conditions';
-import { proposeFuel } from './rules/fuel';
-import { proposeHeartRate } from './rules/heartRate';
+import { getFuelDueAtMs, proposeFuel } from './rules/fuel';
+import { getHeartRateDueAtMs, proposeHeartRate } from './rules/heartRate';
 import { proposeClimb, proposeCrest, proposeHill } from './rules/hill';
 import { proposeHistory } from './rules/history';
 import { proposeMemory } from './rules/memory';
@@ -20,13 +20,15 @@ import {
 import { proposeMessage, proposeReaction, proposeSupporter } from './rules/supporters';
 import { proposeTurn } from './rules/turn';
 import { proposeWalk } from './rules/walk';
-import type { Rule } from './situation';
+import type { Rule, Situation } from './situation';
 
 type Scope = 'always' | 'corral' | 'unfinished' | 'running' | 'located';
 
 export interface RuleEntry {
   propose: Rule;
   scope: Scope;
+  /** For a periodic line: when it is next due. Until then the rule is not evaluated. */
+  getDueAtMs?: (situation: Situation) => number;
   /** The silence that must precede the line, so that lesser lines do not run together. */
   silenceMs?: number;
   /** The rule urges or jokes, so it is off once the runner has reported distress. */
@@ -87,7 +89,24 @@ export const RULES: readonly RuleEntry[] = [
   { propose: proposeCrowd, scope: 'located', silenceMs: LONG_SILENCE_MS },
   { propose: proposeHistory, scope: 'located', silenceMs: LONG_SILENCE_MS, isPushing: true },
   { propose: proposeMemory, scope: 'running', silenceMs: LONG_SILENCE_MS, isPushing: true },
-  { propose: proposeFuel, scope: 'running', silenceMs: LONG_SILENCE_MS, isPushing: true },
-  { propose: proposeHeartRate, scope: 'running', silenceMs: LONG_SILENCE_MS },
-  { propose: proposeBanter, scope: 'running', silenceMs: LONG_SILENCE_MS, isPushing: true },
+  {
+    propose: proposeFuel,
+    getDueAtMs: getFuelDueAtMs,
+    scope: 'running',
+    silenceMs: LONG_SILENCE_MS,
+    isPushing: true,
+  },
+  {
+    propose: proposeHeartRate,
+    getDueAtMs: getHeartRateDueAtMs,
+    scope: 'running',
+    silenceMs: LONG_SILENCE_MS,
+  },
+  {
+    propose: proposeBanter,
+    getDueAtMs: getBanterDueAtMs,
+    scope: 'running',
+    silenceMs: LONG_SILENCE_MS,
+    isPushing: true,
+  },
 ];

@@ -6,7 +6,7 @@ import { updateGoalOffer } from './goalOffer';
 import { updateNearbyPlaces } from './nearby';
 import { addNoticeOnce, removeNotices } from './notices';
 import { findPaceDrift } from './paceDrift';
-import { READING_INTERVAL_MS, updatePaceTrend } from './paceTrend';
+import { getNextReadingAtMs, updatePaceTrend } from './paceTrend';
 import { selectCallout } from './selection';
 import type { Candidate, Situation } from './situation';
 import type { CoachState } from './state';
@@ -28,12 +28,12 @@ const HEADPHONES_NOTICE: Candidate = {
   fact: "No headphones connected, so I'll use the speaker.",
 };
 
-/** False for most samples and ticks, which then cost the coach three comparisons. */
+/** False for most samples and ticks, which then cost the coach four comparisons. */
 export function isCoachDue(coach: CoachState, nowMs: number, courseDistanceM: number): boolean {
-  const readAtMs = coach.paceTrend?.readings.at(-1)?.timestampMs ?? coach.observedAtMs;
   return (
-    isSelectionDue(coach, nowMs, courseDistanceM) ||
-    Math.abs(nowMs - readAtMs) >= READING_INTERVAL_MS
+    nowMs >= (coach.nextReadingAtMs ?? Infinity) ||
+    nowMs < coach.observedAtMs ||
+    isSelectionDue(coach, nowMs, courseDistanceM)
   );
 }
 
@@ -82,7 +82,9 @@ function applyEvent({ coach, nowMs, progress }: Situation, event: CoachEvent): C
 function observeRun(situation: Situation, transitions: readonly TrackingTransition[]): CoachState {
   const { nowMs } = situation;
   const gapMs = nowMs - situation.coach.observedAtMs;
-  let coach = { ...situation.coach, observedAtMs: nowMs, paceTrend: updatePaceTrend(situation) };
+  const paceTrend = updatePaceTrend(situation);
+  const nextReadingAtMs = getNextReadingAtMs(paceTrend, situation);
+  let coach = { ...situation.coach, observedAtMs: nowMs, paceTrend, nextReadingAtMs };
   // Deadlines from before the clock was set back would silence the coach until it caught up.
   if (gapMs < 0) coach = { ...coach, spokenAtMs: {}, speakingUntilMs: 0, nextSelectionAtMs: 0 };
   for (const transition of transitions) {

@@ -22,12 +22,16 @@ function getEarliestStartMs(candidate: Candidate, rule: RuleEntry, situation: Si
 function findNextTriggerDistM({ coach, cues, progress }: Situation): number | null {
   const positionM = progress.courseDistanceM;
   const { pinnedMessages, spots } = coach.supporters;
-  const distancesM = [
-    cues.triggers[findIndexAfter(cues.triggers, positionM)]?.distM ?? 0,
-    ...pinnedMessages.map(({ pinnedDistM }) => pinnedDistM ?? 0),
-    ...spots.map(({ distM }) => distM - SUPPORTER_NOTICE_DISTANCE_M),
-  ].filter((distM) => distM > positionM);
-  return distancesM.length > 0 ? Math.min(...distancesM) : null;
+  // Each of the three lists is sorted by distance.
+  const trigger = cues.triggers[findIndexAfter(cues.triggers, positionM)];
+  const message = pinnedMessages.find(({ pinnedDistM }) => (pinnedDistM ?? 0) > positionM);
+  const spot = spots.find(({ distM }) => distM - SUPPORTER_NOTICE_DISTANCE_M > positionM);
+  const nextDistM = Math.min(
+    trigger?.distM ?? Infinity,
+    message?.pinnedDistM ?? Infinity,
+    (spot?.distM ?? Infinity) - SUPPORTER_NOTICE_DISTANCE_M,
+  );
+  return nextDistM < Infinity ? nextDistM : null;
 }
 
 /** Speaks the highest candidate that may start now, or notes when and where to select again. */
@@ -37,6 +41,11 @@ export function selectCallout(situation: Situation): CoachResult {
   let nextSelectionAtMs = nowMs + SELECTION_INTERVAL_MS;
   for (const rule of RULES) {
     if (!activeScopes[rule.scope] || (rule.isPushing && coach.hasReportedDistress)) continue;
+    const dueAtMs = rule.getDueAtMs?.(situation) ?? nowMs;
+    if (dueAtMs > nowMs) {
+      nextSelectionAtMs = Math.min(nextSelectionAtMs, dueAtMs);
+      continue;
+    }
     const candidate = rule.propose(situation);
     if (!candidate) continue;
     const startMs = getEarliestStartMs(candidate, rule, situation);

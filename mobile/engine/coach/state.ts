@@ -85,6 +85,7 @@ export const coachStateSchema = z.object({
   micHeldUntilMs: z.number(),
   speakingUntilMs: z.number(),
   observedAtMs: z.number(),
+  nextReadingAtMs: z.number().nullable().default(0),
   nextSelectionAtMs: z.number(),
   nextSelectionDistM: z.number().nullable(),
 
@@ -131,6 +132,7 @@ export function createCoachState(options: {
     micHeldUntilMs: 0,
     speakingUntilMs: 0,
     observedAtMs: 0,
+    nextReadingAtMs: 0,
     nextSelectionAtMs: 0,
     nextSelectionDistM: null,
     lastLine: null,

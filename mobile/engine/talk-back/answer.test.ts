@@ -78,15 +78,21 @@ describe('answers', () => {
     expect(getAnswer('pace', { phases })?.text).toMatch(/^You're stopped\./);
   });
 
-  it.each(['next water', 'next toilet', 'next hill', 'heart rate', 'where am I', 'is there shade'])(
-    'admits that it does not know the answer to "%s"',
-    (question) => {
-      expect(getAnswer(question, { course: buildCourse({ elevation: [] }) })?.text).toContain(
-        "I don't know",
-      );
-      expect(getAnswer(question, {})?.text).toContain("I don't know");
-    },
-  );
+  describe.each([
+    'next water',
+    'next toilet',
+    'next hill',
+    'heart rate',
+    'where am I',
+    'is there shade',
+  ])('the question "%s", without data', (question) => {
+    it.each([
+      ['a race', { course: buildCourse({ elevation: [] }) }],
+      ['a Quick Run', {}],
+    ])('gets "I don\'t know" in %s', (_mode, options) => {
+      expect(getAnswer(question, options)?.text).toContain("I don't know");
+    });
+  });
 
   it.each([
     ['who won the game', 'replyUnknown'],

@@ -6,6 +6,7 @@ import type { Banter } from '../phrases/types';
 import { classifySplit, getPlanStanding } from '../planStanding';
 import {
   getRaceFraction,
+  getSpokenAtMs,
   getSpokenCount,
   isLateInRace,
   isWalkBreak,
@@ -82,6 +83,10 @@ function isCalloutImminent({ cues, progress, units }: Situation): boolean {
   return Math.min(toSplitM, (triggerDistM ?? Infinity) - courseDistanceM) < CLEARANCE_M;
 }
 
+export function getBanterDueAtMs({ coach }: Situation): number {
+  return getSpokenAtMs(coach, 'banter') + BANTER_INTERVALS_MS[coach.settings.calloutFrequency];
+}
+
 /** Proposes nothing once the fitting lines are used up: silence is better than a repeat. */
 export function proposeBanter(situation: Situation): Candidate | null {
   const { coach, progress } = situation;
@@ -92,7 +97,6 @@ export function proposeBanter(situation: Situation): Candidate | null {
     return {
       kind: 'banter',
       fact: line,
-      cooldownMs: BANTER_INTERVALS_MS[coach.settings.calloutFrequency],
       stateUpdate: { phraseCounts: countPhraseUse(coach, pool) },
     };
   }

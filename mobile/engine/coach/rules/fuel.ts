@@ -1,5 +1,5 @@
 import { MS_PER_MINUTE, SEC_PER_MINUTE } from '../../../lib/units';
-import type { Candidate, Situation } from '../situation';
+import { getSpokenAtMs, type Candidate, type Situation } from '../situation';
 import { spellRoundedDuration } from '../speech/quantities';
 
 const FUEL_INTERVAL_MS = 35 * MS_PER_MINUTE;
@@ -8,6 +8,10 @@ const FIRST_RACE_REMINDER_SEC = 35 * SEC_PER_MINUTE;
 const FIRST_QUICK_RUN_REMINDER_SEC = 60 * SEC_PER_MINUTE;
 const MIN_RACE_DISTANCE_M = 15_000;
 const MIN_REMAINING_DISTANCE_M = 3000;
+
+export function getFuelDueAtMs({ coach }: Situation): number {
+  return getSpokenAtMs(coach, 'fuel') + FUEL_INTERVAL_MS;
+}
 
 export function proposeFuel({ course, progress }: Situation): Candidate | null {
   const isDue = course
@@ -20,6 +24,5 @@ export function proposeFuel({ course, progress }: Situation): Candidate | null {
     kind: 'fuel',
     fact: `Fuel check at ${spellRoundedDuration(progress.timerSec)}.`,
     remarkKey: 'fuel',
-    cooldownMs: FUEL_INTERVAL_MS,
   };
 }

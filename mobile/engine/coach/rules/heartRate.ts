@@ -1,5 +1,5 @@
 import { MS_PER_MINUTE, SEC_PER_MINUTE } from '../../../lib/units';
-import type { Candidate, Situation } from '../situation';
+import { getSpokenAtMs, type Candidate, type Situation } from '../situation';
 import { spellInteger } from '../speech/numbers';
 
 const FIRST_REPORT_SEC = 10 * SEC_PER_MINUTE;
@@ -8,6 +8,10 @@ const MIN_REPORTED_CHANGE_BPM = 5;
 
 export function describeHeartRate(heartRateBpm: number): string {
   return `Heart rate ${spellInteger(Math.round(heartRateBpm))}`;
+}
+
+export function getHeartRateDueAtMs({ coach }: Situation): number {
+  return getSpokenAtMs(coach, 'heart_rate') + REPORT_INTERVAL_MS;
 }
 
 /** Reports without judging, because the coach does not know the runner's zones. */
@@ -23,7 +27,6 @@ export function proposeHeartRate({ coach, progress }: Situation): Candidate | nu
     kind: 'heart_rate',
     fact: `${describeHeartRate(heartRateBpm)}${change}.`,
     remarkKey: 'heartRate',
-    cooldownMs: REPORT_INTERVAL_MS,
     stateUpdate: { reportedHeartRateBpm: heartRateBpm },
   };
 }

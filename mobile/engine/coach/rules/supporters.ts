@@ -51,6 +51,7 @@ export function proposeReaction({ coach }: Situation): Candidate | null {
 }
 
 export function proposeSupporter({ coach, progress, units }: Situation): Candidate | null {
+  if (coach.supporters.spots.length === 0) return null;
   const positionM = progress.courseDistanceM;
   const coveredDistM = Math.max(positionM, coach.announcedDistM.supporter ?? 0);
   const spots = coach.supporters.spots.filter(
