@@ -3,6 +3,7 @@ import type { Race } from '../api/types.gen';
 import { formatDistanceValue } from './format';
 import { getRaceCategory } from './races';
 import { getStateName } from './states';
+import { removeAccents } from './text';
 
 export type SearchableRace = Pick<Race, 'name' | 'aliases' | 'city' | 'state' | 'distanceM'>;
 
@@ -38,9 +39,8 @@ interface WordMatch {
 }
 
 function splitWords(text: string): string[] {
-  const plainText = text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’.]/g, '')
+  const plainText = removeAccents(text)
+    .replace(/['’.]/g, '')
     .toLowerCase()
     .replace(/\b1\/2\b/g, 'half')
     .replace(/\b10 ?km?\b/g, '10k');

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { exportAccount } from '../../api/sdk.gen';
 import type { Run } from '../../api/types.gen';
 import { formatGpx } from '../../engine/summary';
+import { removeAccents } from '../../lib/text';
 import type { Operation } from '../../services/api/apiClient';
 import { useAccountServices, useServices } from '../useServices';
 import { useLoadRunSamples } from './useRuns';
@@ -28,8 +29,10 @@ export class EmptyTrackError extends Error {
 /** "milecall-2026-04-20-boston-marathon.gpx": only characters that every file system accepts. */
 function buildFileName(instant: string | number, title: string, extension: string): string {
   const date = formatISO(instant, { representation: 'date' });
-  const unaccentedTitle = title.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
-  const words = unaccentedTitle.toLowerCase().match(/[a-z0-9]+/g) ?? [];
+  const words =
+    removeAccents(title)
+      .toLowerCase()
+      .match(/[a-z0-9]+/g) ?? [];
   return `${['milecall', date, ...words].join('-')}.${extension}`;
 }
 
