@@ -1,5 +1,5 @@
 import type { Course } from '../../api/types.gen';
-import { clamp, roundTo } from '../../lib/math';
+import { roundTo } from '../../lib/math';
 import { getElevationChangeM } from './lookup';
 
 const SEGMENT_LENGTH_M = 50;
@@ -36,17 +36,13 @@ export function buildGradeSegments(course: Course): GradeSegment[] {
 }
 
 export function getGradeSegment(segments: readonly GradeSegment[], distM: number): GradeSegment {
-  return segments[clamp(Math.floor(distM / SEGMENT_LENGTH_M), 0, segments.length - 1)]!;
+  const index = Math.floor(distM / SEGMENT_LENGTH_M);
+  return segments[index] ?? segments[index < 0 ? 0 : segments.length - 1]!;
 }
 
-export function getClimbTotals(
-  segments: readonly GradeSegment[],
-  startDistM: number,
-  endDistM: number,
-): ClimbTotals {
-  const atStart = sumClimbs(getGradeSegment(segments, startDistM), startDistM);
-  const atEnd = sumClimbs(getGradeSegment(segments, endDistM), endDistM);
-  return { lengthM: atEnd.lengthM - atStart.lengthM, gainM: atEnd.gainM - atStart.gainM };
+/** The climbs from the start to `distM`. */
+export function getClimbTotals(segments: readonly GradeSegment[], distM: number): ClimbTotals {
+  return sumClimbs(getGradeSegment(segments, distM), distM);
 }
 
 function isClimb(gradePct: number | null): boolean {
@@ -67,7 +63,7 @@ function measureGradePct(course: Course, startDistM: number, endDistM: number): 
 
 function sumClimbs(segment: GradeSegment, distM: number): ClimbTotals {
   const { gradePct, climbsBefore } = segment;
-  if (gradePct === null || !isClimb(gradePct)) return climbsBefore;
+  if (gradePct === null || gradePct < MIN_CLIMB_GRADE_PCT) return climbsBefore;
   const lengthM = distM - segment.startDistM;
   return {
     lengthM: climbsBefore.lengthM + lengthM,

@@ -1,3 +1,4 @@
+import { listSeeds, measureTurnaroundErrorM } from '../../dev/bench/scenarioAccuracy';
 import { trackRun } from '../../dev/simulation/trackRun';
 import { offsetPosition } from '../../lib/geo';
 import { buildCourse, buildLapCourse, buildOutAndBackCourse } from '../../test/fixtures/courses';
@@ -73,6 +74,27 @@ describe('course matching', () => {
         expectNear(trackRun(samples, { course }).progress.distanceM, samples.at(-1)!.trueDistM, 15);
       },
     );
+  });
+
+  it.each(['stop', 'tunnel'] as const)(
+    'stays within 150 m in 95%% of runs with a %s beside a turnaround in 20 m of noise',
+    (obstacle) => {
+      const errorsM = listSeeds(60).map((seed) => measureTurnaroundErrorM(obstacle, seed));
+
+      expect(errorsM.filter((errorM) => errorM >= 150).length).toBeLessThanOrEqual(3);
+    },
+  );
+
+  it('keeps up in 20 m of noise after a long wait at the start', () => {
+    const phases = [
+      { speedMps: 0, durationSec: 600, noiseSigmaM: 0 },
+      { speedMps: 4, untilDistM: 50, noiseSigmaM: 0 },
+      { speedMps: 4, untilDistM: 1000 },
+    ];
+    const samples = simulatePhases(phases, { startDistM: 10, noiseSigmaM: 20 }).slice(1);
+    const run = trackRun(samples, { course: STRAIGHT_COURSE });
+
+    expect(getMaxPositionErrorM(run, samples)).toBeLessThan(100);
   });
 
   it('follows a turnaround that is 150 m earlier than the route', () => {

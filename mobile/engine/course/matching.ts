@@ -3,12 +3,11 @@ import { z } from 'zod';
 import type { LatLon } from '../../api/types.gen';
 import type { Vector } from '../../lib/geo';
 import { interpolate } from '../../lib/math';
-import { type Candidate, findBestCandidate } from './candidates';
-import type { RoutePoint } from './lookup';
+import { type Candidate, findBestCandidate, type PlanarRoute } from './candidates';
 
 const WINDOW_MARGIN_M = 60;
-/** Noise delays the heading at a turnaround, which leaves the return leg farther ahead. */
-const WINDOW_MARGIN_PER_NOISE_M = 15;
+/** Meters added to the expected distance per reversed meter, so that a return leg takes over. */
+const RETURN_LEG_RATE = 2;
 /** A larger difference between the route and the GPS distance means that the course is reordered. */
 const MAX_CORRECTION_M = 1500;
 /** The same limit before the first match, where no detour can explain a difference. */
@@ -16,15 +15,14 @@ const MAX_FIRST_CORRECTION_M = 500;
 const MAX_OFF_COURSE_MARGIN_M = 3000;
 /** Meters of margin per unconfirmed meter: after an early turnaround the error grows this fast. */
 const WINDOW_GROWTH_RATE = 3;
-const MAX_RUNNING_SPEED_MPS = 7;
-const MAX_OFFSET_M = 55;
-const OFFSET_PER_NOISE_M = 5;
+export const MAX_RUNNING_SPEED_MPS = 7;
+const MAX_LEAD_M = 55;
 /** The cosine of 60 degrees. */
 const MIN_ALIGNMENT = 0.5;
 /** A difference between the estimate and the route is removed in about this time. */
 const CORRECTION_TIME_SEC = 5;
-const CORRECTION_TIME_PER_NOISE_SEC = 3;
 const OFF_COURSE_DISTANCE_M = 150;
+const MAX_CONTRARY_STEP_M = 55;
 const REJOIN_DISTANCE_M = 80;
 const SHIFTED_REJOIN_DISTANCE_M = 1000;
 const MAX_ON_ROUTE_CONTRARY_M = 75;
@@ -41,6 +39,8 @@ export const courseMatchSchema = z.object({
   hasMatched: z.boolean(),
   /** On a reordered course, `distM` minus the race distance. Otherwise 0. */
   shiftM: z.number(),
+  /** In heavy noise, how far `distM` has fallen back from its maximum. Otherwise 0. */
+  reversedM: z.number().default(0),
 });
 type CourseMatch = z.infer<typeof courseMatchSchema>;
 
@@ -48,6 +48,7 @@ interface MatchInput {
   position: LatLon;
   heading: Vector | null;
   noiseM: number;
+  isNoisy: boolean;
   /** GPS distance and time since the previous fix. */
   stepM: number;
   stepSec: number;
@@ -64,6 +65,7 @@ export function createCourseMatch(distM: number): CourseMatch {
     contraryM: 0,
     hasMatched: false,
     shiftM: 0,
+    reversedM: 0,
   };
 }
 
@@ -85,24 +87,30 @@ export function widenMatchWindow(match: CourseMatch, gapSec: number): CourseMatc
     aheadM: match.aheadM + gapSec * MAX_RUNNING_SPEED_MPS,
     status: match.status === 'offCourse' ? 'offCourse' : 'reacquiring',
     contraryM: 0,
+    reversedM: 0,
   };
 }
 
 export function matchCoursePosition(
   match: CourseMatch,
   input: MatchInput,
-  route: readonly RoutePoint[],
+  route: PlanarRoute,
 ): CourseMatch {
+  const { distM, reversedM } = match;
+  // In heavy noise a standing runner seems to head in every direction, so a known leg is kept.
+  const isLegKnownInNoise = input.isNoisy && match.status === 'confirmed';
   const candidate = findBestCandidate(route, {
     position: input.position,
     heading: input.heading,
-    expectedDistM: match.distM + input.expectedStepM,
-    minDistM: match.distM - match.behindM,
-    maxDistM: match.distM + input.stepM + match.aheadM + WINDOW_MARGIN_PER_NOISE_M * input.noiseM,
-    maxOffsetM: MAX_OFFSET_M + OFFSET_PER_NOISE_M * input.noiseM,
+    isLegKnownInNoise,
+    noiseM: input.noiseM,
+    expectedDistM: distM + input.expectedStepM + RETURN_LEG_RATE * reversedM,
+    minDistM: distM - match.behindM,
+    maxDistM: distM + input.stepM + match.aheadM + WINDOW_GROWTH_RATE * reversedM,
   });
   if (match.status === 'offCourse') return updateRejoin(match, candidate, input);
   if (!candidate) return updateUnmatched(match, input.stepM);
+  if (isLegKnownInNoise) return followCandidate(match, candidate, input);
   return updateMatched(match, candidate, input);
 }
 
@@ -113,8 +121,8 @@ function updateMatched(match: CourseMatch, candidate: Candidate, input: MatchInp
   }
   const advanced = advanceByGps(match, input.expectedStepM);
   const isReversing = candidate.alignment <= -MIN_ALIGNMENT;
-  // In heavy noise a standing runner's heading crosses the route; the estimate must not run ahead.
-  const maxDistM = candidate.distM + MAX_OFFSET_M;
+  // A standing runner's heading crosses the route; the estimate must not run ahead.
+  const maxDistM = candidate.distM + MAX_LEAD_M;
   return { ...advanced, distM: isReversing ? candidate.distM : Math.min(advanced.distM, maxDistM) };
 }
 
@@ -124,8 +132,9 @@ function isAligned({ alignment }: Candidate): boolean {
 
 function getCorrectedDistM(match: CourseMatch, candidate: Candidate, input: MatchInput): number {
   if (match.status === 'reacquiring' || match.status === 'offCourse') return candidate.distM;
-  const correctionSec = CORRECTION_TIME_SEC + CORRECTION_TIME_PER_NOISE_SEC * input.noiseM;
-  const gain = Math.min(input.stepSec / correctionSec, 1);
+  const isReturnLeg = match.reversedM > 0 && candidate.distM - match.distM > WINDOW_MARGIN_M;
+  if (isReturnLeg) return candidate.distM;
+  const gain = Math.min(input.stepSec / CORRECTION_TIME_SEC, 1);
   return interpolate(match.distM + input.expectedStepM, candidate.distM, gain);
 }
 
@@ -144,13 +153,17 @@ function confirmCandidate(
     contraryM: 0,
     hasMatched: true,
     shiftM: match.shiftM,
+    reversedM: 0,
   };
 }
 
 /** Without a heading the candidate may lie on the wrong leg, so a gap's window stays open. */
 function followCandidate(match: CourseMatch, candidate: Candidate, input: MatchInput): CourseMatch {
   const distM = getCorrectedDistM(match, candidate, input);
-  if (match.status !== 'reacquiring') return { ...match, distM };
+  if (match.status !== 'reacquiring') {
+    const reversedM = input.isNoisy ? Math.max(match.reversedM + match.distM - distM, 0) : 0;
+    return { ...match, distM, reversedM };
+  }
   return { ...match, distM, behindM: match.behindM + Math.max(distM - match.distM, 0) };
 }
 
@@ -176,7 +189,7 @@ function advanceByGps(match: CourseMatch, stepM: number): CourseMatch {
 function updateUnmatched(match: CourseMatch, stepM: number): CourseMatch {
   const advanced = advanceByGps(match, stepM);
   // One inaccurate fix at a tunnel exit must not count as the tunnel's whole length.
-  const contraryM = match.contraryM + Math.min(stepM, MAX_OFFSET_M);
+  const contraryM = match.contraryM + Math.min(stepM, MAX_CONTRARY_STEP_M);
   if (contraryM < OFF_COURSE_DISTANCE_M) return { ...advanced, contraryM };
   return {
     ...advanced,

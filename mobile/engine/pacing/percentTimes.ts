@@ -1,3 +1,4 @@
+import { interpolate } from '../../lib/math';
 import { getCrossingTimeSec, type TimedDistance } from './splits';
 
 const PERCENT_COUNT = 100;
@@ -25,14 +26,12 @@ export function getPastTimeSec(
   raceDistanceM: number,
   distM: number,
 ): number {
+  if (distM >= current.distanceM) return current.timerSec;
   const intervalM = raceDistanceM / PERCENT_COUNT;
-  const getTotals = (index: number): TimedDistance => {
-    const timerSec = timesSec[index];
-    const distanceM = index * intervalM;
-    return timerSec === undefined || distanceM >= current.distanceM
-      ? current
-      : { distanceM, timerSec };
-  };
   const index = Math.min(Math.floor(distM / intervalM), timesSec.length - 1);
-  return getCrossingTimeSec(getTotals(index), getTotals(index + 1), distM);
+  const startM = index * intervalM;
+  const isRecorded = index + 1 < timesSec.length && startM + intervalM < current.distanceM;
+  const lengthM = isRecorded ? intervalM : current.distanceM - startM;
+  const endSec = isRecorded ? timesSec[index + 1]! : current.timerSec;
+  return interpolate(timesSec[index]!, endSec, (distM - startM) / lengthM);
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { clamp } from '../../lib/math';
 import { getPaceSecPerKm } from '../../lib/units';
-import { type ClimbTotals, getClimbTotals, type GradeSegment } from '../course/grades';
+import { getClimbTotals, type GradeSegment } from '../course/grades';
 
 /** 10 s/km for each 1% of grade: 1% over 1 km is 10 m of gain. */
 export const CLIMB_SEC_PER_GAIN_M = 1;
@@ -67,25 +67,27 @@ function createSchedule(plan: PacePlan): (distM: number) => number {
   const totalSec = goal.timeSec - goal.startElapsedSec;
   const targetSecPerM = totalSec / totalM;
   const splitFraction = plan.strategy === 'negative' ? NEGATIVE_SPLIT_FRACTION : 0;
-  const allClimbs = getClimbTotals(grades, goal.startDistM, distanceM);
+  const atStart = getClimbTotals(grades, goal.startDistM);
+  const atFinish = getClimbTotals(grades, distanceM);
   const recoverySecPerM = Math.min(
-    (allClimbs.gainM * CLIMB_SEC_PER_GAIN_M) / Math.max(totalM - allClimbs.lengthM, 1),
+    ((atFinish.gainM - atStart.gainM) * CLIMB_SEC_PER_GAIN_M) /
+      Math.max(totalM - (atFinish.lengthM - atStart.lengthM), 1),
     targetSecPerM * MAX_RECOVERY_FRACTION,
   );
 
-  function getUnscaledSec(coveredM: number, climbs: ClimbTotals): number {
+  function getUnscaledSec(distM: number): number {
+    const coveredM = distM - goal.startDistM;
+    const climbs = getClimbTotals(grades, distM);
     const baseSec = targetSecPerM * coveredM * (1 + splitFraction * (1 - coveredM / totalM));
-    const allowanceSec = climbs.gainM * CLIMB_SEC_PER_GAIN_M;
-    const recoverySec = (coveredM - climbs.lengthM) * recoverySecPerM;
+    const allowanceSec = (climbs.gainM - atStart.gainM) * CLIMB_SEC_PER_GAIN_M;
+    const recoverySec = (coveredM - (climbs.lengthM - atStart.lengthM)) * recoverySecPerM;
     return baseSec + allowanceSec - recoverySec;
   }
 
   // This differs from `totalSec` only if recovery is at its limit.
-  const unscaledTotalSec = getUnscaledSec(totalM, allClimbs);
+  const unscaledTotalSec = getUnscaledSec(distanceM);
   return (distM) => {
-    const endDistM = clamp(distM, goal.startDistM, distanceM);
-    const climbs = getClimbTotals(grades, goal.startDistM, endDistM);
-    const fraction = getUnscaledSec(endDistM - goal.startDistM, climbs) / unscaledTotalSec;
+    const fraction = getUnscaledSec(clamp(distM, goal.startDistM, distanceM)) / unscaledTotalSec;
     return goal.startElapsedSec + fraction * totalSec;
   };
 }

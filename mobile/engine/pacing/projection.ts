@@ -45,13 +45,13 @@ export function projectFinish(
 
   // A race's own model was fitted with its hills; a general model is given the times without them.
   const raceModel = RACE_MODELS.get(race.raceId);
-  const getClimbSec = (startDistM: number, endDistM: number): number =>
+  const getClimbSec = (distM: number): number =>
     raceModel || grades.length === 0
       ? 0
-      : getClimbTotals(grades, startDistM, endDistM).gainM * CLIMB_SEC_PER_GAIN_M;
+      : getClimbTotals(grades, distM).gainM * CLIMB_SEC_PER_GAIN_M;
   const getLevelSec = (distM: number): number => {
     const timeSec = history.getElapsedSec(distM);
-    return timeSec - Math.min(getClimbSec(0, distM), timeSec * MAX_CLIMB_TIME_FRACTION);
+    return timeSec - Math.min(getClimbSec(distM), timeSec * MAX_CLIMB_TIME_FRACTION);
   };
   const { slowdown, lowOffset, highOffset } = predictSlowdown(
     raceModel ?? getGeneralModel(race.distanceM),
@@ -61,7 +61,7 @@ export function projectFinish(
 
   const remainingRatio = race.distanceM / distanceM - 1;
   const remainingSec =
-    getLevelSec(distanceM) * remainingRatio + getClimbSec(distanceM, race.distanceM);
+    getLevelSec(distanceM) * remainingRatio + getClimbSec(race.distanceM) - getClimbSec(distanceM);
   return {
     atPaceSec: elapsedSec * (1 + remainingRatio),
     likelySec: elapsedSec + remainingSec * Math.exp(slowdown),
@@ -86,19 +86,18 @@ function predictSlowdown(
     0,
     stages.length - 1,
   );
-  const blend = (getValue: (index: number) => number): number =>
-    interpolate(
-      getValue(Math.floor(stagePosition)),
-      getValue(Math.ceil(stagePosition)),
-      stagePosition % 1,
-    );
-  const slowdown = blend((index) =>
-    applyWeights(stages[index]!.weights, getSlowdownFeatures(history, index + 1)),
-  );
+  const index = Math.floor(stagePosition);
+  const fraction = stagePosition - index;
+  const earlier = stages[index]!;
+  const later = stages[index + 1] ?? earlier;
+  const earlierSlowdown = applyWeights(earlier.weights, getSlowdownFeatures(history, index + 1));
+  const laterSlowdown =
+    fraction > 0 ? applyWeights(later.weights, getSlowdownFeatures(history, index + 2)) : 0;
+  const slowdown = interpolate(earlierSlowdown, laterSlowdown, fraction);
   return {
     // Runners slow less in a race that is shorter than the model's.
     slowdown: clamp(slowdown, MIN_SLOWDOWN, MAX_SLOWDOWN) * Math.min(scale, 1),
-    lowOffset: blend((index) => stages[index]!.lowOffset),
-    highOffset: blend((index) => stages[index]!.highOffset),
+    lowOffset: interpolate(earlier.lowOffset, later.lowOffset, fraction),
+    highOffset: interpolate(earlier.highOffset, later.highOffset, fraction),
   };
 }

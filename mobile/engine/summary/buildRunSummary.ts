@@ -2,7 +2,7 @@ import type { RunSummary } from '../../api/types.gen';
 import type { HeartRateReading } from '../tracking';
 import { backfillHeartRate, summarizeHeartRate } from './heartRate';
 import { buildProfile, getElevationGainM } from './profile';
-import { dropWarmUp, type RecordedRun } from './recordedRun';
+import { dropCoolDown, dropWarmUp, type RecordedRun } from './recordedRun';
 import { buildRoute } from './route';
 import { buildSplits } from './splits';
 
@@ -13,10 +13,12 @@ export function buildRunSummary(
   recorded: RecordedRun & { heartRates?: readonly HeartRateReading[] },
 ): RunMeasurements {
   const { heartRates, samples } = recorded;
-  const run = dropWarmUp({
-    ...recorded,
-    samples: heartRates ? backfillHeartRate(samples, heartRates) : samples,
-  });
+  const run = dropCoolDown(
+    dropWarmUp({
+      ...recorded,
+      samples: heartRates ? backfillHeartRate(samples, heartRates) : samples,
+    }),
+  );
   const profile = buildProfile(run);
   return {
     goalTimeSec: run.state.goal?.timeSec ?? null,

@@ -15,6 +15,12 @@ export function dropWarmUp({ state, context, samples }: RecordedRun): RecordedRu
   return { state, context, samples: samples.filter(({ timestampMs }) => timestampMs >= firstMs) };
 }
 
+/** Removes what was recorded beyond a finish line while that finish was being confirmed. */
+export function dropCoolDown({ state, context, samples }: RecordedRun): RecordedRun {
+  const lastMs = state.endedAtMs ?? Infinity;
+  return { state, context, samples: samples.filter(({ timestampMs }) => timestampMs <= lastMs) };
+}
+
 export function getFinalTotals(state: TrackingState): TimedDistance {
   const timerSec = getTimerSec(state, state.endedAtMs ?? getLastSignalMs(state));
   return { distanceM: state.distanceM, timerSec };

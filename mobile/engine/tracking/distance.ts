@@ -1,7 +1,12 @@
 import { clamp } from '../../lib/math';
 import { METERS_PER_UNIT, type Units } from '../../lib/units';
-import type { RoutePoint } from '../course/lookup';
-import { getRaceDistanceM, matchCoursePosition, widenMatchWindow } from '../course/matching';
+import type { PlanarRoute } from '../course/candidates';
+import {
+  getRaceDistanceM,
+  matchCoursePosition,
+  MAX_RUNNING_SPEED_MPS,
+  widenMatchWindow,
+} from '../course/matching';
 import type { RunContext } from './context';
 import type { Fix } from './sampleFilter';
 import { isActive, type TrackingState } from './state';
@@ -11,6 +16,8 @@ import type { TrackingDraft } from './types';
 /** The distance converges to the course position, at no less than this share of the runner's speed. */
 const MIN_CONVERGENCE_RATE = 0.5;
 const MAX_CATCH_UP_SPEED_MPS = 4;
+/** In heavy noise it catches up at this multiple of the match's own progress. */
+const NOISY_CATCH_UP_RATE = 2;
 /** A route file or a fix among tall buildings can be a block off; that is not a changed course. */
 const OFF_COURSE_NOTICE_M = 300;
 /** A runner who tapped Start this far behind the line is not yet off course. */
@@ -30,10 +37,11 @@ export function advanceDistance(draft: TrackingDraft, step: Step): void {
   if (state.setup.mode === 'quick' && state.pause?.cause === 'manual') return;
 
   if (route && step.endsSignalGap) state.match = widenMatchWindow(state.match, step.durationSec);
-  if (route && !state.movement.stopCenter) {
+  if (route && !state.movement.stopAnchor) {
     advanceOnRoute(state, step, route);
     updateOffCourse(draft, step.distanceM);
-  } else {
+  } else if (!route || !isNoisy(state.movement.track)) {
+    // In heavy noise a match does not follow the odometer, so it has none of its drift to remove.
     shiftDistance(state, step.distanceM);
   }
 }
@@ -71,13 +79,14 @@ function estimateStepM({ lastTotals, movement }: TrackingState, step: Step): num
   return isNoisy(movement.track) ? atAverageSpeedM : step.distanceM;
 }
 
-function advanceOnRoute(state: TrackingState, step: Step, route: readonly RoutePoint[]): void {
+function advanceOnRoute(state: TrackingState, step: Step, route: PlanarRoute): void {
   const previous = state.match;
   const { track } = state.movement;
   const input = {
     position: step.fix,
     heading: getHeading(track),
     noiseM: track.noiseM,
+    isNoisy: isNoisy(track),
     stepM: step.distanceM,
     stepSec: step.durationSec,
     expectedStepM: estimateStepM(state, step),
@@ -90,8 +99,15 @@ function advanceOnRoute(state: TrackingState, step: Step, route: readonly RouteP
     state.distanceM = distM;
     return;
   }
-  const minStepM =
-    clamp(distM - getRaceDistanceM(previous), 0, step.distanceM) * MIN_CONVERGENCE_RATE;
+  const advanceM = distM - getRaceDistanceM(previous);
+  if (input.isNoisy && previous.status === 'confirmed') {
+    // A standing runner who is matched to the return leg makes no progress, and gains no distance.
+    const maxProgressM = MAX_RUNNING_SPEED_MPS * step.durationSec;
+    const progressM = clamp(advanceM - previous.reversedM, 0, maxProgressM);
+    state.distanceM += clamp(distM - state.distanceM, 0, NOISY_CATCH_UP_RATE * progressM);
+    return;
+  }
+  const minStepM = clamp(advanceM, 0, step.distanceM) * MIN_CONVERGENCE_RATE;
   const maxStepM = step.distanceM + MAX_CATCH_UP_SPEED_MPS * step.durationSec;
   state.distanceM += clamp(distM - state.distanceM, minStepM, maxStepM);
 }

@@ -51,7 +51,7 @@ export function finishRun(
   timestampMs: number,
 ): void {
   const { state, context } = draft;
-  endRun(state, 'finished', Math.max(timestampMs, getLastSignalMs(state)));
+  endRun(state, 'finished', timestampMs);
   draft.transitions.push({ type: 'finished', cause, isComplete: isRunComplete(state, context) });
 }
 

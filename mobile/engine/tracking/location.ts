@@ -54,9 +54,9 @@ function updatePause(draft: TrackingDraft, stepM: number): void {
   const { state } = draft;
   const { pause, movement } = state;
   if (!pause) {
-    if (movement.stopCenter) pauseRun(draft, 'auto', movement.changedAtMs);
+    if (movement.stopAnchor) pauseRun(draft, 'auto', movement.changedAtMs);
   } else if (pause.cause === 'auto') {
-    if (!movement.stopCenter) resumeRun(draft, 'auto', movement.changedAtMs);
+    if (!movement.stopAnchor) resumeRun(draft, 'auto', movement.changedAtMs);
   } else if (!pause.hasReminded) {
     const movedM = pause.movedM + stepM;
     const hasReminded = movedM >= PAUSE_REMINDER_DISTANCE_M;

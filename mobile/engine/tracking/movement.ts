@@ -6,7 +6,7 @@ import { createGait, gaitSchema, stopGait, updateGait } from './gait';
 import { advanceOdometer, createOdometer, odometerSchema } from './odometer';
 import type { Fix } from './sampleFilter';
 import { EMPTY_SPEED_HISTORY, estimateSpeedMps, recordSpeed, speedHistorySchema } from './speed';
-import { findDepartureMs, isStationary, isStationaryGap, updateStopCenter } from './stops';
+import { advanceStopAnchor, hasDeparted, isStationary, isStationaryGap } from './stops';
 import {
   appendTrackPoint,
   createTrack,
@@ -14,9 +14,9 @@ import {
   SIGNAL_TIMEOUT_MS,
   type Track,
   type TrackPoint,
+  trackPointSchema,
   trackSchema,
   truncateTrack,
-  vectorSchema,
 } from './track';
 
 /** How the runner moves, from GPS alone: it knows nothing of the course or the Pause button. */
@@ -25,8 +25,8 @@ export const movementSchema = z.object({
   odometer: odometerSchema,
   /** The odometer's distance at each point of `track`, while the runner is moving. */
   trackDistancesM: z.array(z.number()),
-  /** Where the runner stands; null while moving. */
-  stopCenter: vectorSchema.nullable(),
+  /** Trails a stopped runner, as `advanceStopAnchor` describes; null while moving. */
+  stopAnchor: trackPointSchema.nullable().default(null),
   /** When the runner last stopped or departed. */
   changedAtMs: z.number(),
   speedHistory: speedHistorySchema,
@@ -39,7 +39,7 @@ export function createMovement(timestampMs: number): Movement {
     track: createTrack(),
     odometer: createOdometer(0, null),
     trackDistancesM: [],
-    stopCenter: null,
+    stopAnchor: null,
     changedAtMs: timestampMs,
     speedHistory: EMPTY_SPEED_HISTORY,
     gait: createGait(timestampMs),
@@ -55,19 +55,19 @@ export function updateMovement(movement: Movement, fix: Fix, step: Vector | null
 
   if (previous && point.timestampMs - previous.timestampMs > SIGNAL_TIMEOUT_MS) {
     const afterGap = { ...movement, speedHistory: EMPTY_SPEED_HISTORY };
-    if (!movement.stopCenter) return advanceMovement(afterGap, truncateTrack(track), fix);
-    if (isStationaryGap(previous, point)) return { ...movement, track: truncateTrack(track) };
+    if (!movement.stopAnchor) return advanceMovement(afterGap, truncateTrack(track), fix);
+    if (isStationaryGap(previous, point)) {
+      return { ...movement, track: truncateTrack(track), stopAnchor: point };
+    }
     return advanceMovement(endStop(afterGap, previous.timestampMs), truncateTrack(track), fix);
   }
-  if (!movement.stopCenter) {
+  if (!movement.stopAnchor) {
     const advanced = advanceMovement(movement, track, fix);
     return isStationary(track) ? beginStop(advanced) : advanced;
   }
-  const departureMs = findDepartureMs(track, movement.stopCenter);
-  if (departureMs === null) {
-    return { ...movement, track, stopCenter: updateStopCenter(track, movement.stopCenter) };
-  }
-  return advanceMovement(endStop(movement, departureMs), truncateTrack(track), fix);
+  const stopAnchor = advanceStopAnchor(track, movement.stopAnchor);
+  if (!hasDeparted(track, stopAnchor)) return { ...movement, track, stopAnchor };
+  return advanceMovement(endStop(movement, stopAnchor.timestampMs), truncateTrack(track), fix);
 }
 
 /** Treats the runner as moving from `timestampMs`, with a new grace period. */
@@ -76,7 +76,7 @@ export function endStop(movement: Movement, timestampMs: number): Movement {
     ...movement,
     track: truncateTrack(movement.track),
     trackDistancesM: [movement.odometer.distanceM],
-    stopCenter: null,
+    stopAnchor: null,
     changedAtMs: timestampMs,
   };
 }
@@ -98,9 +98,10 @@ function locateFix(track: Track, timestampMs: number, step: Vector | null): Trac
 function advanceMovement(movement: Movement, track: Track, fix: Fix): Movement {
   const { timestampMs } = fix;
   const { points } = track;
-  const odometer = advanceOdometer(movement.odometer, points[points.length - 1]!, track.noiseM);
+  const odometer = advanceOdometer(movement.odometer, track);
   const { distanceM } = odometer;
-  const trackDistancesM = [...movement.trackDistancesM, distanceM].slice(-points.length);
+  const trackDistancesM = [...movement.trackDistancesM, distanceM];
+  while (trackDistancesM.length > points.length) trackDistancesM.shift();
   const speedHistory = recordSpeed(movement.speedHistory, { timestampMs, distanceM }, fix.speedMps);
 
   let { gait } = movement;
@@ -109,17 +110,19 @@ function advanceMovement(movement: Movement, track: Track, fix: Fix): Movement {
     const speedMps = fix.speedMps ?? (distanceM - trackDistancesM[0]!) / spanSec;
     gait = updateGait(gait, speedMps, timestampMs);
   }
-  return { ...movement, track, odometer, trackDistancesM, speedHistory, gait };
+  const { changedAtMs } = movement;
+  return { track, odometer, trackDistancesM, stopAnchor: null, changedAtMs, speedHistory, gait };
 }
 
 /** Dates the stop to the start of the grace period, and removes the drift measured since. */
 function beginStop(movement: Movement): Movement {
-  const { x, y, timestampMs } = movement.track.points[0]!;
+  const { points } = movement.track;
+  const { x, y, timestampMs } = points[0]!;
   return {
     track: movement.track,
     odometer: createOdometer(movement.trackDistancesM[0]!, { x, y }),
     trackDistancesM: [],
-    stopCenter: { x, y },
+    stopAnchor: points[points.length - 1]!,
     changedAtMs: timestampMs,
     speedHistory: EMPTY_SPEED_HISTORY,
     gait: stopGait(movement.gait, timestampMs),

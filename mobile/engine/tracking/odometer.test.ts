@@ -1,3 +1,8 @@
+import {
+  CITY_BLOCK_PATH,
+  measureSparseErrorPct,
+  TRACK_PATH,
+} from '../../dev/bench/scenarioAccuracy';
 import { measureDistanceErrorPct, simulateNoisyRace } from '../../dev/bench/simulatedAccuracy';
 import { trackRun } from '../../dev/simulation/trackRun';
 import { buildCourse, buildLapCourse } from '../../test/fixtures/courses';
@@ -41,6 +46,13 @@ describe('distance without a route', () => {
     const run = trackRun(simulatePhases([{ speedMps: 3, untilDistM: 900 }], { points }));
 
     expectNear(run.progress.distanceM, 900, 9);
+  });
+
+  it.each([
+    ['city blocks', CITY_BLOCK_PATH],
+    ['a track', TRACK_PATH],
+  ])('measures %s within 1%% from samples 6 s apart', (_, path) => {
+    expect(measureSparseErrorPct(path, 6, 1)).toBeLessThan(1);
   });
 
   it('has less than half the error of summing samples 10 m apart', () => {

@@ -1,13 +1,21 @@
 import { z } from 'zod';
 
-import { getPlanarDistanceM, projectOntoSegment, type Vector } from '../../lib/geo';
-import { vectorSchema } from './track';
+import {
+  getDirection,
+  getDotProduct,
+  getPlanarDistanceM,
+  projectOntoSegment,
+  type Vector,
+} from '../../lib/geo';
+import { getSpeedMps, type Track, vectorSchema } from './track';
 
 const MIN_TOLERANCE_M = 4;
 const TOLERANCE_PER_NOISE_M = 22;
 /** A corner counts from this share of the tolerance, so that pace does not dip at each turn. */
 const PROVISIONAL_CORNER_FRACTION = 0.5;
 const MAX_SEGMENT_POINT_COUNT = 8;
+/** Restores the mean loss at a right angle between two fixes, which the track shows as two bends. */
+const CORNER_CUT_FRACTION = 1 / 3;
 
 /**
  * Measures the track as straight segments between its corners (opening-window simplification).
@@ -27,7 +35,8 @@ export function createOdometer(distanceM: number, start: Vector | null): Odomete
   return { distanceM, closedDistanceM: distanceM, segment };
 }
 
-export function advanceOdometer(odometer: Odometer, { x, y }: Vector, noiseM: number): Odometer {
+export function advanceOdometer(odometer: Odometer, track: Track): Odometer {
+  const { x, y } = track.points[track.points.length - 1]!;
   const end = { x, y };
   let { closedDistanceM } = odometer;
   let segment = [...odometer.segment, end];
@@ -35,7 +44,7 @@ export function advanceOdometer(odometer: Odometer, { x, y }: Vector, noiseM: nu
   const cornerIndex = findCornerIndex(segment);
   const corner = segment[cornerIndex]!;
   const { offsetM } = projectOntoSegment(corner, start, end);
-  const toleranceM = Math.max(MIN_TOLERANCE_M, TOLERANCE_PER_NOISE_M * noiseM);
+  const toleranceM = Math.max(MIN_TOLERANCE_M, TOLERANCE_PER_NOISE_M * track.noiseM);
 
   const openLengthM =
     offsetM > toleranceM * PROVISIONAL_CORNER_FRACTION
@@ -44,7 +53,7 @@ export function advanceOdometer(odometer: Odometer, { x, y }: Vector, noiseM: nu
   const distanceM = Math.max(closedDistanceM + openLengthM, odometer.distanceM);
 
   if (offsetM > toleranceM) {
-    closedDistanceM += getPlanarDistanceM(start, corner);
+    closedDistanceM += getPlanarDistanceM(start, corner) + estimateCornerCutM(track, start, corner);
     segment = segment.slice(cornerIndex);
   } else if (segment.length > MAX_SEGMENT_POINT_COUNT) {
     segment = segment.filter((_, index) => index % 2 === 0 || index === cornerIndex);
@@ -69,6 +78,18 @@ function findCornerIndex(segment: readonly Vector[]): number {
     }
   }
   return cornerIndex;
+}
+
+/**
+ * The distance lost because the real corner lay between two fixes. It grows with the part of a step
+ * beyond its first second, and steeply with the angle, so that noise and gentle bends add little.
+ */
+function estimateCornerCutM({ points }: Track, start: Vector, corner: Vector): number {
+  const end = points[points.length - 1]!;
+  const previous = points[points.length - 2] ?? end;
+  const unobservedM = Math.max(getPlanarDistanceM(previous, end) - getSpeedMps(previous, end), 0);
+  const cosine = getDotProduct(getDirection(start, corner), getDirection(corner, end));
+  return CORNER_CUT_FRACTION * unobservedM * Math.min(1 - cosine, 1) ** 2;
 }
 
 function getPathLengthM(start: Vector, corner: Vector, end: Vector): number {

@@ -1,4 +1,6 @@
+import type { RunPhase } from '../../dev/simulation/simulateRun';
 import { trackRun } from '../../dev/simulation/trackRun';
+import { getDistanceM } from '../../lib/geo';
 import { buildCourse, buildLapCourse, buildOutlineCourse } from '../../test/fixtures/courses';
 import {
   expectNear,
@@ -7,6 +9,7 @@ import {
   mergeEvents,
   simulatePhases,
 } from '../../test/fixtures/tracking';
+import { buildRunSummary } from '../summary';
 
 const course = buildCourse({ distanceM: 3000 });
 const IN_CORRAL = { course, tapsStart: false };
@@ -132,23 +135,57 @@ describe('finish line', () => {
     expectNear(run.progress.elapsedTimeSec, 750, 0.5);
   });
 
-  it.each([
-    [1000, 'finished'],
-    [6000, 'running'],
-  ])('after %s m off course, is %s beyond the end of the route', (offCourseM, expectedState) => {
-    const sideM = offCourseM / 2;
-    const buildPath = (corner: { x: number; y: number }) => [
-      { x: 0, y: -500 },
-      { x: 0, y: 0 },
-      corner,
-      { x: sideM, y: sideM },
-      { x: sideM + 1000, y: sideM },
-    ];
-    const { points, distanceM } = buildCourse({ path: buildPath({ x: sideM, y: 0 }) });
-    const samples = simulatePhases([{ speedMps: 5, untilDistM: distanceM + 300 }], { points });
-    const run = trackRun(samples, { course: buildCourse({ path: buildPath({ x: 0, y: sideM }) }) });
+  describe('after a stretch off course', () => {
+    /** Runs around the opposite corner of a square at 5 m/s, then `afterLine` beyond the finish. */
+    function trackDetour(offCourseM: number, afterLine: RunPhase[]) {
+      const sideM = offCourseM / 2;
+      const buildPath = (corner: { x: number; y: number }) => [
+        { x: 0, y: -500 },
+        { x: 0, y: 0 },
+        corner,
+        { x: sideM, y: sideM },
+        { x: sideM + 1000, y: sideM },
+      ];
+      const { points, distanceM } = buildCourse({ path: buildPath({ x: sideM, y: 0 }) });
+      const phases = [{ speedMps: 5, untilDistM: distanceM }, ...afterLine];
+      return trackRun(simulatePhases(phases, { points }), {
+        course: buildCourse({ path: buildPath({ x: 0, y: sideM }) }),
+      });
+    }
+    const RUNNING_ON = { speedMps: 5, durationSec: 70 };
+    const WALKING = { speedMps: 1.3, durationSec: 70 };
+    const STANDING = { speedMps: 0, durationSec: 20 };
 
-    expect(run.progress).toMatchObject({ state: expectedState, isComplete: true });
+    it.each([
+      [1000, 'finished'],
+      [6000, 'running'],
+    ])('of %s m, is %s when the runner runs on beyond the line', (offCourseM, expectedState) => {
+      expect(trackDetour(offCourseM, [RUNNING_ON]).progress).toMatchObject({
+        state: expectedState,
+        isComplete: true,
+      });
+    });
+
+    it.each([
+      ['walks', WALKING],
+      ['stops', STANDING],
+    ])('of 6,000 m, finishes at the time of the crossing when the runner %s', (_, phase) => {
+      const { progress } = trackDetour(6000, [phase]);
+
+      expect(progress).toMatchObject({ state: 'finished', distanceM: 7500 });
+      expectNear(progress.elapsedTimeSec, 1500, 1);
+    });
+
+    it('of 6,000 m, does not finish at a stop far beyond the line', () => {
+      expect(trackDetour(6000, [RUNNING_ON, STANDING]).progress.state).toBe('paused');
+    });
+
+    it('of 6,000 m, leaves the walk beyond the line out of the summary', () => {
+      const run = trackDetour(6000, [WALKING]);
+      const { route } = buildRunSummary(run);
+
+      expect(getDistanceM(route.at(-1)!, run.context.course!.points.at(-1)!)).toBeLessThan(10);
+    });
   });
 
   it('does not finish when an earlier lap passes the line', () => {

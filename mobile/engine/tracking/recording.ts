@@ -1,5 +1,5 @@
 import { roundTo } from '../../lib/math';
-import type { Units } from '../../lib/units';
+import { METERS_PER_UNIT, type Units } from '../../lib/units';
 import { recordPercentTimes } from '../pacing/percentTimes';
 import { findCompletedSplits, type TimedDistance } from '../pacing/splits';
 import { getTimerSec } from './clock';
@@ -51,6 +51,8 @@ export function recordSample(draft: TrackingDraft, fix: Fix): void {
 
 function recordSplits(draft: TrackingDraft, totals: TimedDistance, units: Units): void {
   const { state, context } = draft;
+  const nextIndex = (state.lastSplit[units]?.index ?? 0) + 1;
+  if (totals.distanceM < nextIndex * METERS_PER_UNIT[units]) return;
   const rules = getSplitRules(state, context, units);
   const splits = findCompletedSplits(state.lastSplit[units], state.lastTotals, totals, rules);
   for (const split of splits) {

@@ -49,7 +49,7 @@ function applyEvent(draft: TrackingDraft, event: TrackingEvent): void {
       return resumeRun(draft, 'manual', timestampMs);
     case 'finish':
       if (!isActive(state)) return;
-      return finishRun(draft, 'manual', timestampMs);
+      return finishRun(draft, 'manual', Math.max(timestampMs, getLastSignalMs(state)));
     case 'goalChange':
       return changeGoal(draft, event.goalTimeSec, timestampMs);
     case 'markerCorrection':

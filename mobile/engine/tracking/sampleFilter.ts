@@ -76,5 +76,5 @@ function keepInRange(value: number | null | undefined, min: number, max: number)
 function measureStep(from: Fix, to: Fix): Vector | null {
   const step = createLocalProjection(from)(to);
   const maxLengthM = MAX_SPEED_MPS * getDurationSec(from.timestampMs, to.timestampMs);
-  return Math.hypot(step.x, step.y) <= maxLengthM ? step : null;
+  return step.x * step.x + step.y * step.y <= maxLengthM * maxLengthM ? step : null;
 }

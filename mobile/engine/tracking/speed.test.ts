@@ -1,3 +1,8 @@
+import {
+  listSeeds,
+  measurePaceChangeErrorPct,
+  measureSteadyPaceErrorsPct,
+} from '../../dev/bench/scenarioAccuracy';
 import { getErrorPct, getQuantile } from '../../dev/bench/statistics';
 import { trackRun } from '../../dev/simulation/trackRun';
 import { simulatePhases } from '../../test/fixtures/tracking';
@@ -6,12 +11,7 @@ describe('current pace', () => {
   it.each([2.2, 3, 4.5])(
     'is within 5%% of a steady %s m/s for 95%% of the time in 3 m of noise',
     (speedMps) => {
-      const { history } = trackRun(
-        simulatePhases([{ speedMps, durationSec: 2000 }], { noiseSigmaM: 3 }),
-      );
-      const errorsPct = history
-        .slice(30)
-        .map(({ paceSecPerKm }) => getErrorPct(paceSecPerKm ?? Infinity, 1000 / speedMps));
+      const errorsPct = measureSteadyPaceErrorsPct(speedMps, 1);
 
       expect(getQuantile(errorsPct, 0.95)).toBeLessThan(5);
     },
@@ -28,6 +28,22 @@ describe('current pace', () => {
     });
 
     expect(getQuantile(errorsPct, 0.5)).toBeLessThan(5);
+  });
+
+  it('is within 5% of a changed pace after 40 s in three runs out of four', () => {
+    expect(getQuantile(listSeeds(120).map(measurePaceChangeErrorPct), 0.75)).toBeLessThan(5);
+  });
+
+  it('does not drift back after following a change with a clean signal', () => {
+    const phases = [
+      { speedMps: 3, durationSec: 150 },
+      { speedMps: 3.3, durationSec: 150 },
+    ];
+    const errorsPct = trackRun(simulatePhases(phases))
+      .history.slice(195)
+      .map(({ paceSecPerKm }) => getErrorPct(paceSecPerKm!, 1000 / 3.3));
+
+    expect(Math.max(...errorsPct)).toBeLessThan(1);
   });
 
   it('uses the reported speed where there is one', () => {

@@ -5,13 +5,16 @@ import { getDurationSec } from '../../lib/units';
 
 const HISTORY_INTERVAL_MS = 5000;
 const MIN_WINDOW_MS = 8000;
-const SHORT_WINDOW_MS = 36_000;
+const SHORT_WINDOW_MS = 39_000;
 const LONG_WINDOW_MS = 150_000;
 /** A smaller difference between the two windows is noise; a larger one is a change of pace. */
-const NOISE_DIFFERENCE_MPS = 0.1;
-const REAL_DIFFERENCE_MPS = 0.3;
-/** Above this noise, both differences grow with its square root. */
-const NORMAL_NOISE_M = 0.6;
+const NOISE_DIFFERENCE_MPS = 0.07;
+const REAL_DIFFERENCE_MPS = 0.22;
+/** Both grow with the square root of the noise relative to the speed. */
+const NORMAL_NOISE_M = 0.38;
+const MIN_SCALED_NOISE_M = 0.02;
+const NORMAL_SPEED_MPS = 3;
+const MIN_SCALED_SPEED_MPS = 2;
 const REPORTED_SPEED_TIME_CONSTANT_SEC = 10;
 const REPORTED_SPEED_TIMEOUT_MS = 5000;
 
@@ -37,9 +40,8 @@ export function recordSpeed(
   let { readings, reported } = history;
   const newestMs = readings[readings.length - 1]?.timestampMs ?? -Infinity;
   if (timestampMs - newestMs >= HISTORY_INTERVAL_MS) {
-    readings = readings
-      .filter((earlier) => timestampMs - earlier.timestampMs <= LONG_WINDOW_MS)
-      .concat(reading);
+    readings = [...readings, reading];
+    while (timestampMs - readings[0]!.timestampMs > LONG_WINDOW_MS) readings.shift();
   }
   if (reportedSpeedMps !== null) {
     const previous = reported ?? { timestampMs, speedMps: reportedSpeedMps };
@@ -70,8 +72,9 @@ export function estimateSpeedMps(
   );
   const longSpeedMps = getMeanSpeedMps(oldest, current);
   const shortSpeedMps = getMeanSpeedMps(shortStart ?? oldest, current);
-  const noiseScale = Math.sqrt(Math.max(noiseM / NORMAL_NOISE_M, 1));
-  const differenceMps = Math.abs(shortSpeedMps - longSpeedMps) / noiseScale;
+  const noiseScale = Math.max(noiseM, MIN_SCALED_NOISE_M) / NORMAL_NOISE_M;
+  const speedScale = NORMAL_SPEED_MPS / Math.max(longSpeedMps, MIN_SCALED_SPEED_MPS);
+  const differenceMps = Math.abs(shortSpeedMps - longSpeedMps) / Math.sqrt(noiseScale * speedScale);
   const weight = getFraction(NOISE_DIFFERENCE_MPS, REAL_DIFFERENCE_MPS, differenceMps);
   return interpolate(longSpeedMps, shortSpeedMps, weight);
 }

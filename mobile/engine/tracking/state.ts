@@ -46,6 +46,8 @@ export const trackingStateSchema = z.object({
   isOffCourse: z.boolean(),
   /** GPS distance off course in the whole run. A checkpoint without it has none. */
   totalOffCourseM: z.number().default(0),
+  /** When the runner crossed a finish line that may have moved, until that is decided. */
+  finishCrossingMs: z.number().nullable().default(null),
   startApproach: startApproachSchema.nullable(),
   /** Once true, crossing the start line no longer restarts the clock. */
   hasLeftStart: z.boolean(),
@@ -79,6 +81,7 @@ export function createTrackingState(setup: RunSetup): TrackingState {
     offCourseM: 0,
     isOffCourse: false,
     totalOffCourseM: 0,
+    finishCrossingMs: null,
     startApproach: null,
     hasLeftStart: false,
     goal: goalTimeSec ? createStartGoal(goalTimeSec) : null,

@@ -10,7 +10,7 @@ export const MAX_GRACE_PERIOD_MS = 25_000;
 /** A longer interval between fixes is a signal gap. */
 export const SIGNAL_TIMEOUT_MS = 20_000;
 const INITIAL_NOISE_M = 0.3;
-const HEAVY_NOISE_M = 2;
+const HEAVY_NOISE_M = 1;
 const NOISE_SMOOTHING = 0.1;
 const HEADING_BASELINE_M = 10;
 const HEADING_BASELINE_PER_NOISE_M = 14;
@@ -19,7 +19,7 @@ const MIN_HEADING_TRACK_MS = 9000;
 
 export const vectorSchema = z.object({ x: z.number(), y: z.number() });
 
-const trackPointSchema = vectorSchema.extend({ timestampMs: z.number() });
+export const trackPointSchema = vectorSchema.extend({ timestampMs: z.number() });
 export type TrackPoint = z.infer<typeof trackPointSchema>;
 
 export const trackSchema = z.object({
@@ -27,11 +27,13 @@ export const trackSchema = z.object({
   points: z.array(trackPointSchema),
   /** The mean sideways jitter of a fix. Phones and recordings rarely report it truthfully. */
   noiseM: z.number(),
+  /** The sideways offset of the fix before the newest, if it has two neighbors. */
+  sidewaysOffsetM: z.number().nullable().default(null),
 });
 export type Track = z.infer<typeof trackSchema>;
 
 export function createTrack(): Track {
-  return { points: [], noiseM: INITIAL_NOISE_M };
+  return { points: [], noiseM: INITIAL_NOISE_M, sidewaysOffsetM: null };
 }
 
 export function isNoisy({ noiseM }: Track): boolean {
@@ -45,15 +47,16 @@ export function getGracePeriodMs(noiseM: number): number {
 
 export function appendTrackPoint(track: Track, point: TrackPoint): Track {
   const points = [...track.points, point];
-  const noiseM = interpolate(track.noiseM, measureJitterM(points) ?? track.noiseM, NOISE_SMOOTHING);
+  const sidewaysOffsetM = points.length >= 3 ? getSidewaysOffsetM(points, points.length - 2) : null;
+  const noiseM = updateNoiseM(track, sidewaysOffsetM);
   const windowStartMs = point.timestampMs - getGracePeriodMs(noiseM);
   while (points.length > 2 && points[1]!.timestampMs < windowStartMs) points.shift();
-  return { points, noiseM };
+  return { points, noiseM, sidewaysOffsetM };
 }
 
 /** Keeps only the newest point. */
 export function truncateTrack(track: Track): Track {
-  return { ...track, points: track.points.slice(-1) };
+  return { ...track, points: track.points.slice(-1), sidewaysOffsetM: null };
 }
 
 export function getSpeedMps(from: TrackPoint, to: TrackPoint): number {
@@ -87,14 +90,12 @@ export function extrapolateTrack({ points }: Track, timestampMs: number): TrackP
 }
 
 /**
- * The change between the latest two sideways offsets, in which a steady bend cancels. For a random
- * walk that change is √3 times one offset.
+ * Jitter is the change between the latest two sideways offsets, in which a steady bend cancels. For
+ * a random walk that change is √3 times one offset.
  */
-function measureJitterM(points: readonly TrackPoint[]): number | null {
-  const count = points.length;
-  if (count < 4) return null;
-  const changeM = getSidewaysOffsetM(points, count - 2) - getSidewaysOffsetM(points, count - 3);
-  return Math.abs(changeM) / Math.sqrt(3);
+function updateNoiseM({ noiseM, points, sidewaysOffsetM }: Track, offsetM: number | null): number {
+  if (offsetM === null || sidewaysOffsetM === null || points.length < 3) return noiseM;
+  return interpolate(noiseM, Math.abs(offsetM - sidewaysOffsetM) / Math.sqrt(3), NOISE_SMOOTHING);
 }
 
 /**
