@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PixelRatio } from 'react-native';
 import * as statModule from '../components/ui/Stat';
 import { buildCourse, buildOutlineCourse } from '../test/fixtures/courses';
@@ -52,6 +52,16 @@ describe('ActiveRunScreen', () => {
     await app.advanceSeconds(60);
 
     expect(await screen.findByText('No signal')).toBeOnTheScreen();
+  });
+
+  it('opens the location settings when location is turned off in mid-run', async () => {
+    const app = await renderRace(500);
+    const openPage = jest.spyOn(app.platform.systemSettings, 'openPage');
+    await app.setDevice({ locationPermission: 'disabled' });
+    app.simulator.setControls({ gps: 'lost' });
+    await app.advanceSeconds(60);
+    fireEvent.press(await screen.findByText('Location is off. Turn it on'));
+    await waitFor(() => expect(openPage).toHaveBeenCalledWith('location'));
   });
 
   it('changes the goal in mid-race', async () => {

@@ -8,12 +8,12 @@ import { RaceOutlook } from '../components/run/active/RaceOutlook';
 import { RunControls } from '../components/run/active/RunControls';
 import { getRunStatus } from '../components/run/active/runStatus';
 import { RunTopBar } from '../components/run/active/RunTopBar';
+import { useHasProgressStrip } from '../components/run/active/useHasProgressStrip';
 import { CoachCaption } from '../components/run/CoachCaption';
 import { SupporterFeed } from '../components/run/live/SupporterFeed';
 import { Screen, showToast } from '../components/ui';
-import { useReceivedMessages } from '../hooks/live/useLiveRun';
 import { useKeepAwake } from '../hooks/run/useKeepAwake';
-import { useRunPhase, useRunValue } from '../hooks/run/useRun';
+import { useRunValue } from '../hooks/run/useRun';
 import { useHardwareBack } from '../hooks/useHardwareBack';
 import { useIsCompactWindow } from '../hooks/useLayout';
 import { spacing } from '../theme';
@@ -27,11 +27,7 @@ export function ActiveRunScreen(): ReactElement {
   useHardwareBack(showFinishHint, useIsFocused());
   const [isLocked, setIsLocked] = useState(false);
   const isCompact = useIsCompactWindow();
-  const hasMessages = useReceivedMessages().length > 0;
-  const isPaused = useRunPhase() === 'paused';
-  const hasGoalOffer = useRunValue(({ coach }) => Boolean(coach.goalOffer));
-  // On a small phone, messages, an offer or the finish button take the progress strip's space.
-  const hasProgressStrip = !isCompact || !(hasMessages || hasGoalOffer || isPaused);
+  const hasProgressStrip = useHasProgressStrip();
   const statusColor = useRunValue((run) => getRunStatus(run).color);
   const isRace = useRunValue(({ course }) => course !== null);
   const Figures = isRace ? RaceFigures : QuickRunFigures;
@@ -54,7 +50,7 @@ export function ActiveRunScreen(): ReactElement {
       }
       contentStyle={{ gap: isCompact ? spacing.sm : spacing.md, paddingBottom: spacing.md }}
     >
-      <PaceHero />
+      <PaceHero isLocked={isLocked} />
 
       <Figures hasProgressStrip={hasProgressStrip} />
       {isRace && <RaceOutlook isLocked={isLocked} />}

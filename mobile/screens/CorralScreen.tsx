@@ -29,7 +29,7 @@ export function CorralScreen(): ReactElement | null {
   const header = (
     <RunBar>
       <LeaveCorralButton />
-      <Text variant="headline" role="heading" numberOfLines={1} style={styles.title}>
+      <Text variant="headline" role="heading" numberOfLines={2} style={styles.title}>
         {run.title}
       </Text>
       <View style={styles.signalPill}>
@@ -59,7 +59,11 @@ export function CorralScreen(): ReactElement | null {
       <CorralStats />
       <View style={styles.map}>
         {run.course && (
-          <CourseMap course={run.course} hasAidMarkers style={StyleSheet.absoluteFill} />
+          <CourseMap
+            course={run.course}
+            hasAidMarkers={!isCompact}
+            style={StyleSheet.absoluteFill}
+          />
         )}
         <View style={styles.livePill}>
           <LivePill />

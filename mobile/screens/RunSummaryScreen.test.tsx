@@ -88,6 +88,6 @@ describe('RunSummaryScreen', () => {
     fireEvent.press(await screen.findByLabelText('See all badges'));
 
     expect(await screen.findByLabelText(/^First run, earned/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('10K, locked. Finish a 10K race')).toBeOnTheScreen();
+    expect(screen.getByLabelText('10K, locked. Finish a full 10K race')).toBeOnTheScreen();
   });
 });

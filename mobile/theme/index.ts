@@ -84,6 +84,8 @@ export const sizes = {
   tabBar: 64,
   /** Below this window height, screens use their tighter layout. */
   compactWindowHeight: 720,
+  /** Below this window width, rows of controls use their tighter layout. */
+  narrowWindowWidth: 390,
 } as const;
 
 export const iconSizes = { sm: 15, md: 20, lg: 28 } as const;

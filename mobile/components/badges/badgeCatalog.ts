@@ -39,7 +39,7 @@ export const BADGES: Record<BadgeCode, BadgeDefinition> = {
     name: '10K',
     color: colors.success,
     emblem: { km: '10K', mi: '10K' },
-    hint: 'Finish a 10K race',
+    hint: 'Finish a full 10K race',
     rule: 'Add a 10K to your profile and run it from the corral to the finish line.',
   },
   finished_half: {

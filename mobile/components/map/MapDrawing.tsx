@@ -124,9 +124,10 @@ function MarkerLabels({
   const { fontScale } = useWindowDimensions();
   const lineSamples = useMemo(() => lines.flatMap(sampleLine), [lines]);
   const linePixels = lineSamples.map(projection.toPixel);
-  const anchors = markers.map(({ id, label, coordinate }) => ({
+  const anchors = markers.map(({ id, label, radiusPx, coordinate }) => ({
     id,
     label,
+    radiusPx,
     ...projection.toPixel(coordinate),
   }));
   return positionLabels(anchors, { ...mapSize, minTop, fontScale, linePixels }).map(

@@ -6,6 +6,7 @@ function getLabelBounds(anchors, linePixels = []) {
   const completeAnchors = anchors.map((anchor, index) => ({
     id: String(index),
     y: 100,
+    radiusPx: 8,
     ...anchor,
   }));
   return positionLabels(completeAnchors, { ...MAP, linePixels }).map(({ bounds }) => bounds);

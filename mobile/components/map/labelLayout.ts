@@ -7,7 +7,6 @@ const MAX_LABEL_WIDTH = 120;
 const CHARACTER_WIDTH = 6.5;
 /** From a marker's center to the near edge of its label. */
 const LABEL_OFFSET = 14;
-const MARKER_RADIUS = 8;
 
 interface Rectangle {
   left: number;
@@ -18,6 +17,7 @@ interface Rectangle {
 
 interface LabelAnchor extends Vector {
   id: string;
+  radiusPx: number;
   label?: string;
 }
 
@@ -55,9 +55,9 @@ function countCoveredPixels({ left, top, width, height }: Rectangle, pixels: Vec
   ).length;
 }
 
-function getMarkerBounds({ x, y }: Vector): Rectangle {
-  const size = 2 * MARKER_RADIUS;
-  return { left: x - MARKER_RADIUS, top: y - MARKER_RADIUS, width: size, height: size };
+function getMarkerBounds({ x, y, radiusPx }: LabelAnchor): Rectangle {
+  const size = 2 * radiusPx;
+  return { left: x - radiusPx, top: y - radiusPx, width: size, height: size };
 }
 
 /** To the right of the marker, to its left, above it and below it. */

@@ -27,7 +27,7 @@ export function PrivacySettings({ user }: { user: User }): ReactElement {
       <ListRow
         icon="shield-checkmark"
         title="How your data is used"
-        subtitle="What leaves your phone, and who sees it"
+        subtitle="What is shared, and with whom"
         onPress={() => navigation.navigate('Privacy')}
       />
       <ListRow

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 import { usePressFeedback } from '../../hooks/usePressFeedback';
@@ -17,8 +17,8 @@ import {
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 
-/** The five race filters fit a window of 360 points with this margin. */
-const LABEL_MARGIN = 10;
+/** The five race filters fit a window of 360 points with the narrow margin. */
+const LABEL_MARGINS = { narrow: 10, regular: 13 } as const;
 
 interface ChipProps extends Action {
   isSelected?: boolean;
@@ -35,6 +35,8 @@ export function Chip({
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
   const { pressHandlers, scaleStyle } = usePressFeedback({ onPress });
+  const isNarrow = useWindowDimensions().width < sizes.narrowWindowWidth;
+  const margin = LABEL_MARGINS[isNarrow ? 'narrow' : 'regular'];
   const color = isSelected ? colors.primary : colors.text;
   return (
     <Animated.View style={[styles.wrapper, isSelected && styles.selectedWrapper, scaleStyle]}>
@@ -55,7 +57,11 @@ export function Chip({
         accessibilityLabel={accessibilityLabel}
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={[styles.chip, isSelected && styles.selectedChip]}
-        textStyle={[styles.label, icon && styles.iconLabel, { color }]}
+        textStyle={[
+          styles.label,
+          { color, marginLeft: margin, marginRight: margin },
+          icon && styles.iconLabel,
+        ]}
       >
         {label}
         {trailingIcon && (
@@ -78,9 +84,7 @@ const styles = StyleSheet.create({
   // Paper sizes a chip by its label, so the label's size and margins make up the touch target.
   label: {
     ...typography.captionStrong,
-    minWidth: sizes.touchTarget - 2 * LABEL_MARGIN,
-    marginLeft: LABEL_MARGIN,
-    marginRight: LABEL_MARGIN,
+    minWidth: sizes.touchTarget - 2 * LABEL_MARGINS.narrow,
     marginVertical: (sizes.touchTarget - typography.captionStrong.lineHeight) / 2,
     textAlign: 'center',
   },

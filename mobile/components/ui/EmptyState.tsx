@@ -31,7 +31,7 @@ export function EmptyState({
       <Text color={colors.textSecondary} align="center" style={styles.message}>
         {message}
       </Text>
-      {action && <Button size="small" style={styles.spaced} {...action} />}
+      {action && <Button size="small" style={[styles.spaced, styles.action]} {...action} />}
       {secondaryAction && <Button variant="link" {...secondaryAction} />}
     </View>
   );
@@ -46,5 +46,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
   },
   spaced: { marginTop: spacing.sm },
+  action: { minWidth: 128 },
   message: { maxWidth: 300 },
 });

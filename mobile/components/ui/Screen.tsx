@@ -58,7 +58,7 @@ export function Screen({
         </View>
       )}
       {header ? <View style={styles.header}>{header}</View> : null}
-      {isScrolled && <View style={styles.scrollEdge} />}
+      {isScrollable && isScrolled && <View style={styles.scrollEdge} />}
       {isScrollable ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"

@@ -12,9 +12,6 @@ import { ShareSettings } from './ShareSettings';
 import { useShareLink } from './useShareLink';
 import { useSharingSwitch } from './useSharingSwitch';
 
-/** In a narrower window, a code of wide letters needs the space of the button's icon. */
-const MIN_ICON_WINDOW_WIDTH = 390;
-
 function PinnedMessageCount({ raceId }: { raceId: string }): ReactElement | null {
   const pinnedCount = useRaceInbox(raceId).data?.pinnedMessages.length;
   if (!pinnedCount) return null;
@@ -56,7 +53,8 @@ function ShareCode({ share, race }: { share: LocalShare; race?: Race }): ReactEl
         </Text>
         <Button
           label="Share"
-          icon={width >= MIN_ICON_WINDOW_WIDTH ? 'share-outline' : undefined}
+          // In a narrow window, a code of wide letters needs the icon's space.
+          icon={width < sizes.narrowWindowWidth ? undefined : 'share-outline'}
           variant="secondary"
           size="small"
           onPress={shareLink}

@@ -11,7 +11,9 @@ import { EmojiRow } from './EmojiRow';
 import { NewestMessageStatus } from './SentMessages';
 
 const INPUT_HEIGHT = 50;
-const INPUT_PADDING = 14;
+const INPUT_PADDING = 11;
+/** Keeps a scrolled text off the outline. */
+const INPUT_MARGIN = 3;
 const CHARACTERS_PER_LINE = 22;
 const MAX_LINE_COUNT = 4;
 
@@ -97,7 +99,8 @@ const styles = StyleSheet.create({
   field: { flex: 1, justifyContent: 'center' },
   input: { backgroundColor: colors.surface },
   inputContent: {
-    minHeight: INPUT_HEIGHT,
+    minHeight: INPUT_HEIGHT - 2 * INPUT_MARGIN,
+    marginVertical: INPUT_MARGIN,
     marginRight: spacing.xxl,
     paddingTop: INPUT_PADDING,
     paddingBottom: INPUT_PADDING,

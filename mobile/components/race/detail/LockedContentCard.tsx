@@ -17,7 +17,7 @@ export function LockedContentCard({ detail }: { detail: RaceDetail }): ReactElem
         subtitle={joinDetails(
           turnCount > 0 && formatCount(turnCount, 'turn'),
           landmarkCount > 0 && formatCount(landmarkCount, 'landmark'),
-          'Offline coaching',
+          'Offline use',
         )}
         hasDivider={false}
       />

@@ -64,7 +64,7 @@ export function DraftPreview({
   return (
     <Screen header={<Header title="Check the route" />} footer={footer} glow="none">
       <View style={styles.overview}>
-        <CourseMap course={course} hasAidMarkers style={styles.map} />
+        <CourseMap course={course} style={styles.map} />
         <CourseStats course={course} units={units} />
         {children}
         {course.elevation.length > 0 && <ElevationChart course={course} units={units} />}

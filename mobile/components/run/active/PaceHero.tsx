@@ -6,8 +6,9 @@ import { useIsCompactWindow } from '../../../hooks/useLayout';
 import { usePulse } from '../../../hooks/usePulse';
 import { formatPace, formatPaceValue, UNIT_NAMES, UNKNOWN_VALUE } from '../../../lib/format';
 import { colors, radii, spacing, typography } from '../../../theme';
-import { StatusPill, Text } from '../../ui';
-import { getInterruptionTitle, getRunStatus } from './runStatus';
+import { Text } from '../../ui';
+import { getInterruptionTitle } from './runStatus';
+import { RunStatusLine } from './RunStatusLine';
 
 const TEXT_VARIANTS = {
   compact: { figure: 'heroCompact', title: 'display' },
@@ -93,18 +94,13 @@ function InterruptionTitle({ title }: { title: string }): ReactElement {
   );
 }
 
-function RunStatusPill(): ReactElement | null {
-  const status = useRunValue(getRunStatus);
-  return status && <StatusPill size="large" {...status} style={styles.status} />;
-}
-
 /** The current pace or, while there can be none, the reason in a word. */
-export function PaceHero(): ReactElement {
+export function PaceHero({ isLocked }: { isLocked: boolean }): ReactElement {
   const interruptionTitle = useRunValue(getInterruptionTitle);
   return (
     <View style={styles.hero}>
       {interruptionTitle ? <InterruptionTitle title={interruptionTitle} /> : <PaceFigure />}
-      <RunStatusPill />
+      <RunStatusLine isLocked={isLocked} />
     </View>
   );
 }
@@ -119,5 +115,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.text,
   },
-  status: { alignSelf: 'center' },
 });

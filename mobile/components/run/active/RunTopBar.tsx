@@ -2,14 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRunnerState } from '../../../hooks/live/useLiveRun';
 import { useRunValue } from '../../../hooks/run/useRun';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { DiscButton } from '../../ui';
 import { LivePill } from '../live/LivePill';
 import { RunBar } from '../RunBar';
 import { SignalPill } from '../SignalPill';
 import { RunOptions } from './RunOptions';
-
-const MIN_TWO_PILL_WIDTH = 390;
 
 interface RunTopBarProps {
   isLocked: boolean;
@@ -20,7 +18,8 @@ export function RunTopBar({ isLocked, onLock }: RunTopBarProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const isSharing = useRunnerState().status !== 'off';
   const hasGoodSignal = useRunValue(({ progress }) => progress.signal === 'good');
-  const hasSignalPill = !isSharing || !hasGoodSignal || width >= MIN_TWO_PILL_WIDTH * fontScale;
+  const hasSignalPill =
+    !isSharing || !hasGoodSignal || width >= sizes.narrowWindowWidth * fontScale;
 
   return (
     <RunBar>

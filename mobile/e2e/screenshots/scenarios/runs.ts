@@ -5,6 +5,7 @@ import {
   openRaceSetup,
   runToFinishLine,
   setGoal,
+  shareRace,
   startQuickRun,
   startRace,
 } from '../../support/steps';
@@ -22,6 +23,15 @@ import {
   waitForText,
 } from '../actions';
 import type { Scenario } from '../scenario';
+
+const sendSupporterMessages = runCrowdActions(
+  'addSupporter',
+  'addSupporter',
+  'sendSupporterMessage',
+  'sendSupporterMessage',
+  'sendSupporterMessage',
+  'sendSupporterCheer',
+);
 
 export const RUN_SCENARIOS: Scenario[] = [
   {
@@ -56,14 +66,7 @@ export const RUN_SCENARIOS: Scenario[] = [
       ),
       'active-run-messages': runSteps(
         pressButtons('Back to your run'),
-        runCrowdActions(
-          'addSupporter',
-          'addSupporter',
-          'sendSupporterMessage',
-          'sendSupporterMessage',
-          'sendSupporterMessage',
-          'sendSupporterCheer',
-        ),
+        sendSupporterMessages,
         advanceSeconds(5),
       ),
       'active-run-options-sheet': pressButtons('Run options'),
@@ -98,7 +101,12 @@ export const RUN_SCENARIOS: Scenario[] = [
         setControls({ gps: 'lost' }),
         advanceSeconds(60),
       ),
+      'active-run-location-off': runSteps(
+        setConditions({ locationPermission: 'disabled' }),
+        waitForText(/^Location is off/),
+      ),
       'active-run-goal-offer': runSteps(
+        setConditions({ locationPermission: 'always' }),
         setControls({ gps: 'good' }),
         advanceSeconds(120),
         waitForText('New goal?'),
@@ -125,8 +133,13 @@ export const RUN_SCENARIOS: Scenario[] = [
   {
     name: 'race without a route',
     steps: {
-      'corral-outline': runSteps((phone) => openRaceSetup(phone, 'Boston Marathon'), enterCorral),
+      'corral-outline': runSteps(
+        (phone) => openRaceSetup(phone, 'Boston Marathon'),
+        (phone) => shareRace(phone),
+        enterCorral,
+      ),
       'active-run-outline': runSteps(pressButtons('Start'), advanceToDistance(3250)),
+      'active-run-outline-messages': runSteps(sendSupporterMessages, advanceSeconds(5)),
     },
   },
   {
