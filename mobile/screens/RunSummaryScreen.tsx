@@ -48,7 +48,7 @@ export function RunSummaryScreen({
       footer={hasJustEnded && <Button label="Save run" onPress={handleSave} />}
       onRefresh={detail.refetch}
     >
-      {isUnsynced && <OfflineBanner message="Saved on this phone. It will sync later." />}
+      {isUnsynced && <OfflineBanner message="Kept on this phone. It will sync later." />}
       <SummaryBody run={run} detail={detail} units={units} onOpenSheet={setOpenSheet} />
       {run && (
         <RunActionSheets

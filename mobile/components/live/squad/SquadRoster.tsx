@@ -37,6 +37,9 @@ function MemberList({ squad, members }: { squad: Squad; members: SquadMember[] }
       />
       <FlatList
         data={members}
+        // Every squad update re-renders the mounted rows.
+        windowSize={3}
+        initialNumToRender={8}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <SquadRow squad={squad} member={item} />}
 
