@@ -22,7 +22,7 @@ const NO_HEADING_WINDOW_SIGMA_COUNT = 8;
 /** Above the cost of any distance within the window, so that heading decides between two legs. */
 const OPPOSITE_HEADING_COST = 20;
 /** An unreliable heading decides only between legs at nearly the expected distance. */
-const UNRELIABLE_HEADING_COST = 5;
+const UNRELIABLE_HEADING_COST = 10;
 
 interface RouteSegment {
   start: Vector;

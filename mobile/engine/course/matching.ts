@@ -6,6 +6,8 @@ import { interpolate } from '../../lib/math';
 import { type Candidate, findBestCandidate, type PlanarRoute } from './candidates';
 
 const WINDOW_MARGIN_M = 60;
+/** Noise delays the heading at a turnaround, which leaves the return leg farther ahead. */
+const WINDOW_MARGIN_PER_NOISE_M = 15;
 /** Meters added to the expected distance per reversed meter, so that a return leg takes over. */
 const RETURN_LEG_RATE = 2;
 /** A larger difference between the route and the GPS distance means that the course is reordered. */
@@ -21,6 +23,7 @@ const MAX_LEAD_M = 55;
 const MIN_ALIGNMENT = 0.5;
 /** A difference between the estimate and the route is removed in about this time. */
 const CORRECTION_TIME_SEC = 5;
+const CORRECTION_TIME_PER_NOISE_SEC = 3;
 const OFF_COURSE_DISTANCE_M = 150;
 const MAX_CONTRARY_STEP_M = 55;
 const REJOIN_DISTANCE_M = 80;
@@ -99,6 +102,7 @@ export function matchCoursePosition(
   const { distM, reversedM } = match;
   // In heavy noise a standing runner seems to head in every direction, so a known leg is kept.
   const isLegKnownInNoise = input.isNoisy && match.status === 'confirmed';
+  const extraAheadM = WINDOW_MARGIN_PER_NOISE_M * input.noiseM + WINDOW_GROWTH_RATE * reversedM;
   const candidate = findBestCandidate(route, {
     position: input.position,
     heading: input.heading,
@@ -106,7 +110,7 @@ export function matchCoursePosition(
     noiseM: input.noiseM,
     expectedDistM: distM + input.expectedStepM + RETURN_LEG_RATE * reversedM,
     minDistM: distM - match.behindM,
-    maxDistM: distM + input.stepM + match.aheadM + WINDOW_GROWTH_RATE * reversedM,
+    maxDistM: distM + input.stepM + match.aheadM + extraAheadM,
   });
   if (match.status === 'offCourse') return updateRejoin(match, candidate, input);
   if (!candidate) return updateUnmatched(match, input.stepM);
@@ -134,7 +138,8 @@ function getCorrectedDistM(match: CourseMatch, candidate: Candidate, input: Matc
   if (match.status === 'reacquiring' || match.status === 'offCourse') return candidate.distM;
   const isReturnLeg = match.reversedM > 0 && candidate.distM - match.distM > WINDOW_MARGIN_M;
   if (isReturnLeg) return candidate.distM;
-  const gain = Math.min(input.stepSec / CORRECTION_TIME_SEC, 1);
+  const correctionSec = CORRECTION_TIME_SEC + CORRECTION_TIME_PER_NOISE_SEC * input.noiseM;
+  const gain = Math.min(input.stepSec / correctionSec, 1);
   return interpolate(match.distM + input.expectedStepM, candidate.distM, gain);
 }
 
