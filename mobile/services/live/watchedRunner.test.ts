@@ -18,6 +18,24 @@ describe('a watched runner', () => {
     expect(snapshot.state).toBe('stopped');
   });
 
+  describe('after a position that the server has not stored yet', () => {
+    const position = buildPosition({ distanceM: 9000, receivedAtMs: serverTimeMs + 2000 });
+    const initialRunner = applySnapshot(undefined, buildSnapshot(), serverTimeMs);
+    const runner = applyPosition(initialRunner, position, serverTimeMs);
+
+    it('does not move back to the position of a snapshot', () => {
+      const { snapshot } = applySnapshot(runner, buildSnapshot(), serverTimeMs);
+
+      expect(snapshot.position?.distanceM).toBe(9000);
+    });
+
+    it('loses the position when sharing ends', () => {
+      const endedSnapshot = buildSnapshot({ state: 'ended', position: null });
+
+      expect(applySnapshot(runner, endedSnapshot, serverTimeMs).snapshot).toBe(endedSnapshot);
+    });
+  });
+
   it('is not stale on a phone whose clock is an hour fast', () => {
     const phoneTimeMs = serverTimeMs + 3_600_000;
     const { snapshot, clockOffsetMs } = applySnapshot(undefined, buildSnapshot(), phoneTimeMs);

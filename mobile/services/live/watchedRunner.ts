@@ -16,13 +16,26 @@ function extendTrail(trail: LatLon[], { lat, lon }: LatLon): LatLon[] {
   return [...trail, { lat, lon }].slice(-MAX_TRAIL_POINT_COUNT);
 }
 
+/** A snapshot holds the server's stored position, which can be older than the last one relayed. */
+function keepNewerPosition(previous: LiveSnapshot, snapshot: LiveSnapshot): LiveSnapshot {
+  const isNewer = (previous.position?.receivedAtMs ?? 0) > (snapshot.position?.receivedAtMs ?? 0);
+  if (!isNewer || !isInProgress(previous) || !isInProgress(snapshot)) return snapshot;
+  return { ...snapshot, state: previous.state, position: previous.position };
+}
+
 export function applySnapshot(
   runner: WatchedRunner | undefined,
   snapshot: LiveSnapshot,
   nowMs: number,
 ): WatchedRunner {
-  const trail = runner?.snapshot.startedAt === snapshot.startedAt ? runner.trail : [];
-  return { snapshot, clockOffsetMs: snapshot.serverTimeMs - nowMs, trail };
+  const clockOffsetMs = snapshot.serverTimeMs - nowMs;
+  const isSameRun = runner?.snapshot.startedAt === snapshot.startedAt;
+  if (!isSameRun) return { snapshot, clockOffsetMs, trail: [] };
+  return {
+    snapshot: keepNewerPosition(runner.snapshot, snapshot),
+    clockOffsetMs,
+    trail: runner.trail,
+  };
 }
 
 /** A position that was overtaken by the finish or by the end of access is ignored. */
