@@ -17,3 +17,6 @@ beforeEach(() => {
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
+
+// The default of 1 s is less than a screen takes to load and render on a busy machine.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
