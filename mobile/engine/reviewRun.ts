@@ -4,7 +4,7 @@ import { mergeFacts } from './coach/memory/facts';
 import { learnFacts } from './coach/memory/learning';
 import type { EngineContext, RunState } from './state';
 import { buildRunSummary } from './summary';
-import { dropWarmUp } from './summary/recordedRun';
+import { trimSamples } from './summary/recordedRun';
 import { getRunProgress, type HeartRateReading, type RunSample } from './tracking';
 
 interface ReviewInput {
@@ -21,7 +21,7 @@ export function reviewRun(input: ReviewInput): { summary: RunSummary; memory: Co
   const { coach, tracking } = input.state;
   const { coachId, units } = coach.settings;
   const endedAtMs = tracking.endedAtMs ?? coach.observedAtMs;
-  const recorded = dropWarmUp({ state: tracking, context, samples });
+  const recorded = trimSamples({ state: tracking, context, samples });
   const run = { recorded, coach, progress: getRunProgress(tracking, context, endedAtMs) };
   const measurements = buildRunSummary({ ...recorded, heartRates });
   return {

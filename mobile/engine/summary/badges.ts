@@ -3,7 +3,7 @@ import { getMean } from '../../lib/math';
 import { getDurationSec, HALF_MARATHON_M, MARATHON_M, METERS_PER_KM } from '../../lib/units';
 import { MAX_WALKING_SPEED_MPS, type RunSample } from '../tracking';
 import { isRunComplete } from '../tracking/lifecycle';
-import { dropWarmUp, getFinalTotals, getTimerSecAt, type RecordedRun } from './recordedRun';
+import { trimSamples, getFinalTotals, getTimerSecAt, type RecordedRun } from './recordedRun';
 import { buildSplits } from './splits';
 
 const MIN_NEGATIVE_SPLIT_DISTANCE_M = 2000;
@@ -30,7 +30,7 @@ const BADGE_RULES: Record<BadgeCode, (run: RecordedRun) => boolean> = {
 export function getEarnedBadgeCodes(recorded: RecordedRun): BadgeCode[] {
   const { state, context } = recorded;
   if (state.status !== 'finished') return [];
-  const run = dropWarmUp(recorded);
+  const run = trimSamples(recorded);
   const allCodes = Object.keys(BADGE_RULES) as BadgeCode[];
   const codes: BadgeCode[] = isRunComplete(state, context) ? allCodes : ['first_run'];
   return codes.filter((code) => BADGE_RULES[code](run));

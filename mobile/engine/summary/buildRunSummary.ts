@@ -2,7 +2,7 @@ import type { RunSummary } from '../../api/types.gen';
 import type { HeartRateReading } from '../tracking';
 import { backfillHeartRate, summarizeHeartRate } from './heartRate';
 import { buildProfile, getElevationGainM } from './profile';
-import { dropCoolDown, dropWarmUp, type RecordedRun } from './recordedRun';
+import { trimSamples, type RecordedRun } from './recordedRun';
 import { buildRoute } from './route';
 import { buildSplits } from './splits';
 
@@ -13,12 +13,10 @@ export function buildRunSummary(
   recorded: RecordedRun & { heartRates?: readonly HeartRateReading[] },
 ): RunMeasurements {
   const { heartRates, samples } = recorded;
-  const run = dropCoolDown(
-    dropWarmUp({
-      ...recorded,
-      samples: heartRates ? backfillHeartRate(samples, heartRates) : samples,
-    }),
-  );
+  const run = trimSamples({
+    ...recorded,
+    samples: heartRates ? backfillHeartRate(samples, heartRates) : samples,
+  });
   const profile = buildProfile(run);
   return {
     goalTimeSec: run.state.goal?.timeSec ?? null,

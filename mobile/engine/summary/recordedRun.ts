@@ -9,16 +9,13 @@ export interface RecordedRun {
   samples: readonly RunSample[];
 }
 
-/** Removes a warm-up that was recorded before the clock restarted. */
-export function dropWarmUp({ state, context, samples }: RecordedRun): RecordedRun {
+/** Removes the samples from before the clock restarted and from after a finish that was dated back. */
+export function trimSamples({ state, context, samples }: RecordedRun): RecordedRun {
   const firstMs = state.firstSampleMs ?? Infinity;
-  return { state, context, samples: samples.filter(({ timestampMs }) => timestampMs >= firstMs) };
-}
-
-/** Removes what was recorded beyond a finish line while that finish was being confirmed. */
-export function dropCoolDown({ state, context, samples }: RecordedRun): RecordedRun {
   const lastMs = state.endedAtMs ?? Infinity;
-  return { state, context, samples: samples.filter(({ timestampMs }) => timestampMs <= lastMs) };
+  const isInRun = ({ timestampMs }: RunSample): boolean =>
+    timestampMs >= firstMs && timestampMs <= lastMs;
+  return { state, context, samples: samples.filter(isInRun) };
 }
 
 export function getFinalTotals(state: TrackingState): TimedDistance {

@@ -4,7 +4,8 @@ import { getLastSignalMs } from './clock';
 import { advanceDistance } from './distance';
 import { pauseRun, resumeRun } from './lifecycle';
 import { updateMovement } from './movement';
-import { applyFinishLine, applyStartLine } from './raceLines';
+import { applyFinishLine, applyMissedFinish } from './raceFinish';
+import { applyMissedStart, applyStartLine } from './raceStart';
 import { recordSample } from './recording';
 import { filterSample, type Fix } from './sampleFilter';
 import { SIGNAL_TIMEOUT_MS } from './track';
@@ -22,13 +23,17 @@ export function applyLocation(draft: TrackingDraft, sample: LocationSample): voi
   state.filter = filter;
   if (!fix) return;
 
+  const endsSignalGap = intervalMs > SIGNAL_TIMEOUT_MS;
+  if (endsSignalGap && applyMissedFinish(draft, fix, intervalMs)) return recordSample(draft, fix);
+
   if (state.isSignalLost) {
     state.isSignalLost = false;
     draft.transitions.push({ type: 'signalRestored' });
   }
-  // A position error that jumps across the start line is not a crossing.
-  if (!step) state.startApproach = null;
-  if (applyStartLine(draft, fix)) return recordSample(draft, fix);
+  // A jump across the start line is not a crossing, and a gap there hides the crossing's time.
+  if (!step || (endsSignalGap && state.status === 'corral')) state.startApproach = null;
+  const hasStarted = applyStartLine(draft, fix) || applyMissedStart(draft, fix, step);
+  if (hasStarted) return recordSample(draft, fix);
   if (state.status === 'corral') return;
 
   applyStep(draft, fix, step, intervalMs);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { courseMatchSchema, createCourseMatch } from '../course/matching';
+import { missedStartSchema } from '../course/missedStart';
 import { startApproachSchema } from '../course/startLine';
 import { createStartGoal, goalSchema, pacingStrategySchema } from '../pacing/plan';
 import { completedSplitSchema, START_TOTALS, timedDistanceSchema } from '../pacing/splits';
@@ -49,6 +50,7 @@ export const trackingStateSchema = z.object({
   /** When the runner crossed a finish line that may have moved, until that is decided. */
   finishCrossingMs: z.number().nullable().default(null),
   startApproach: startApproachSchema.nullable(),
+  missedStart: missedStartSchema.nullable().default(null),
   /** Once true, crossing the start line no longer restarts the clock. */
   hasLeftStart: z.boolean(),
 
@@ -83,6 +85,7 @@ export function createTrackingState(setup: RunSetup): TrackingState {
     totalOffCourseM: 0,
     finishCrossingMs: null,
     startApproach: null,
+    missedStart: null,
     hasLeftStart: false,
     goal: goalTimeSec ? createStartGoal(goalTimeSec) : null,
     firstSampleMs: null,

@@ -2,7 +2,7 @@ import type { BadgeCode, RunUpload } from '../../api/types.gen';
 import { zRunUpload } from '../../api/zod.gen';
 import { reviewRun } from '../../engine';
 import { buildThumbnail, getEarnedBadgeCodes } from '../../engine/summary';
-import { dropWarmUp } from '../../engine/summary/recordedRun';
+import { trimSamples } from '../../engine/summary/recordedRun';
 import { logFailure } from '../logFailure';
 import { badgesResource } from '../resources/badges';
 import { memoryResource } from '../resources/memory';
@@ -38,7 +38,7 @@ async function buildReviewWrites(
     resourceCache.readData(badgesResource, pendingWrites),
   ]);
 
-  const recordedRun = dropWarmUp({ state: state.tracking, context, samples });
+  const recordedRun = trimSamples({ state: state.tracking, context, samples });
   const review = reviewRun({ state, context, samples, heartRates, memory });
   const isRepeatedBadge = (code: BadgeCode): boolean =>
     ONE_TIME_BADGE_CODES.includes(code) &&

@@ -1,22 +1,15 @@
 import type { Course } from '../../api/types.gen';
 import { getDistanceM } from '../../lib/geo';
 import { getDurationSec, MS_PER_SEC } from '../../lib/units';
-import { detectStartCrossing, type StartCrossing, type StartLine } from '../course/startLine';
 import { getElapsedTimeSec } from './clock';
 import { MAX_WALKING_SPEED_MPS } from './gait';
-import { beginRun, finishRun, isRunComplete } from './lifecycle';
+import { finishRun, isRunComplete } from './lifecycle';
+import { estimateMissedFinishMs } from './missedFinish';
 import { getCurrentSpeedMps } from './movement';
 import type { Fix } from './sampleFilter';
 import type { TrackingState } from './state';
 import type { TrackingDraft } from './types';
 
-const MAX_RESTART_PROGRESS_M = 1000;
-/** Ends restarts on a changed course that never matches and stays near the start. */
-const MAX_WARM_UP_DISTANCE_M = 3000;
-/** A crossing this soon after Start was tapped is the same start. */
-const MIN_RESTART_INTERVAL_MS = 5000;
-/** A runner matched beyond this at the start line is on a route that passes it again. */
-const MAX_RESTART_DIST_M = 200;
 /** The run finishes this close to the line, in case the last fix falls just short of it. */
 const FINISH_TOLERANCE_M = 10;
 const FINISH_RADIUS_M = 25;
@@ -26,23 +19,12 @@ const FINISH_CONFIRMATION_SEC = 60;
 /** Beyond the line, a finisher moves at less than this share of the race's average speed. */
 const MAX_FINISHER_SPEED_FRACTION = 0.6;
 
-/** Starts or restarts the run at a forward crossing, and returns whether it did. */
-export function applyStartLine(draft: TrackingDraft, fix: Fix): boolean {
-  const { state } = draft;
-  const { startLine } = draft.context;
-  if (!startLine || state.hasLeftStart) return false;
-
-  const { approach, crossing } = detectStartCrossing(state.startApproach, fix, startLine);
-  state.startApproach = approach;
-  if (state.status === 'corral') {
-    if (!crossing) return false;
-    draft.transitions.push({ type: 'started', cause: 'startLine' });
-  } else {
-    state.hasLeftStart = hasLeftStart(state, fix, startLine);
-    if (state.hasLeftStart || !crossing || !isRestart(state, crossing)) return false;
-    draft.transitions.push({ type: 'restarted' });
-  }
-  beginRun(draft, crossing);
+/** Finishes a run that passed the line during the gap before `fix`, and returns whether it did. */
+export function applyMissedFinish(draft: TrackingDraft, fix: Fix, gapMs: number): boolean {
+  const { course } = draft.context;
+  const finishMs = estimateMissedFinishMs(draft.state, fix, gapMs, draft.context);
+  if (!course || finishMs === null) return false;
+  finishAtLine(draft, course, finishMs);
   return true;
 }
 
@@ -96,19 +78,4 @@ function finishAtLine(draft: TrackingDraft, course: Course, timestampMs: number)
   state.distanceM = course.distanceM;
   state.match = { ...state.match, distM: course.distanceM };
   finishRun(draft, 'finishLine', timestampMs);
-}
-
-function hasLeftStart(state: TrackingState, fix: Fix, startLine: StartLine): boolean {
-  const { distanceM, match } = state;
-  if (distanceM < MAX_RESTART_PROGRESS_M) return false;
-  return (
-    (match.status === 'confirmed' && match.distM >= MAX_RESTART_PROGRESS_M) ||
-    getDistanceM(fix, startLine.position) >= MAX_RESTART_PROGRESS_M ||
-    distanceM >= MAX_WARM_UP_DISTANCE_M
-  );
-}
-
-function isRestart({ match, startedAtMs }: TrackingState, crossing: StartCrossing): boolean {
-  const isPassingAgain = match.status === 'confirmed' && match.distM > MAX_RESTART_DIST_M;
-  return !isPassingAgain && crossing.timestampMs - (startedAtMs ?? 0) >= MIN_RESTART_INTERVAL_MS;
 }
