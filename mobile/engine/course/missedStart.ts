@@ -14,6 +14,8 @@ const MAX_ENTRY_DIST_M = 5000;
 const CONFIRMATION_M = 300;
 const FOLLOW_MARGIN_M = 150;
 const MIN_SPEED_MPS = 1;
+/** Keeps one noisy fix from discarding an entry. */
+const PROGRESS_TOLERANCE_M = 15;
 
 const routeEntrySchema = z.object({
   /** The first fix on the route. */
@@ -100,7 +102,7 @@ function followEntry(
 ): RouteEntry | null {
   const distM = findDistM(observation, route, entry.lastDistM, FOLLOW_MARGIN_M);
   const requiredM = MIN_SPEED_MPS * getDurationSec(entry.timestampMs, observation.timestampMs);
-  if (distM === undefined || distM - entry.distM < requiredM) return null;
+  if (distM === undefined || distM - entry.distM + PROGRESS_TOLERANCE_M < requiredM) return null;
   return { ...entry, lastDistM: distM };
 }
 

@@ -8,15 +8,20 @@ import type { TrackingState } from './state';
 
 const MAX_REMAINING_M = 1000;
 const FINISH_AREA_RADIUS_M = 1000;
-/** Widens the route to about 100 m, so that an inaccurate first fix does not end the race early. */
-const FIRST_FIX_NOISE_M = 4;
+/** 0 tells a last loop from the line beside it; 4 allows for a first fix 100 m off the route. */
+const FIRST_FIX_NOISE_LEVELS_M = [0, 4];
 
-function isShortOfFinish(fix: Fix, route: PlanarRoute, finishDistM: number): boolean {
+function isShortOfFinish(
+  fix: Fix,
+  noiseM: number,
+  route: PlanarRoute,
+  finishDistM: number,
+): boolean {
   const candidate = findBestCandidate(route, {
     position: fix,
     heading: null,
     isLegKnownInNoise: false,
-    noiseM: FIRST_FIX_NOISE_M,
+    noiseM,
     expectedDistM: finishDistM,
     minDistM: finishDistM - MAX_REMAINING_M,
     maxDistM: finishDistM,
@@ -40,6 +45,6 @@ export function estimateMissedFinishMs(
     remainingM <= MAX_REMAINING_M &&
     remainingMs <= gapMs &&
     getDistanceM(fix, finish) <= FINISH_AREA_RADIUS_M &&
-    !isShortOfFinish(fix, route, finish.distM);
+    !FIRST_FIX_NOISE_LEVELS_M.some((noiseM) => isShortOfFinish(fix, noiseM, route, finish.distM));
   return hasPassedFinish ? fix.timestampMs - gapMs + Math.round(remainingMs) : null;
 }

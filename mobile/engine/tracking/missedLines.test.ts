@@ -97,6 +97,24 @@ describe('a finish inside a signal gap', () => {
     expect(trackGap(4600, 4900).progress.state).not.toBe('finished');
   });
 
+  it('is not assumed for a runner who reappears on a last loop beside the line', () => {
+    const path = [
+      { x: 0, y: 0 },
+      { x: 0, y: 3000 },
+      { x: 70, y: 3000 },
+      { x: 70, y: 2800 },
+    ];
+    const loopCourse = buildCourse({ path });
+    const phases = [
+      { speedMps: 4, untilDistM: 2700 },
+      { speedMps: 0.2, untilDistM: 2780, hasSignal: false },
+      { speedMps: 0, durationSec: 5 },
+    ];
+    const samples = simulatePhases(phases, { points: loopCourse.points });
+
+    expect(trackRun(samples, { course: loopCourse }).progress.state).not.toBe('finished');
+  });
+
   it('is not assumed when the gap began over 1 km from the line', () => {
     expect(trackGap(3800, 5400).progress.state).not.toBe('finished');
   });
