@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const UNTRANSPILED_PACKAGE_PREFIXES = [
   'react-native',
   '@react-native',
@@ -31,6 +33,8 @@ const nodeProject = {
 /** @type {import('jest').Config} */
 module.exports = {
   testTimeout: 60_000,
+  // The default on 2 cores is one worker, which takes about half as long again.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     {
       ...nodeProject,
