@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useLayoutSize, type Size } from '../../hooks/useLayout';
-import type { Vector } from '../../lib/geo';
+import { getPlanarDistanceM, type Vector } from '../../lib/geo';
 import type { MapViewProps } from '../../platform/map';
 import { getCenter } from './camera';
 import { MapDrawing } from './MapDrawing';
@@ -29,10 +29,9 @@ function findZoomFocus(
 ): Vector | undefined {
   const glowingMarker = markers.find(({ hasGlow }) => hasGlow);
   if (glowingMarker) return projection.toPixel(glowingMarker.coordinate);
-  const getCenterDistance = ({ x, y }: Vector): number => Math.hypot(x - center.x, y - center.y);
   return lines
     .flatMap(({ coordinates }) => coordinates.map(projection.toPixel))
-    .sort((a, b) => getCenterDistance(a) - getCenterDistance(b))[0];
+    .sort((a, b) => getPlanarDistanceM(center, a) - getPlanarDistanceM(center, b))[0];
 }
 
 /** A map that needs no tiles. */

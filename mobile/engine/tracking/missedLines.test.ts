@@ -57,7 +57,7 @@ describe('a start that was not observed', () => {
     );
   });
 
-  it('gives way to the real crossing after a warm-up on the course', () => {
+  it('is replaced by the observed crossing after a warm-up on the course', () => {
     const phases = [
       { speedMps: 3, untilDistM: 900 },
       { speedMps: -3, untilDistM: -60 },
